@@ -1,0 +1,27 @@
+/** Every limit that both sides apply. Lengths count Unicode code points. */
+export const limits = {
+  identifierChars: 254,
+  nameChars: 60,
+  callsignChars: 12,
+  titleChars: 80,
+  textChars: 4000,
+  pinLabelChars: 80,
+  fileNameChars: 255,
+  fileBytes: 25 * 1024 * 1024,
+  photoEdgePx: 1600,
+  groupMembers: 500,
+  agencies: 100,
+  codeLength: 6,
+  inviteUses: 10_000,
+  inviteDays: 365,
+  pageSize: 50,
+  maxPageSize: 200,
+  updateIntervalSec: { min: 15, max: 300 },
+  staleAfterSec: { min: 15, max: 3600 },
+  escalationSec: { min: 1, max: 3600 },
+  hideFixAfterSec: 3600,
+  accuracyM: 100_000,
+  speedMps: 1000,
+  /** A frame from a client, both as sent and once inflated. */
+  clientFrameBytes: 64 * 1024,
+} as const;

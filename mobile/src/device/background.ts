@@ -1,0 +1,15 @@
+import type { Unsubscribe } from './unsubscribe';
+
+export interface BackgroundStatus {
+  sharing: boolean;
+  title: string;
+  body: string;
+  /** The label of the action that ends duty; null while off duty. */
+  offDutyLabel: string | null;
+}
+
+/** What the system shows while the app works out of sight: Android's ongoing notification. */
+export interface Background {
+  show(status: BackgroundStatus): void;
+  onGoOffDuty(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,4 @@
+export interface ScannerProps {
+  onCode(text: string): void;
+  onUnavailable(reason: 'denied' | 'no_camera'): void;
+}
