@@ -1,0 +1,46 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  HttpCode,
+  RequestMapping,
+  RequestMethod,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
+import type { Route } from '@turnout/contract';
+import type { FastifyRequest } from 'fastify';
+import type { Actor } from '../access/actor';
+import { parseInput } from './input';
+
+const routeKey = Symbol('route');
+
+export type AdmittedRequest = FastifyRequest & { actor?: Actor };
+
+export const successStatus = (route: Route) =>
+  route.reply || route.file ? 200 : 204;
+
+/** The route that a controller method serves, if any. */
+export const routeOf = (handler: object): Route | undefined =>
+  Reflect.getMetadata(routeKey, handler) as Route | undefined;
+
+export const requestOf = (context: ExecutionContext) =>
+  context.switchToHttp().getRequest<AdmittedRequest>();
+
+/** Makes a controller method the handler of a row of the route table. */
+export const Serve = (route: Route) =>
+  applyDecorators(
+    RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
+    HttpCode(successStatus(route)),
+    SetMetadata(routeKey, route),
+  );
+
+/** The validated `{params, query, body}`. */
+export const Input = createParamDecorator((_: unknown, context) => {
+  const route = routeOf(context.getHandler());
+  return route && parseInput(route, requestOf(context));
+});
+
+/** The Actor or, on a route that acts in an organization, the OrgActor. */
+export const Caller = createParamDecorator(
+  (_: unknown, context) => requestOf(context).actor,
+);
