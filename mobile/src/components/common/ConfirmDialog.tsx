@@ -1,0 +1,123 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import {
+  radius,
+  shadow,
+  size,
+  space,
+  themedStyles,
+  type Tone,
+} from '../../theme';
+import { AppText } from './AppText';
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { IconCircle, type IconName } from './Icon';
+import { Layer } from './Layer';
+import { Scrim } from './Scrim';
+
+export interface Question {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  body?: string;
+  /** Goes under the body. */
+  detail?: ReactNode;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Runs on confirming. If it fails, the dialog stays open and says why. */
+  action?(): unknown;
+}
+
+interface ConfirmDialogProps extends Question {
+  onAnswer(confirmed: boolean): void;
+}
+
+export function ConfirmDialog({
+  icon,
+  tone = 'primary',
+  title,
+  body,
+  detail,
+  confirmLabel,
+  cancelLabel,
+  action,
+  onAnswer,
+}: ConfirmDialogProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const run = useMutation({
+    mutationFn: async () => action?.(),
+    onSuccess: () => onAnswer(true),
+  });
+  const cancel = () => {
+    if (!run.isPending) {
+      onAnswer(false);
+    }
+  };
+
+  return (
+    <Layer label={title} onClose={cancel}>
+      <Scrim onPress={cancel} />
+      <View style={styles.stage}>
+        <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+          <View style={styles.icon}>
+            <IconCircle name={icon} tone={tone} />
+          </View>
+          <AppText role="heading" aria-level={2} variant="section" centred>
+            {title}
+          </AppText>
+          {!!body && (
+            <AppText tone="muted" centred>
+              {body}
+            </AppText>
+          )}
+          {detail}
+          <ErrorBanner error={run.error} />
+          <View style={styles.buttons}>
+            <ButtonRow>
+              <Button
+                compact
+                variant="outlined"
+                tone="neutral"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={cancel}
+              />
+              <Button
+                compact
+                tone={tone}
+                label={confirmLabel}
+                busy={run.isPending}
+                onPress={run.mutate}
+              />
+            </ButtonRow>
+          </View>
+        </ScrollView>
+      </View>
+    </Layer>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxxl,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    ...shadow.lg,
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: size.dialog,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.md, padding: space.xl },
+  icon: { alignItems: 'center' },
+  buttons: { paddingTop: space.md },
+}));

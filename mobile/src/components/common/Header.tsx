@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, themedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** The way out. A tab has none. */
+  leading?: 'back' | 'cancel' | 'none';
+  /** Replaces going back. */
+  onLeave?(): void;
+  right?: ReactNode;
+  /** Replaces the title and subtitle. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  leading = 'back',
+  onLeave,
+  right,
+  children,
+}: HeaderProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const leave = onLeave ?? (() => navigation.goBack());
+  const centred = leading === 'cancel';
+
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        {leading === 'back' && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={leave}
+          />
+        )}
+        {leading === 'cancel' && (
+          <Button
+            variant="text"
+            label={t('common.cancel')}
+            onPress={leave}
+            style={styles.side}
+          />
+        )}
+        <View style={[styles.middle, leading === 'none' && styles.first]}>
+          {children ?? (
+            <>
+              <AppText
+                role="heading"
+                variant="section"
+                numberOfLines={1}
+                centred={centred}
+                style={leading !== 'back' && styles.capitals}
+              >
+                {title}
+              </AppText>
+              {!!subtitle && (
+                <AppText
+                  variant="small"
+                  tone="muted"
+                  numberOfLines={1}
+                  centred={centred}
+                >
+                  {subtitle}
+                </AppText>
+              )}
+            </>
+          )}
+        </View>
+        <View style={[styles.right, centred && styles.side]}>{right}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  header: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  bar: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
+  middle: { flex: 1 },
+  first: { paddingLeft: space.md },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  side: { minWidth: 76 },
+  right: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+  },
+}));

@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { readableColumn, space, themedStyles } from '../../theme';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /**
+   * `scroll` is a padded, spaced and scrolling column of readable width. `column` has only the
+   * width, for a list that scrolls itself. `full` runs from edge to edge.
+   */
+  layout?: 'scroll' | 'column' | 'full';
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  layout = 'scroll',
+  footer,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so that space is not needed twice.
+      keyboardVerticalOffset={-bottom}
+      style={[
+        styles.screen,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {header}
+      {layout === 'scroll' ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, layout === 'column' && readableColumn]}>
+          {children}
+        </View>
+      )}
+      <View style={[!!footer && styles.footer, { paddingBottom: bottom }]}>
+        {!!footer && <View style={styles.footerContent}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { ...readableColumn, flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  footerContent: {
+    ...readableColumn,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

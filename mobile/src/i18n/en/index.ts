@@ -1,0 +1,29 @@
+import admin from './admin';
+import alerts from './alerts';
+import auth from './auth';
+import common from './common';
+import comms from './comms';
+import desk from './desk';
+import duty from './duty';
+import errors from './errors';
+import join from './join';
+import map from './map';
+import notifications from './notifications';
+import records from './records';
+import settings from './settings';
+
+export const en = {
+  admin,
+  alerts,
+  auth,
+  common,
+  comms,
+  desk,
+  duty,
+  errors,
+  join,
+  map,
+  notifications,
+  records,
+  settings,
+} as const;

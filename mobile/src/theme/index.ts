@@ -1,0 +1,4 @@
+export * from './palettes';
+export * from './swatches';
+export * from './tokens';
+export * from './useTheme';
