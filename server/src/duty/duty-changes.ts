@@ -1,0 +1,100 @@
+import {
+  isTracked,
+  type AuditAction,
+  type DutyState,
+  type UnitStatus,
+} from '@turnout/contract';
+import type { OrgChange } from '../events/event-log';
+import { recordAudit } from '../records/audit';
+import { duties, type DutyRow } from './duty.tables';
+import { dutyStateOf, noFix } from './duty.views';
+
+/** Stores the edits and appends their event. A fix stays only while it may be tracked. */
+export async function saveDuty(
+  { tx, org, append }: OrgChange,
+  before: DutyRow,
+  edits: Partial<DutyRow>,
+): Promise<DutyState> {
+  const tracked = isTracked({ ...before, ...edits }, org.policy);
+  const set = { ...edits, tracked, ...(tracked ? {} : noFix) };
+  const after = { ...before, ...set };
+  await tx
+    .insert(duties)
+    .values(after)
+    .onConflictDoUpdate({ target: [duties.orgId, duties.userId], set });
+  const duty = dutyStateOf(after);
+  append(
+    { type: 'duty', duty },
+    tracked ? undefined : { clearedSlot: after.slot },
+  );
+  return duty;
+}
+
+export type Shift = Pick<DutyRow, 'onDuty' | 'sharing' | 'deviceId'>;
+
+export const isSameShift = (a: Shift, b: Shift): boolean =>
+  a.onDuty === b.onDuty && a.sharing === b.sharing && a.deviceId === b.deviceId;
+
+function auditActionOf(before: Shift, after: Shift): AuditAction | null {
+  if (before.onDuty !== after.onDuty) {
+    return after.onDuty ? 'duty_started' : 'duty_ended';
+  }
+  return after.onDuty && before.sharing !== after.sharing
+    ? 'sharing_changed'
+    : null;
+}
+
+/** `by.deviceId` is null unless the person made the change on a device of their own. */
+export async function changeShift(
+  change: OrgChange,
+  before: DutyRow,
+  shift: Shift,
+  by: { userId: string | null; deviceId: string | null },
+): Promise<DutyState> {
+  // Always later than the last change, even if this instance's clock is behind.
+  const at = new Date(Math.max(Date.now(), before.changedAt.getTime() + 1));
+  const action = auditActionOf(before, shift);
+  if (action) {
+    await recordAudit(change.tx, {
+      orgId: before.orgId,
+      action,
+      actorId: by.userId,
+      subjectId: before.userId,
+      detail: shift.onDuty ? { sharing: shift.sharing } : {},
+    });
+  }
+  return saveDuty(change, before, {
+    ...shift,
+    changedAt: at,
+    changedBy: by.deviceId,
+    ...(action === 'duty_started' && {
+      status: 'available',
+      statusAt: at,
+      statusChosen: false,
+    }),
+  });
+}
+
+export async function changeStatus(
+  change: OrgChange,
+  before: DutyRow,
+  status: UnitStatus,
+  chosenAt: number,
+): Promise<DutyState> {
+  await recordAudit(change.tx, {
+    orgId: before.orgId,
+    action: 'status_changed',
+    actorId: before.userId,
+    subjectId: before.userId,
+    detail: { status },
+  });
+  const at = Math.max(
+    before.statusAt.getTime(),
+    Math.min(chosenAt, Date.now()),
+  );
+  return saveDuty(change, before, {
+    status,
+    statusAt: new Date(at),
+    statusChosen: true,
+  });
+}
