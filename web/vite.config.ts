@@ -1,0 +1,8 @@
+import { defineConfig } from 'vite';
+import { reactNativeWeb } from './reactNativeWeb';
+
+export default defineConfig({
+  plugins: [reactNativeWeb()],
+  // One bundle, so that no screen needs the network to open.
+  build: { chunkSizeWarningLimit: 3000 },
+});
