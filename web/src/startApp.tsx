@@ -1,16 +1,17 @@
 import { App } from '@turnout/mobile/src/App';
-import { createClient } from '@turnout/mobile/src/client';
+import { createClient, type Client } from '@turnout/mobile/src/client';
 import type { Device, ScreenDevice } from '@turnout/mobile/src/device';
 import { createRoot } from 'react-dom/client';
 import { holdDroppedFiles } from './device/pickers';
 import './page.css';
 
 /** Builds a client on these adapters, and draws its screens in the page's `#root`. */
-export function startApp(device: Device, screen: ScreenDevice): void {
+export function startApp(device: Device, screen: ScreenDevice): Client {
   holdDroppedFiles();
   const client = createClient(device);
   client.start();
   createRoot(document.getElementById('root')!).render(
     <App client={client} screen={screen} />,
   );
+  return client;
 }
