@@ -1,1 +1,29 @@
-export default {} as const;
+export default {
+  said: '{{sender}}: {{text}}',
+  counted: '{{title}} ({{count}} new)',
+  newMessages_one: 'New message',
+  newMessages_other: '{{count}} new messages',
+  summary: '{{messages}} new messages in {{conversations}} conversations',
+  oldPosition: 'Last known position, {{minutes}} min before the call',
+  alert: {
+    critical: {
+      title: 'Critical alert from {{sender}}',
+      body: 'Open to acknowledge.',
+    },
+    mayday: { title: 'MAYDAY: {{sender}}', body: 'This unit needs help now.' },
+    roll_call: { title: 'Roll call from {{sender}}', body: 'Open to answer.' },
+    test: {
+      title: 'Test alert',
+      body: 'This is how a critical alert sounds. Nobody else gets this one.',
+    },
+  },
+  status: {
+    sharing: { title: 'On duty', body: 'Your location is shared.' },
+    hidden: { title: 'On duty', body: 'Your location is not shared.' },
+    offDuty: {
+      title: 'Listening for alerts',
+      body: 'Your location is not shared.',
+    },
+    goOffDuty: 'Go off duty',
+  },
+} as const;

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { alertsOf, ownMaydayOf } from '../stores/views/alerts';
+import { useStoreOf } from './useClient';
+import { useOwnId } from './useOrg';
+
+/** Of every organization, oldest first, open or lately closed. */
+export function useAlertList() {
+  const byId = useStoreOf('alerts', state => state.byId);
+  const outbox = useStoreOf('outbox', state => state.items);
+  return useMemo(() => alertsOf(byId, outbox), [byId, outbox]);
+}
+
+export function useOwnMayday() {
+  const outbox = useStoreOf('outbox', state => state.items);
+  return ownMaydayOf(useAlertList(), outbox, useOwnId());
+}

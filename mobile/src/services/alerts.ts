@@ -1,0 +1,132 @@
+import {
+  awaitsAnswer,
+  limits,
+  type Alert,
+  type OrgEvent,
+  type Pin,
+  type RollCallAnswer,
+} from '@turnout/contract';
+import { noop } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
+import { i18n } from '../i18n';
+import { withAlertEvents } from '../stores/alertsStore';
+import { itemsFor, type PayloadOf } from '../stores/outboxStore';
+import { alertsOf, ownMaydayOf } from '../stores/views/alerts';
+import type { Connection } from './connection/connection';
+import { activeOrgId, ownId, type Context, type Runner } from './context';
+import type { Duty } from './duty/duty';
+import type { Dispatcher } from './outbox/dispatcher';
+import type { Outbox } from './outbox/outbox';
+
+/** Answering and ending alerts, maydays and roll calls. All of it goes through the outbox and never gives up. */
+export class Alerts implements Runner {
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    private readonly connection: Connection,
+    private readonly duty: Duty,
+    dispatcher: Dispatcher,
+  ) {
+    const raised = { sent: (alert: Alert) => this.keep(alert), refused: noop };
+    dispatcher.on('raiseMayday', raised);
+    dispatcher.on('startRollCall', raised);
+    dispatcher.on('acknowledge', {
+      sent: ack => this.apply({ type: 'ack', ack, tally: null }),
+      // The server does not know it as this person's, so it must not sound for ever.
+      refused: ({ payload }) => this.close(payload.messageId),
+    });
+    dispatcher.on('endAlert', {
+      sent: (_, { payload }) => this.close(payload.alertId),
+      refused: noop,
+    });
+  }
+
+  run() {
+    return [
+      this.connection.onFrame(frame => {
+        if (frame.t === 'alert' && awaitsAnswer(frame.alert)) {
+          const { id: alertId, orgId } = frame.alert;
+          this.outbox.add('confirmReached', orgId, { alertId });
+        }
+      }),
+    ];
+  }
+
+  get all() {
+    const { byId } = this.context.stores.alerts.getState();
+    return alertsOf(byId, this.outbox.items);
+  }
+
+  get ownMayday() {
+    return ownMaydayOf(this.all, this.outbox.items, ownId(this.context));
+  }
+
+  /** A roll call needs an answer, which may be changed later. */
+  acknowledge({ id: messageId, orgId }: Alert, answer?: RollCallAnswer) {
+    this.outbox.add('acknowledge', orgId, { messageId, answer });
+  }
+
+  /** Ends an alert or roll call, or clears someone's mayday. */
+  end({ id: alertId, orgId }: Pick<Alert, 'id' | 'orgId'>) {
+    this.outbox.add('endAlert', orgId, { alertId });
+  }
+
+  startRollCall(question: Omit<PayloadOf<'startRollCall'>, 'clientId'>) {
+    this.outbox.add('startRollCall', activeOrgId(this.context), {
+      ...question,
+      clientId: uuid(),
+    });
+  }
+
+  /** Does nothing while one is open or on its way. It never waits for a fix. */
+  raiseMayday() {
+    if (!this.ownMayday) {
+      const orgId = this.duty.current.orgId ?? activeOrgId(this.context);
+      const pin = this.lastKnownPlace();
+      this.outbox.add('raiseMayday', orgId, { clientId: uuid(), pin });
+    }
+  }
+
+  clearOwnMayday() {
+    const { alert } = this.ownMayday ?? {};
+    const unsent = itemsFor(this.outbox.items, 'raiseMayday').at(-1);
+    if (unsent?.tried) {
+      const { clientId } = unsent.payload;
+      this.outbox.add('clearMayday', unsent.orgId, { clientId });
+    } else if (unsent) {
+      this.outbox.remove(unsent.clientId);
+    } else if (alert) {
+      this.end(alert);
+    }
+  }
+
+  private lastKnownPlace(): Pin | null {
+    const { stores, clock } = this.context;
+    const { fix } = stores.location.getState();
+    const minutes = Math.floor((clock.now() - (fix?.at ?? 0)) / 60_000);
+    if (!fix || minutes * 60 > limits.hideFixAfterSec) {
+      return null;
+    }
+    const label =
+      minutes > 0 ? i18n.t('notifications.oldPosition', { minutes }) : '';
+    return { lat: fix.lat, lng: fix.lng, label };
+  }
+
+  /** The frame that may have come first is never older than a reply. */
+  private keep(alert: Alert) {
+    this.context.stores.alerts.setState(({ byId }) => ({
+      byId: { [alert.id]: alert, ...byId },
+    }));
+  }
+
+  private close(alertId: string) {
+    const endedAt = new Date(this.context.clock.now()).toISOString();
+    this.apply({ type: 'alert_ended', alertId, endedAt });
+  }
+
+  private apply(event: OrgEvent) {
+    this.context.stores.alerts.setState(({ byId }) => ({
+      byId: withAlertEvents(byId, [event], ownId(this.context)),
+    }));
+  }
+}

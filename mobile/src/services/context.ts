@@ -1,0 +1,39 @@
+import type { Api } from '../api';
+import type { Device } from '../device';
+import type { Unsubscribe } from '../device/unsubscribe';
+import type { Stores } from '../stores';
+import { isLowBandwidth, mediaHoldOf } from '../stores/views/link';
+import type { Clock } from './clock';
+import type { Credentials } from './session/credentials';
+import type { Vault } from './vault';
+
+/** What every service is built on. */
+export interface Context {
+  device: Device;
+  stores: Stores;
+  api: Api;
+  clock: Clock;
+  vault: Vault;
+  credentials: Credentials;
+}
+
+/** A service that works while someone is signed in. `run` returns what stops it. */
+export interface Runner {
+  run(): Unsubscribe[];
+}
+
+export const ownId = ({ stores }: Context): string =>
+  stores.session.getState().user?.id ?? '';
+
+export const activeOrgId = ({ stores }: Context): string =>
+  stores.session.getState().activeOrgId ?? '';
+
+export const lowBandwidth = ({ stores }: Context) =>
+  isLowBandwidth(stores.settings.getState(), stores.connection.getState());
+
+export const mediaHold = ({ stores }: Context) =>
+  mediaHoldOf(stores.settings.getState(), stores.connection.getState());
+
+/** Whether every byte counts, by the user's choice or by measure. */
+export const narrowLink = (context: Context): boolean =>
+  lowBandwidth(context) || context.stores.connection.getState().slow;

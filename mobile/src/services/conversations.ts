@@ -1,0 +1,207 @@
+import {
+  broadcastConversationId,
+  directConversationId,
+  limits,
+  type Conversation,
+} from '@turnout/contract';
+import { omit } from 'es-toolkit';
+import { withConversationEvents } from '../stores/conversationsStore';
+import { isFor } from '../stores/outboxStore';
+import { newestOf, withMessages } from '../stores/threadsStore';
+import { conversationViewOf } from '../stores/views/conversations';
+import {
+  activeOrgId,
+  lowBandwidth,
+  narrowLink,
+  ownId,
+  type Context,
+} from './context';
+import type { Dispatcher } from './outbox/dispatcher';
+import type { Outbox } from './outbox/outbox';
+
+const narrowPageSize = 10;
+const heldWhenClosed = 200;
+
+/** Starting conversations, and reading them. */
+export class Conversations {
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    dispatcher: Dispatcher,
+  ) {
+    dispatcher.on('markRead', {
+      sent: (_, { payload: { conversationId, seq } }) =>
+        this.edit(conversationId, ({ lastSeq }) =>
+          seq === lastSeq ? { readSeq: seq, unreadCount: 0 } : {},
+        ),
+    });
+    dispatcher.on('setMuted', {
+      sent: (_, { payload: { conversationId, muted } }) =>
+        this.edit(conversationId, () => ({ muted })),
+    });
+  }
+
+  /** The id of the direct conversation with this person. It needs no network. */
+  direct(userId: string, orgId = activeOrgId(this.context)): string {
+    const me = ownId(this.context);
+    return this.begin({
+      id: directConversationId(orgId, me, userId),
+      orgId,
+      type: 'direct',
+      memberIds: [me, userId].sort(),
+      agencyIds: [],
+    });
+  }
+
+  /** The id of the broadcast to these agencies, or with none to everyone. It needs no network. */
+  broadcast(agencyIds: string[], orgId = activeOrgId(this.context)): string {
+    return this.begin({
+      id: broadcastConversationId(orgId, agencyIds),
+      orgId,
+      type: 'broadcast',
+      memberIds: [],
+      agencyIds: [...agencyIds].sort(),
+    });
+  }
+
+  /** `clientId` stays the same while one form is sent again. */
+  async createGroup(title: string, memberIds: string[], clientId: string) {
+    const group = await this.context.api.openConversation({
+      body: { type: 'group', title, memberIds, clientId },
+    });
+    // Its event may have come first, and messages after that.
+    this.context.stores.conversations.setState(({ byId }) => ({
+      byId: { [group.id]: group, ...byId },
+    }));
+    return group;
+  }
+
+  async leaveGroup(conversationId: string) {
+    const { api, stores } = this.context;
+    const userId = ownId(this.context);
+    await api.leaveGroup({ params: { id: conversationId } });
+    const left = { type: 'conversation_left', conversationId, userId } as const;
+    stores.conversations.setState(({ byId }) => ({
+      byId: withConversationEvents(byId, [left], userId),
+    }));
+    this.setDraft(conversationId, '');
+    await this.dropQueued('sendMessage', conversationId);
+  }
+
+  /** Fetches the newest page if the thread is not loaded, and otherwise the page before what it holds. */
+  async loadMore(id: string) {
+    const { api, stores } = this.context;
+    const held = () => stores.threads.getState().byId[id];
+    const conversation = stores.conversations.getState().byId[id];
+    const before = held()?.loaded ? held()?.olderThan : undefined;
+    if (!conversation || before === null) {
+      return;
+    }
+    const limit = narrowLink(this.context) ? narrowPageSize : limits.pageSize;
+    const { messages, hasMore } = conversation.lastMessage
+      ? await api.listMessages({
+          orgId: conversation.orgId,
+          params: { id },
+          query: { before, limit },
+        })
+      : { messages: [], hasMore: false };
+
+    // A snapshot or another fetch may have moved the thread's edge meanwhile.
+    const edge = held()?.loaded ? held()?.olderThan : undefined;
+    if (edge === before && stores.conversations.getState().byId[id]) {
+      const thread = {
+        ...withMessages(held(), messages),
+        loaded: true,
+        olderThan: hasMore ? (messages[0]?.id ?? null) : null,
+      };
+      stores.threads.setState(({ byId }) => ({
+        byId: { ...byId, [id]: thread },
+      }));
+    }
+  }
+
+  /** Says which conversation is on screen, so that it raises no notification. Returns what undoes that. */
+  view(id: string) {
+    const { presence, threads } = this.context.stores;
+    presence.setState({ viewing: id });
+    return () => {
+      presence.setState(state =>
+        state.viewing === id ? { viewing: null } : state,
+      );
+      threads.setState(({ byId }) =>
+        byId[id]
+          ? { byId: { ...byId, [id]: newestOf(byId[id], heldWhenClosed) } }
+          : {},
+      );
+    };
+  }
+
+  /** Does nothing if all is read. In low-bandwidth mode only the user's own devices learn of it. */
+  markRead(conversationId: string) {
+    const held =
+      this.context.stores.conversations.getState().byId[conversationId];
+    const view = held && conversationViewOf(held, this.outbox.items);
+    if (view && view.unreadCount > 0) {
+      this.dropQueued('markRead', conversationId);
+      this.outbox.add('markRead', view.orgId, {
+        conversationId,
+        seq: view.lastSeq,
+        receipt: !lowBandwidth(this.context),
+      });
+    }
+  }
+
+  setMuted({ id: conversationId, orgId }: Conversation, muted: boolean) {
+    this.outbox.add('setMuted', orgId, { conversationId, muted });
+  }
+
+  setDraft(key: string, text: string) {
+    this.context.stores.drafts.setState(({ byId }) => ({
+      byId: text ? { ...byId, [key]: text } : omit(byId, [key]),
+    }));
+  }
+
+  private dropQueued(route: 'sendMessage' | 'markRead', id: string) {
+    return this.outbox.discard(
+      item => isFor(item, route) && item.payload.conversationId === id,
+    );
+  }
+
+  private edit(
+    id: string,
+    change: (held: Conversation) => Partial<Conversation>,
+  ) {
+    this.context.stores.conversations.setState(({ byId }) => {
+      const held = byId[id];
+      return held
+        ? { byId: { ...byId, [id]: { ...held, ...change(held) } } }
+        : {};
+    });
+  }
+
+  private begin(
+    start: Pick<
+      Conversation,
+      'id' | 'orgId' | 'type' | 'memberIds' | 'agencyIds'
+    >,
+  ) {
+    const { stores, clock } = this.context;
+    const createdAt = new Date(clock.now()).toISOString();
+    const fresh: Conversation = {
+      ...start,
+      title: null,
+      createdBy: ownId(this.context),
+      createdAt,
+      lastMessage: null,
+      lastMessageAt: createdAt,
+      lastSeq: 0,
+      readSeq: 0,
+      unreadCount: 0,
+      muted: false,
+    };
+    stores.conversations.setState(({ byId, unopened }) => ({
+      unopened: omit({ [start.id]: fresh, ...unopened }, Object.keys(byId)),
+    }));
+    return start.id;
+  }
+}

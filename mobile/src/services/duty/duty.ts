@@ -1,0 +1,232 @@
+import type { DutyState, UnitStatus } from '@turnout/contract';
+import { noop } from 'es-toolkit';
+import type { StateOf } from '../../stores';
+import type { Shift } from '../../stores/dutyStore';
+import { canLocate } from '../../stores/locationStore';
+import { itemsFor, type OutboxItem } from '../../stores/outboxStore';
+import { ownDutyOf, ownDutyStates } from '../../stores/views/duty';
+import type { Connection } from '../connection/connection';
+import { activeOrgId, ownId, type Context, type Runner } from '../context';
+import type { Dispatcher } from '../outbox/dispatcher';
+import type { Outbox } from '../outbox/outbox';
+import type { Location } from './location';
+
+/** Going on and off duty. Word from the server may end this device's shift; only its user starts one. */
+export class Duty implements Runner {
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    private readonly connection: Connection,
+    private readonly location: Location,
+    dispatcher: Dispatcher,
+  ) {
+    dispatcher.on('setDuty', {
+      sent: state => this.confirmed(state),
+      refused: item => this.refused(item),
+    });
+    dispatcher.on('setStatus', { sent: state => this.keep(state) });
+  }
+
+  run() {
+    const { directory, location, settings, outbox } = this.context.stores;
+    let permissionKnown = false;
+    let stopped = false;
+    const follow = () => permissionKnown && !stopped && this.follow();
+    this.location.recheck().then(() => {
+      permissionKnown = true;
+      follow();
+    });
+    return [
+      ...[directory, location, settings, outbox].map(store =>
+        store.subscribe(follow),
+      ),
+      this.connection.onFrame(frame => {
+        if (frame.t === 'synced') {
+          this.restate();
+        }
+        if (frame.t === 'synced' || frame.t === 'events') {
+          this.joinOtherTab().catch(noop);
+        }
+      }),
+      () => (stopped = true),
+    ];
+  }
+
+  get current() {
+    return ownDutyOf(this.states, this.shift, this.outbox.items);
+  }
+
+  /** Also takes over reporting from another device. It asks for the permission, and works without. */
+  async goOnDuty(orgId = activeOrgId(this.context)) {
+    await this.askIfWanted(orgId);
+    const seenAt = this.newestChange();
+    this.begin({ orgId, seenAt, sharing: this.sharingIn(orgId) });
+  }
+
+  /** Tracking stops before this returns, whatever the network. */
+  goOffDuty() {
+    const { orgId } = this.current;
+    if (orgId !== null) {
+      const seenAt = this.newestChange();
+      this.setShift(null);
+      this.request(orgId, { onDuty: false, sharing: false, seenAt });
+    }
+  }
+
+  async setSharing(shareLocation: boolean) {
+    this.context.stores.settings.setState({ shareLocation });
+    if (this.shift) {
+      await this.askIfWanted(this.shift.orgId);
+    }
+  }
+
+  setStatus(status: UnitStatus) {
+    const { orgId } = this.current;
+    if (orgId !== null) {
+      const at = new Date(this.context.clock.now()).toISOString();
+      this.outbox.add('setStatus', orgId, { status, at });
+    }
+  }
+
+  private get shift() {
+    return this.context.stores.duty.getState().shift;
+  }
+
+  private get states() {
+    const { byOrg } = this.context.stores.directory.getState();
+    return ownDutyStates(byOrg, ownId(this.context));
+  }
+
+  private get pending() {
+    return itemsFor(this.outbox.items, 'setDuty');
+  }
+
+  private newestChange() {
+    const times = this.states.map(state => state.changedAt);
+    return times.sort().at(-1) ?? null;
+  }
+
+  private reportsHere({ onDuty, deviceId }: DutyState) {
+    return (
+      onDuty && deviceId === this.context.stores.session.getState().deviceId
+    );
+  }
+
+  private wantedIn(orgId: string) {
+    const { settings, directory } = this.context.stores;
+    const policy = directory.getState().byOrg[orgId]?.org.policy;
+    return settings.getState().shareLocation || !!policy?.forceSharingOnDuty;
+  }
+
+  private sharingIn(orgId: string) {
+    const { permission } = this.context.stores.location.getState();
+    return canLocate(permission) && this.wantedIn(orgId);
+  }
+
+  private async askIfWanted(orgId: string) {
+    await this.location.recheck();
+    const { permission } = this.context.stores.location.getState();
+    if (permission === 'unasked' && this.wantedIn(orgId)) {
+      await this.location.requestPermission().catch(noop);
+    }
+  }
+
+  private setShift(shift: Shift | null) {
+    this.context.stores.duty.setState({ shift });
+  }
+
+  private begin(shift: Shift) {
+    const { orgId, sharing, seenAt } = shift;
+    this.setShift(shift);
+    this.request(orgId, { onDuty: true, sharing, seenAt });
+  }
+
+  /** Replaces a change that has not left yet, so that a shift which is over does not flash on the map. */
+  private request(orgId: string, change: OutboxItem<'setDuty'>['payload']) {
+    const outdated = this.outbox.items.filter(
+      item =>
+        !change.onDuty &&
+        item.orgId === orgId &&
+        item.state === 'queued' &&
+        (item.route === 'setDuty' || item.route === 'setStatus'),
+    );
+    this.outbox.add('setDuty', orgId, change);
+    this.outbox.discard(item => outdated.includes(item));
+  }
+
+  /** Ends the shift if someone else has changed the duty, and keeps its sharing true. */
+  private follow() {
+    const { shift } = this;
+    if (!shift) {
+      return;
+    }
+    const { memberships } = this.context.stores.session.getState();
+    const changedElsewhere = this.states.some(
+      state =>
+        state.orgId === shift.orgId &&
+        state.changedAt > (shift.seenAt ?? '') &&
+        !this.reportsHere(state),
+    );
+    const sharing = this.sharingIn(shift.orgId);
+    if (
+      !memberships.some(({ orgId }) => orgId === shift.orgId) ||
+      (changedElsewhere && this.pending.length === 0)
+    ) {
+      this.setShift(null);
+    } else if (sharing !== shift.sharing) {
+      this.begin({ ...shift, sharing });
+    }
+  }
+
+  /** A server restored from a backup has not heard of the shift that its user began here. */
+  private restate() {
+    const { shift } = this;
+    const known = this.states.find(state => state.orgId === shift?.orgId);
+    const forgotten = (known?.changedAt ?? '') < (shift?.seenAt ?? '');
+    if (shift && forgotten && this.pending.length === 0) {
+      this.begin(shift);
+    }
+  }
+
+  /** Browser tabs are one device, so a shift begun in one is the others' too. */
+  private async joinOtherTab() {
+    const unclaimed = () =>
+      !this.shift &&
+      this.pending.length === 0 &&
+      this.states.find(state => this.reportsHere(state));
+    if (unclaimed()) {
+      const saved = await this.context.vault.read<StateOf<'duty'>>('duty');
+      const state = unclaimed();
+      if (state && saved?.shift?.orgId === state.orgId) {
+        this.setShift({ ...saved.shift, seenAt: state.changedAt });
+      }
+    }
+  }
+
+  private confirmed(state: DutyState) {
+    this.keep(state);
+    if (this.shift) {
+      this.setShift({ ...this.shift, seenAt: state.changedAt });
+    }
+  }
+
+  private refused(item: OutboxItem<'setDuty'>) {
+    if (this.pending.at(-1)?.clientId === item.clientId) {
+      this.setShift(null);
+    }
+  }
+
+  /** Takes a reply that has come ahead of its event. */
+  private keep(state: DutyState) {
+    this.context.stores.directory.setState(({ byOrg }) => {
+      const held = byOrg[state.orgId];
+      const { changedAt = '', statusAt = '' } =
+        held?.duties[state.userId] ?? {};
+      if (!held || changedAt + statusAt >= state.changedAt + state.statusAt) {
+        return {};
+      }
+      const duties = { ...held.duties, [state.userId]: state };
+      return { byOrg: { ...byOrg, [state.orgId]: { ...held, duties } } };
+    });
+  }
+}

@@ -1,0 +1,137 @@
+import {
+  countChars,
+  limits,
+  NewMessage,
+  type Message,
+  type NewConversation,
+  type Pin,
+} from '@turnout/contract';
+import { v4 as uuid } from 'uuid';
+import { localError } from '../api/errors';
+import type { PickedFile } from '../device/files';
+import type { PayloadOf } from '../stores/outboxStore';
+import { withMessages } from '../stores/threadsStore';
+import type { Connection } from './connection/connection';
+import { ownId, type Context, type Runner } from './context';
+import type { Dispatcher } from './outbox/dispatcher';
+import { fileKeyOf } from './outbox/fileKey';
+import type { Outbox } from './outbox/outbox';
+
+type Content = Omit<PayloadOf<'sendMessage'>, 'clientId' | 'conversationId'>;
+
+/** Throws, with the limit named, if a file is too large to send. */
+export function checkFileSize({ sizeBytes }: PickedFile) {
+  if (sizeBytes > limits.fileBytes) {
+    throw localError('file_too_large');
+  }
+}
+
+/** Writing messages. Each call resolves once its message is safely stored, and rejects with nothing queued. */
+export class Messages implements Runner {
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    private readonly connection: Connection,
+    dispatcher: Dispatcher,
+  ) {
+    dispatcher.on('sendMessage', { sent: message => this.keep(message) });
+  }
+
+  run() {
+    // The event may come before the reply, or in place of one that was lost.
+    return [
+      this.connection.onFrame(frame => {
+        for (const event of frame.t === 'events' ? frame.events : []) {
+          if (
+            event.type === 'message' &&
+            event.message.senderId === ownId(this.context)
+          ) {
+            this.outbox.remove(event.message.clientId);
+          }
+        }
+      }),
+    ];
+  }
+
+  sendText(conversationId: string, text: string) {
+    return this.send(conversationId, { kind: 'text', text });
+  }
+
+  sendAlert(conversationId: string, text: string) {
+    return this.send(conversationId, { kind: 'alert', text, critical: true });
+  }
+
+  sendPin(conversationId: string, pin: Pin) {
+    return this.send(conversationId, { kind: 'pin', pin });
+  }
+
+  /** A critical alert that shows a place. */
+  sendPinnedAlert(conversationId: string, text: string, pin: Pin) {
+    return this.send(conversationId, {
+      kind: 'pin',
+      text,
+      pin,
+      critical: true,
+    });
+  }
+
+  /** A photo must already be shrunk. */
+  sendFile(
+    conversationId: string,
+    kind: 'photo' | 'file',
+    file: PickedFile,
+    caption = '',
+  ) {
+    const text = caption.trim() || undefined;
+    return this.send(conversationId, { kind, text }, file);
+  }
+
+  private async send(
+    conversationId: string,
+    content: Content,
+    picked?: PickedFile,
+  ) {
+    const { byId, unopened } = this.context.stores.conversations.getState();
+    const conversation = byId[conversationId] ?? unopened[conversationId];
+    if (!conversation) {
+      throw localError('conversation_gone');
+    }
+    const text = content.text?.trim();
+    if (countChars(text ?? '') > limits.textChars) {
+      throw localError('text_too_long');
+    }
+    const clientId = uuid();
+    const payload = { ...content, text, clientId, conversationId };
+    if (!picked && !NewMessage.safeParse(payload).success) {
+      throw localError('unsendable');
+    }
+
+    const me = ownId(this.context);
+    const { orgId, type, agencyIds } = conversation;
+    const memberIds = conversation.memberIds.filter(id => id !== me);
+    const opens: NewConversation | undefined =
+      type === 'group' ? undefined : { type, memberIds, agencyIds };
+    const file = picked && (await this.copy(picked, fileKeyOf(me, clientId)));
+    return this.outbox.add('sendMessage', orgId, payload, {
+      clientId,
+      opens,
+      file,
+    });
+  }
+
+  private async copy(picked: PickedFile, key: string) {
+    checkFileSize(picked);
+    await this.context.device.files.keep(key, picked).catch(() => {
+      throw localError('device_full');
+    });
+    const { name, mime, sizeBytes } = picked;
+    return { name, mime, sizeBytes };
+  }
+
+  private keep(message: Message) {
+    const { conversationId: id } = message;
+    this.context.stores.threads.setState(({ byId }) => ({
+      byId: { ...byId, [id]: withMessages(byId[id], [message]) },
+    }));
+  }
+}

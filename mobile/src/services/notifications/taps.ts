@@ -1,0 +1,42 @@
+import { noop } from 'es-toolkit';
+import type { NotificationTap } from '../../device/push';
+import type { Context, Runner } from '../context';
+
+/** Holds a tap on a notification until navigation is ready for it. */
+export class Taps implements Runner {
+  private readonly seen = new Set<string>();
+
+  constructor(private readonly context: Context) {}
+
+  run() {
+    return [
+      this.context.device.push.onOpen(tap => this.receive(tap).catch(noop)),
+    ];
+  }
+
+  /** The waiting tap's target, once. Its organization is already the active one. */
+  take() {
+    const { notifications } = this.context.stores;
+    const { tap } = notifications.getState();
+    notifications.setState({ tap: null });
+    return tap;
+  }
+
+  private async receive({ tapId, target }: NotificationTap) {
+    const { stores, vault } = this.context;
+    if (this.seen.has(tapId)) {
+      return;
+    }
+    this.seen.add(tapId);
+    // Android reports the tap that once started the app again at a later start.
+    if ((await vault.read('lastTap')) === tapId) {
+      return;
+    }
+    const { memberships } = stores.session.getState();
+    if (memberships.some(({ orgId }) => orgId === target.orgId)) {
+      stores.session.setState({ activeOrgId: target.orgId });
+      stores.notifications.setState({ tap: target });
+    }
+    await vault.write('lastTap', tapId);
+  }
+}

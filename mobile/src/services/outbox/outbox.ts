@@ -1,0 +1,149 @@
+import type { SocketRouteName } from '@turnout/contract';
+import { noop, omit } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
+import { localError } from '../../api/errors';
+import type { OutboxItem, PayloadOf } from '../../stores/outboxStore';
+import { ownId, type Context } from '../context';
+import { placingOf } from './queueRules';
+
+type Extras = Partial<Pick<OutboxItem, 'clientId' | 'opens' | 'file'>>;
+
+const keyOf = (clientId: string) => `outbox:${clientId}`;
+
+const inOrderWritten = (items: OutboxItem[]) =>
+  items.sort((a, b) => a.writtenAt - b.writtenAt);
+
+/** What waits to be sent, one storage key an item. */
+export class Outbox {
+  private lastWrittenAt = 0;
+
+  constructor(private readonly context: Context) {}
+
+  get items() {
+    return this.context.stores.outbox.getState().items;
+  }
+
+  /** Everyone's, since an outbox waits for a user whom the server signed out. */
+  stored() {
+    return this.context.vault.readAll<OutboxItem>(keyOf(''));
+  }
+
+  async load() {
+    const items = (await this.stored())
+      .filter(item => item.userId === ownId(this.context))
+      .map((item): OutboxItem =>
+        item.state === 'sending' ? { ...item, state: 'queued' } : item,
+      );
+    this.context.stores.outbox.setState({ items: inOrderWritten(items) });
+    this.lastWrittenAt = items.at(-1)?.writtenAt ?? 0;
+  }
+
+  /**
+   * Stores an item and then queues it. A message that cannot be stored is refused, so
+   * that its draft stays; anything else, a mayday above all, is sent from memory.
+   */
+  async add<Name extends SocketRouteName>(
+    route: Name,
+    orgId: string,
+    payload: PayloadOf<Name>,
+    extras: Extras = {},
+  ) {
+    const item: OutboxItem = {
+      clientId: uuid(),
+      userId: ownId(this.context),
+      orgId,
+      route,
+      payload,
+      priority: placingOf({ route, payload }).lane,
+      writtenAt: this.stamp(),
+      state: 'queued',
+      attempts: 0,
+      nextTryAt: 0,
+      tried: false,
+      ...extras,
+    };
+    const storing = this.store(item);
+    if (route === 'sendMessage') {
+      await storing.catch(() => Promise.reject(localError('device_full')));
+    } else {
+      storing.catch(noop);
+    }
+    if (item.userId === ownId(this.context)) {
+      this.context.stores.outbox.setState(({ items }) => ({
+        items: inOrderWritten([...items, item]),
+      }));
+    }
+    return item;
+  }
+
+  /** The change holds in memory even if it cannot be stored. */
+  async update(clientId: string, change: Partial<OutboxItem>) {
+    const held = this.items.find(item => item.clientId === clientId);
+    if (held) {
+      const next = { ...held, ...change };
+      const storing = this.store(next).catch(noop);
+      this.context.stores.outbox.setState(({ items }) => ({
+        items: inOrderWritten(items.map(item => (item === held ? next : item))),
+      }));
+      await storing;
+    }
+  }
+
+  /** Sends a failed message again, as if it were written now. */
+  retry(clientId: string) {
+    return this.update(clientId, {
+      state: 'queued',
+      attempts: 0,
+      nextTryAt: 0,
+      failure: undefined,
+      writtenAt: this.stamp(),
+    });
+  }
+
+  /** Lets one photo or file go on a constrained or metered network. */
+  sendNow(clientId: string) {
+    return this.update(clientId, { sendNow: true, nextTryAt: 0 });
+  }
+
+  /** Deletes a failed message, cancels an upload, or withdraws what is still queued. */
+  remove(clientId: string) {
+    return this.discard(item => item.clientId === clientId);
+  }
+
+  async discard(matches: (item: OutboxItem) => boolean) {
+    const { stores, vault } = this.context;
+    const ids = this.items.filter(matches).map(item => item.clientId);
+    if (ids.length > 0) {
+      const removals = ids.map(id => vault.remove(keyOf(id)));
+      stores.outbox.setState(({ items, progress }) => ({
+        items: items.filter(item => !ids.includes(item.clientId)),
+        progress: omit(progress, ids),
+      }));
+      await Promise.allSettled(removals);
+    }
+  }
+
+  /**
+   * Moves items that a wrong clock dated in the future back to the present, in order.
+   * The server would cap each at its arrival, and so lose the order they were written in.
+   */
+  redate() {
+    const now = this.context.clock.now();
+    const excess = (this.items.at(-1)?.writtenAt ?? 0) - now;
+    if (excess > 0) {
+      for (const { clientId, writtenAt } of this.items) {
+        this.update(clientId, { writtenAt: writtenAt - excess });
+      }
+    }
+    this.lastWrittenAt = Math.min(this.lastWrittenAt, now);
+  }
+
+  private store(item: OutboxItem) {
+    return this.context.vault.write(keyOf(item.clientId), item);
+  }
+
+  private stamp() {
+    const now = this.context.clock.now();
+    return (this.lastWrittenAt = Math.max(now, this.lastWrittenAt + 1));
+  }
+}

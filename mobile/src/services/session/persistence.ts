@@ -1,0 +1,165 @@
+import { isOpenFor, type UnitFix } from '@turnout/contract';
+import { noop, pick, pickBy } from 'es-toolkit';
+import type { StateOf } from '../../stores';
+import { newestOf } from '../../stores/threadsStore';
+import type { SavedClock } from '../clock';
+import type { Context, Runner } from '../context';
+import { Timer } from '../timer';
+
+const sessionFields = [
+  'user',
+  'deviceId',
+  'memberships',
+  'activeOrgId',
+] as const;
+
+export type SavedSession = Pick<
+  StateOf<'session'>,
+  (typeof sessionFields)[number]
+>;
+
+/** Saved as one, so that the cursors in the directory are true of all the rest. */
+type Cache = {
+  [Name in 'directory' | 'conversations' | 'threads' | 'alerts']: StateOf<Name>;
+};
+
+interface SavedPositions {
+  orgId: string | null;
+  fixes: UnitFix[];
+}
+
+const keptThreads = 30;
+const keptMessages = 50;
+const closedAlertKeptMs = 24 * 3600_000;
+const waitMs = { drafts: 300, cache: 2000, positions: 10_000 };
+
+/** Keeps the stores on the device, so that the app opens with no network. The outbox stores itself. */
+export class Persistence implements Runner {
+  private readonly timers = {
+    drafts: new Timer(),
+    cache: new Timer(),
+    positions: new Timer(),
+  };
+
+  constructor(private readonly context: Context) {}
+
+  /** What applies whoever is signed in. */
+  async loadSettings() {
+    const { stores, vault } = this.context;
+    stores.settings.setState((await vault.read('settings')) ?? {});
+    return stores.settings.subscribe(settings => {
+      vault.write('settings', settings).catch(noop);
+    });
+  }
+
+  async load() {
+    const { stores, vault, clock } = this.context;
+    const [savedClock, duty, drafts, cache, positions] = await Promise.all([
+      vault.read<SavedClock>('clock'),
+      vault.read<StateOf<'duty'>>('duty'),
+      vault.read<StateOf<'drafts'>>('drafts'),
+      vault.readLarge<Cache>('cache'),
+      vault.readLarge<SavedPositions>('positions'),
+    ]);
+    if (savedClock) {
+      clock.restore(savedClock);
+    }
+    stores.duty.setState(duty ?? {});
+    stores.drafts.setState(drafts ?? {});
+    stores.directory.setState(cache?.directory ?? {});
+    stores.conversations.setState(cache?.conversations ?? {});
+    stores.threads.setState(cache?.threads ?? {});
+    stores.alerts.setState(cache?.alerts ?? {});
+    stores.positions.setState({
+      orgId: positions?.orgId ?? null,
+      fixes: new Map(positions?.fixes.map(fix => [fix.slot, fix])),
+    });
+  }
+
+  run() {
+    const { stores, vault } = this.context;
+    const later = (part: keyof typeof waitMs) => () => {
+      if (!this.timers[part].pending) {
+        this.timers[part].set(waitMs[part], () => this.save(part));
+      }
+    };
+    return [
+      stores.session.subscribe(session => {
+        vault.write('session', pick(session, sessionFields)).catch(noop);
+      }),
+      stores.duty.subscribe(duty => {
+        vault.write('duty', duty).catch(noop);
+      }),
+      stores.drafts.subscribe(later('drafts')),
+      stores.positions.subscribe(later('positions')),
+      stores.directory.subscribe(later('cache')),
+      stores.conversations.subscribe(later('cache')),
+      stores.threads.subscribe(later('cache')),
+      stores.alerts.subscribe(later('cache')),
+      stores.connection.subscribe((now, before) => {
+        if (before.active && !now.active) {
+          this.flush();
+        }
+      }),
+      () => Object.values(this.timers).forEach(timer => timer.clear()),
+    ];
+  }
+
+  flush() {
+    for (const part of ['drafts', 'cache', 'positions'] as const) {
+      if (this.timers[part].pending) {
+        this.timers[part].clear();
+        this.save(part);
+      }
+    }
+  }
+
+  erase() {
+    return this.context.vault.removeAll([
+      'session',
+      'clock',
+      'duty',
+      ...Object.keys(waitMs),
+    ]);
+  }
+
+  /** A failed write leaves the earlier copy, from which the app catches up. */
+  private save(part: keyof typeof waitMs) {
+    const { stores, vault, clock } = this.context;
+    if (part === 'drafts') {
+      vault.write(part, stores.drafts.getState()).catch(noop);
+      return;
+    }
+    const value = part === 'cache' ? this.cache() : this.positions();
+    vault.writeLarge(part, value).catch(noop);
+    vault.write('clock', clock.save()).catch(noop);
+  }
+
+  private positions(): SavedPositions {
+    const { orgId, fixes } = this.context.stores.positions.getState();
+    return { orgId, fixes: [...fixes.values()] };
+  }
+
+  private cache(): Cache {
+    const { stores, clock } = this.context;
+    const conversations = stores.conversations.getState();
+    const activity = (id: string) =>
+      Date.parse(conversations.byId[id]?.lastMessageAt ?? '') || 0;
+    const threads = Object.entries(stores.threads.getState().byId)
+      .sort(([a], [b]) => activity(b) - activity(a))
+      .slice(0, keptThreads)
+      .map(([id, thread]) => [id, newestOf(thread, keptMessages)] as const);
+    const alerts = pickBy(
+      stores.alerts.getState().byId,
+      alert =>
+        isOpenFor(alert) ||
+        clock.now() - Date.parse(alert.sentAt) < closedAlertKeptMs,
+    ) as Cache['alerts']['byId'];
+    return {
+      directory: stores.directory.getState(),
+      conversations,
+      threads: { byId: Object.fromEntries(threads) },
+      alerts: { byId: alerts, testing: false },
+    };
+  }
+}

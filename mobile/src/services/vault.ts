@@ -1,0 +1,86 @@
+import { noop, range } from 'es-toolkit';
+import type { KeyValueStorage } from '../device/storage';
+
+/** The version of all that the app stores. A release that changes a shape migrates from this prefix. */
+const prefix = 'v1:';
+
+// Android reads no row larger than about 2 MB.
+const partChars = 400_000;
+
+/** JSON in the device's storage. Operations run in the order asked. */
+export class Vault {
+  private last: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  async read<Value>(name: string): Promise<Value | undefined> {
+    const [value] = await this.inTurn(() => this.parse<Value>([prefix + name]));
+    return value;
+  }
+
+  readAll<Value>(start: string): Promise<Value[]> {
+    return this.inTurn(async () => this.parse(await this.keysUnder([start])));
+  }
+
+  write(name: string, value: unknown): Promise<void> {
+    const entry = { [prefix + name]: JSON.stringify(value) };
+    return this.inTurn(() => this.storage.setMany(entry));
+  }
+
+  /** For a value of any size. It is written whole or not at all. */
+  writeLarge(name: string, value: unknown): Promise<void> {
+    const json = JSON.stringify(value);
+    const parts = range(0, json.length, partChars).map(start =>
+      // Quoting escapes the half of a surrogate pair that a cut may leave.
+      JSON.stringify(json.slice(start, start + partChars)),
+    );
+    return this.inTurn(async () => {
+      const old = await this.keysUnder([`${name}:`]);
+      await this.storage.setMany(
+        Object.fromEntries([
+          ...old.map(key => [key, '""']),
+          ...parts.map((part, n) => [`${prefix}${name}:${1000 + n}`, part]),
+        ]),
+      );
+    });
+  }
+
+  async readLarge<Value>(name: string): Promise<Value | undefined> {
+    const json = (await this.readAll<string>(`${name}:`)).join('');
+    return json ? (JSON.parse(json) as Value) : undefined;
+  }
+
+  remove(name: string): Promise<void> {
+    return this.inTurn(() => this.storage.removeMany([prefix + name]));
+  }
+
+  removeAll(starts: string[]): Promise<void> {
+    return this.inTurn(async () =>
+      this.storage.removeMany(await this.keysUnder(starts)),
+    );
+  }
+
+  async settled(): Promise<void> {
+    await this.last;
+  }
+
+  private async keysUnder(starts: string[]) {
+    const keys = await this.storage.keys();
+    return keys
+      .filter(key => starts.some(start => key.startsWith(prefix + start)))
+      .sort();
+  }
+
+  private async parse<Value>(keys: string[]): Promise<Value[]> {
+    const found = await this.storage.getMany(keys);
+    return keys.flatMap(key =>
+      found[key] ? [JSON.parse(found[key]) as Value] : [],
+    );
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.last.then(work);
+    this.last = result.catch(noop);
+    return result;
+  }
+}

@@ -1,0 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface PresenceState {
+  /** The conversation on screen. */
+  viewing: string | null;
+  /** By conversation, the ids of those who are typing. */
+  typing: Record<string, string[]>;
+  /** By conversation and user, the `seq` that they have read up to. */
+  receipts: Record<string, Record<string, number>>;
+}
+
+export const createPresenceStore = () =>
+  createStore<PresenceState>(() => ({
+    viewing: null,
+    typing: {},
+    receipts: {},
+  }));

@@ -1,0 +1,38 @@
+import type { ErrorReply, Membership, User } from '@turnout/contract';
+import { createStore } from 'zustand/vanilla';
+
+/** Something that happened away from the screen, to be told once. */
+export type Notice =
+  | { kind: 'signedOut' }
+  | { kind: 'removed'; orgName: string }
+  | { kind: 'refused'; error: ErrorReply };
+
+export interface SessionState {
+  phase: 'loading' | 'signedOut' | 'signedIn';
+  user: User | null;
+  deviceId: string | null;
+  memberships: Membership[];
+  activeOrgId: string | null;
+  notice: Notice | null;
+}
+
+export const createSessionStore = () =>
+  createStore<SessionState>(() => ({
+    phase: 'loading',
+    user: null,
+    deviceId: null,
+    memberships: [],
+    activeOrgId: null,
+    notice: null,
+  }));
+
+/** Keeps the active organization among the memberships. */
+export const withMemberships = (
+  memberships: Membership[],
+  wantedOrgId: string | null,
+) => ({
+  memberships,
+  activeOrgId:
+    (memberships.find(m => m.orgId === wantedOrgId) ?? memberships[0])?.orgId ??
+    null,
+});

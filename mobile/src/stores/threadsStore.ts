@@ -1,0 +1,43 @@
+import { compareMessages, type Message } from '@turnout/contract';
+import { uniqBy } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+/** The part of a conversation's history that the device holds. */
+export interface Thread {
+  /** Oldest first. */
+  messages: Message[];
+  /** Whether the newest page has been fetched. Events keep it whole from then on. */
+  loaded: boolean;
+  /** The message before which the next page lies; null when there is none. */
+  olderThan: string | null;
+}
+
+export const emptyThread: Thread = {
+  messages: [],
+  loaded: false,
+  olderThan: null,
+};
+
+export const createThreadsStore = () =>
+  createStore<{ byId: Record<string, Thread> }>(() => ({ byId: {} }));
+
+export const withMessages = (
+  thread: Thread | undefined,
+  messages: Message[],
+): Thread => ({
+  ...(thread ?? emptyThread),
+  messages: uniqBy(
+    [...(thread?.messages ?? []), ...messages],
+    message => message.id,
+  ).sort(compareMessages),
+});
+
+/** Its newest messages, with paging set to fetch the rest again. */
+export function newestOf(thread: Thread, count: number): Thread {
+  if (thread.messages.length <= count) {
+    return thread;
+  }
+  const messages = thread.messages.slice(-count);
+  const edge = messages.find(m => m.id === thread.olderThan) ?? messages[0];
+  return { ...thread, messages, olderThan: edge?.id ?? null };
+}
