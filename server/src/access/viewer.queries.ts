@@ -1,0 +1,78 @@
+import { seesMap } from '@turnout/contract';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { alias, union } from 'drizzle-orm/pg-core';
+import { conversationMembers as seats } from '../conversations/conversations.tables';
+import type { Queryable } from '../database/database';
+import { headColumns } from '../events/events.queries';
+import type { Head } from '../events/stored-event';
+import { isActive, membershipOf, memberships } from '../members/members.tables';
+import { messages } from '../messages/messages.tables';
+import { organizations } from '../orgs/orgs.tables';
+import type { Viewer } from './viewer';
+
+export interface Standing {
+  viewer: Viewer;
+  /** The event at which the viewer was read. */
+  asOf: Head;
+  /** A cursor before this event was gathered under other rights. */
+  rightsSeq: number;
+}
+
+const seatsOf = (orgId: string, userId: string) =>
+  and(eq(seats.orgId, orgId), eq(seats.userId, userId));
+
+/** Those in a guest's conversations, and those who left messages there for the guest to read. */
+async function readPeers(db: Queryable, orgId: string, userId: string) {
+  const others = alias(seats, 'others');
+  const rows = await union(
+    db
+      .select({ id: others.userId })
+      .from(seats)
+      .innerJoin(others, eq(others.conversationId, seats.conversationId))
+      .where(seatsOf(orgId, userId)),
+    db
+      .select({ id: messages.senderId })
+      .from(seats)
+      .innerJoin(messages, eq(messages.conversationId, seats.conversationId))
+      .where(and(seatsOf(orgId, userId), gt(messages.place, seats.joinedSeq))),
+  );
+  return new Set([userId, ...rows.map(({ id }) => id)]);
+}
+
+/** Null for someone who is not an active member. */
+export async function readStanding(
+  db: Queryable,
+  orgId: string,
+  userId: string,
+): Promise<Standing | null> {
+  // One statement, so that the rights and the head are of the same moment.
+  const [row] = await db
+    .select({
+      role: memberships.role,
+      slot: memberships.slot,
+      rightsSeq: memberships.rightsSeq,
+      policy: organizations.policy,
+      asOf: headColumns,
+      joined: sql<Record<string, number> | null>`(
+        select json_object_agg(${seats.conversationId}, ${seats.joinedSeq})
+        from ${seats} where ${seatsOf(orgId, userId)})`,
+    })
+    .from(memberships)
+    .innerJoin(organizations, eq(organizations.id, memberships.orgId))
+    .where(and(membershipOf(orgId, userId), isActive));
+  if (!row) {
+    return null;
+  }
+  const { role, slot, rightsSeq, asOf } = row;
+  const hasMap = seesMap(role, row.policy);
+  const viewer: Viewer = {
+    orgId,
+    userId,
+    role,
+    slot,
+    seesMap: hasMap,
+    conversations: new Map(Object.entries(row.joined ?? {})),
+    peers: hasMap ? null : await readPeers(db, orgId, userId),
+  };
+  return { viewer, asOf, rightsSeq };
+}

@@ -1,0 +1,32 @@
+import { Controller } from '@nestjs/common';
+import { routes, type InputOf, type Routes } from '@turnout/contract';
+import type { OrgActor } from '../access/actor';
+import { Database } from '../database/database';
+import { readDuty } from '../duty/duty.queries';
+import { Caller, Input, Serve } from '../http/serve';
+import { refusalOfFix } from './fix-checks';
+import { PositionsService } from './positions.service';
+
+@Controller()
+export class PositionsController {
+  constructor(
+    private readonly db: Database,
+    private readonly positions: PositionsService,
+  ) {}
+
+  /** A fix that only lost to a newer one is no error. */
+  @Serve(routes.reportFix)
+  async reportFix(
+    @Caller() actor: OrgActor,
+    @Input() { body }: InputOf<Routes['reportFix']>,
+  ) {
+    if (await this.positions.report(actor, actor.orgId, body)) {
+      return;
+    }
+    const duty = await readDuty(this.db, actor.orgId, actor.userId);
+    const refusal = refusalOfFix(duty, actor.deviceId);
+    if (refusal) {
+      throw refusal;
+    }
+  }
+}

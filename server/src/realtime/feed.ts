@@ -1,0 +1,200 @@
+import type { Cursor, SyncFrame } from '@turnout/contract';
+import { alertFor } from '../access/alert-access';
+import { outdates, updateViewer, type Viewer } from '../access/viewer';
+import { readStanding, type Standing } from '../access/viewer.queries';
+import type { Database } from '../database/database';
+import type { EventBatch } from '../events/event-batch';
+import type { EventStream } from '../events/event-stream';
+import { isInHistory } from '../events/events.queries';
+import type { Follower, OrgChannel } from '../events/org-channel';
+import {
+  isSameHead,
+  type Head,
+  type StoredEvent,
+} from '../events/stored-event';
+import type { Outlet } from './outlet';
+import { Packet } from './packet';
+import { livePacket, readReplayPage, visibleTo } from './replay';
+import { canResume, parts, readSnapshotPage } from './snapshot';
+
+export type AlertPacket = Packet<Extract<SyncFrame, { t: 'alert' }>>;
+
+export interface FeedHost {
+  readonly db: Database;
+  readonly stream: EventStream;
+  readonly userId: string;
+  readonly outlet: Outlet;
+  sendAlert(packet: AlertPacket): void;
+  /** The feed has fallen behind, and needs `advance` to be called when there is room. */
+  onBehind(): void;
+  /** The feed has stopped, because what it was sending no longer holds. */
+  onOutdated(feed: Feed): void;
+}
+
+/** A client that sees none of this many events is told the cursor anyway, to keep its next replay short. */
+const mostUnseenEvents = 500;
+
+/**
+ * One organization on its way to one client. It is `live` while the client keeps
+ * up. Otherwise it holds only a cursor, and reads on from the tables.
+ */
+export class Feed implements Follower {
+  state: 'opening' | 'behind' | 'live' | 'stopped' = 'opening';
+  readonly channel: OrgChannel;
+  private standing: Standing | null = null;
+  /** What happened while the standing was being read. */
+  private readonly early: EventBatch[] = [];
+  private cursor: Cursor;
+  private toldSeq = 0;
+
+  constructor(
+    private readonly host: FeedHost,
+    readonly orgId: string,
+    recent: Head,
+  ) {
+    this.channel = host.stream.follow(orgId, recent, this);
+    this.cursor = { ...recent, page: parts.head };
+  }
+
+  get viewer(): Viewer | undefined {
+    return this.standing?.viewer;
+  }
+
+  /** Whether all that the client holds of the organization is about to be replaced. */
+  get startsOver(): boolean {
+    return this.cursor.page === parts.head;
+  }
+
+  /** Reads the person's rights, and chooses between replay and a snapshot. */
+  async open(held: Cursor | null | undefined): Promise<void> {
+    const { db, userId } = this.host;
+    const standing = await readStanding(db, this.orgId, userId);
+    if (!standing || this.state === 'stopped') {
+      return this.expire();
+    }
+    this.standing = standing;
+    this.early.splice(0).forEach(batch => this.onUrgent(batch));
+
+    const { asOf, rightsSeq } = standing;
+    const resumes =
+      held &&
+      canResume(held) &&
+      held.seq >= rightsSeq &&
+      held.seq <= asOf.seq &&
+      (isSameHead(held, asOf) || (await isInHistory(db, this.orgId, held)));
+    this.cursor = resumes ? held : { ...asOf, page: parts.head };
+    this.toldSeq = this.cursor.seq;
+    if (!isSameHead(asOf, this.channel.head)) {
+      await this.channel.catchUp();
+    }
+  }
+
+  start(): void {
+    if (this.state === 'opening') {
+      this.moveTo(this.cursor);
+    }
+  }
+
+  /** Sends the next page of the snapshot or of the missed events. */
+  async advance(room: number): Promise<void> {
+    const { viewer, cursor, channel, host } = this;
+    if (!viewer) {
+      return;
+    }
+    // Events go ahead of the unit list, which can take minutes on a slow link.
+    const replays =
+      cursor.seq < channel.head.seq &&
+      (cursor.page ?? parts.members).startsWith(parts.members);
+    const packet = await (replays
+      ? readReplayPage(host.db, viewer, cursor, channel.head.seq, room)
+      : readSnapshotPage(host.db, viewer, cursor, room));
+    if (!packet || this.state === 'stopped') {
+      return this.expire();
+    }
+    const { frame } = packet;
+    const count = frame.t === 'events' ? frame.events.length : 1;
+    this.moveTo(frame.cursor);
+    if (this.isWorthSending(count, frame.cursor)) {
+      this.toldSeq = frame.cursor.seq;
+      host.outlet.send(packet);
+    }
+  }
+
+  stop(): void {
+    this.state = 'stopped';
+    this.standing = null;
+    this.host.stream.unfollow(this.orgId, this);
+  }
+
+  /** Rights change and alerts go out at once, however far behind the cursor is. */
+  onUrgent(batch: EventBatch): void {
+    if (!this.standing) {
+      this.early.push(batch);
+      return;
+    }
+    const { viewer, asOf } = this.standing;
+    for (const stored of batch.concerning(viewer.userId)) {
+      if (stored.seq > asOf.seq) {
+        if (outdates(viewer, stored)) {
+          return this.expire();
+        }
+        updateViewer(viewer, stored);
+        this.sendAnyAlert(viewer, batch, stored);
+      }
+    }
+  }
+
+  onEvents(batch: EventBatch): void {
+    const { viewer, host } = this;
+    if (this.state !== 'live' || !viewer) {
+      return;
+    }
+    const visible = visibleTo(viewer, batch.concerning(viewer.userId));
+    if (this.isWorthSending(visible.length, batch.head)) {
+      const room = host.outlet.roomForEvents();
+      const packet = room > 0 && livePacket(this.orgId, batch, visible);
+      if (!packet || (packet.bytes.length > room && visible.length > 1)) {
+        this.state = 'behind';
+        return host.onBehind();
+      }
+      this.toldSeq = batch.head.seq;
+      host.outlet.send(packet);
+    }
+    this.cursor = batch.head;
+  }
+
+  onReset(): void {
+    this.expire();
+  }
+
+  private isWorthSending(count: number, { seq }: Head) {
+    return count > 0 || seq - this.toldSeq >= mostUnseenEvents;
+  }
+
+  private moveTo(cursor: Cursor) {
+    this.cursor = cursor;
+    this.state =
+      cursor.page || cursor.seq < this.channel.head.seq ? 'behind' : 'live';
+  }
+
+  private sendAnyAlert(viewer: Viewer, batch: EventBatch, stored: StoredEvent) {
+    const { event, scope, seq } = stored;
+    const alert =
+      event.type === 'alert_opened' &&
+      scope?.alert &&
+      alertFor(viewer, event.alert, scope.alert);
+    if (alert) {
+      const key = `alert ${seq} ${alert.addressed} ${alert.tally === null}`;
+      this.host.sendAlert(
+        batch.shared(key, () => new Packet({ t: 'alert', alert })),
+      );
+    }
+  }
+
+  private expire() {
+    if (this.state !== 'stopped') {
+      this.stop();
+      this.host.onOutdated(this);
+    }
+  }
+}

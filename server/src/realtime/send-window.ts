@@ -1,0 +1,119 @@
+/** How much of the link's time the unconfirmed bytes may take. An alert waits no longer. */
+const targetMs = 450;
+const initialBytes = 200;
+const leastBytes = 100;
+const mostBytes = 256 * 1024;
+/** What WebSocket and TLS add to a frame. */
+const framingBytes = 26;
+/** A fast link that keeps carrying data is checked this often, in case it has turned slow. */
+const check = { everyMs: 3000, afterBytes: 1000 };
+/** A link whose round trip is this long may be slow, and is worth measuring well. */
+const farMs = 200;
+const probesPerLink = 3;
+
+interface Question {
+  sentAt: number;
+  /** All bytes sent, up to and including the frame that asked. */
+  upTo: number;
+  /** How many of them the link had to carry back to back. */
+  burst: number;
+}
+
+/**
+ * Decides how much may be on its way to one client. The kernel takes minutes of
+ * a slow link's data without complaint, so only the client's confirmations can
+ * tell: the time that one takes beyond the least round trip is the time that
+ * the link spent carrying those bytes. Times are in milliseconds.
+ */
+export class SendWindow {
+  private size = initialBytes;
+  private readonly questions: Question[] = [];
+  private sent = 0;
+  private confirmed = 0;
+  private asked = { upTo: 0, at: -Infinity };
+  private eventsUpTo = 0;
+  private burst = { bytes: 0, at: 0 };
+  private leastRoundTrip = Infinity;
+  private probes = 0;
+
+  get unconfirmed(): number {
+    return this.sent - this.confirmed;
+  }
+
+  /** The bytes that the next frame may hold, or 0 to wait for a confirmation. */
+  room(now: number): number {
+    const free = this.size - this.unconfirmed - framingBytes;
+    if (this.questions.length === 0) {
+      return Math.max(free, 1);
+    }
+    return free < initialBytes || this.isOverdue(now) ? 0 : free;
+  }
+
+  /** One live event need not wait a round trip for positions or pages to be confirmed. */
+  roomForEvents(now: number): number {
+    return this.eventsUpTo <= this.confirmed ? this.size : this.room(now);
+  }
+
+  /** Whether a tiny frame should go first, to time the link while it is empty. */
+  takeProbe(): boolean {
+    const isFar = this.leastRoundTrip > farMs && this.leastRoundTrip < Infinity;
+    return (
+      isFar && this.questions.length === 0 && ++this.probes <= probesPerLink
+    );
+  }
+
+  /** Counts a frame as sent, and returns whether it must ask for a confirmation. */
+  onSend(bytes: number, kind: 'probe' | 'events' | 'other', now: number) {
+    const drained = ((now - this.burst.at) * this.size) / targetMs;
+    const size = bytes + framingBytes;
+    this.burst.bytes = Math.max(0, this.burst.bytes - drained) + size;
+    this.burst.at = now;
+    this.sent += size;
+    if (kind === 'events') {
+      this.eventsUpTo = this.sent;
+    }
+
+    const unasked = this.sent - this.asked.upTo;
+    const asks =
+      kind === 'probe' ||
+      this.asked.upTo === 0 ||
+      unasked >= this.size / 2 ||
+      (unasked >= check.afterBytes && now - this.asked.at >= check.everyMs);
+    if (asks) {
+      const { sent: upTo, burst } = this;
+      this.questions.push({ sentAt: now, upTo, burst: burst.bytes });
+      this.asked = { upTo, at: now };
+    }
+    return asks;
+  }
+
+  /** False if nothing was waiting to be confirmed. */
+  onConfirm(now: number): boolean {
+    const question = this.questions.shift();
+    if (!question) {
+      return false;
+    }
+    this.confirmed = question.upTo;
+    this.resize(question.burst, Math.max(now - question.sentAt, 1));
+    return true;
+  }
+
+  private resize(burst: number, delay: number) {
+    this.leastRoundTrip = Math.min(this.leastRoundTrip, delay);
+    const carrying = delay - this.leastRoundTrip;
+    const measured = (burst * targetMs) / carrying;
+    // Jitter can make a measurement far too high. So the window at most doubles
+    // on what was really sent, unless even the whole round trip proves more.
+    const trusted = burst * Math.max(2, targetMs / delay);
+    const size =
+      carrying > targetMs
+        ? Math.min(this.size, measured)
+        : Math.max(this.size, Math.min(measured, trusted));
+    this.size = Math.round(Math.min(Math.max(size, leastBytes), mostBytes));
+  }
+
+  private isOverdue(now: number) {
+    const sentAt = this.questions[0]?.sentAt ?? now;
+    return now - sentAt > this.leastRoundTrip + 2 * targetMs;
+  }
+}

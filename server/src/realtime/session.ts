@@ -1,0 +1,218 @@
+import type { Resume, Watch } from '@turnout/contract';
+import type { Actor } from '../access/actor';
+import { openAlertsFor } from '../alerts/alert-views';
+import type { Database } from '../database/database';
+import type { EventStream } from '../events/event-stream';
+import type { PositionBoards } from '../positions/position-boards';
+import { Feed, type AlertPacket, type FeedHost } from './feed';
+import { HeldAlerts } from './held-alerts';
+import { MapWatcher, type MapHost } from './map-watcher';
+import type { Outlet } from './outlet';
+import { Packet } from './packet';
+import { readOwnHeads } from './realtime.queries';
+
+const synced = new Packet({ t: 'synced' });
+
+/**
+ * Brings one client up to date and keeps it there, over a socket or for the
+ * length of one poll. It decides what goes next whenever the outlet has room.
+ */
+export class Session implements FeedHost, MapHost {
+  readonly feeds = new Map<string, Feed>();
+  readonly userId: string;
+  lowBandwidth: boolean;
+  private readonly alerts: HeldAlerts;
+  private readonly heldOrgIds: Set<string>;
+  /** What goes before any feed's pages, and what goes once all have caught up. */
+  private readonly first: Packet[] = [];
+  private last: Packet[] = [];
+  private watch: Watch | null = null;
+  private watcher: MapWatcher | null = null;
+  private refreshed: Promise<void> = Promise.resolve();
+  private refreshes = 0;
+  private reading = false;
+  private closed = false;
+
+  constructor(
+    readonly db: Database,
+    readonly stream: EventStream,
+    readonly boards: PositionBoards,
+    readonly actor: Actor,
+    /** Null once it has been answered. */
+    private resume: Resume | null,
+    readonly outlet: Outlet,
+  ) {
+    this.userId = actor.userId;
+    this.lowBandwidth = resume?.lowBandwidth ?? false;
+    this.alerts = new HeldAlerts(resume?.alertIds ?? []);
+    this.heldOrgIds = new Set(Object.keys(resume?.cursors ?? {}));
+  }
+
+  /** Starts a feed for each membership that has none. A failure goes to the outlet. */
+  refresh(): Promise<void> {
+    this.refreshes++;
+    this.refreshed = this.refreshed
+      .then(() => this.openFeeds())
+      .catch((error: unknown) => this.fail(error))
+      .finally(() => {
+        this.refreshes--;
+        this.pump();
+      });
+    return this.refreshed;
+  }
+
+  setWatch(watch: Watch | null): void {
+    this.watch = watch;
+    if (watch && watch.orgId === this.watcher?.watch.orgId) {
+      this.watcher.update(watch);
+    } else {
+      this.stopWatching();
+    }
+    this.pump();
+  }
+
+  /** Sends what is waiting, for as long as there is room. */
+  pump(): void {
+    this.startWatching();
+    while (!this.closed && this.sendNext(this.outlet.room())) {}
+  }
+
+  fail(error: unknown): void {
+    if (!this.closed) {
+      this.close();
+      this.outlet.fail(error);
+    }
+  }
+
+  close(): void {
+    this.closed = true;
+    this.stopWatching();
+    this.feeds.forEach(feed => feed.stop());
+    this.feeds.clear();
+  }
+
+  isSynced(): boolean {
+    return this.first.length + this.last.length === 0 && !this.feedBehind();
+  }
+
+  sendAlert(packet: AlertPacket): void {
+    this.alerts.add(packet.frame.alert.id);
+    this.outlet.send(packet);
+  }
+
+  onBehind(): void {
+    this.pump();
+  }
+
+  onOutdated({ orgId }: Feed): void {
+    this.feeds.delete(orgId);
+    if (orgId === this.watch?.orgId) {
+      this.stopWatching();
+    }
+    void this.refresh();
+  }
+
+  private async openFeeds() {
+    const { db, resume } = this;
+    const heads = await readOwnHeads(db, this.actor.deviceId);
+    const added = [...heads].filter(([orgId]) => !this.feeds.has(orgId));
+    const lost = [...this.heldOrgIds].filter(
+      orgId => !heads.has(orgId) && !this.feeds.has(orgId),
+    );
+    if (this.closed || (!resume && added.length + lost.length === 0)) {
+      return;
+    }
+    this.resume = null;
+    const feeds = added.map(([orgId, head]) => new Feed(this, orgId, head));
+    for (const feed of feeds) {
+      this.feeds.set(feed.orgId, feed);
+      this.heldOrgIds.add(feed.orgId);
+    }
+    await Promise.all(feeds.map(f => f.open(resume?.cursors[f.orgId])));
+    // Read after the cursors are fixed, so that every later change reaches the client as an event.
+    await this.sendOpenAlerts(feeds, resume !== null);
+
+    lost.forEach(orgId => this.heldOrgIds.delete(orgId));
+    this.last = [
+      ...this.last.filter(
+        ({ frame }) => frame.t === 'removed' && !heads.has(frame.orgId),
+      ),
+      ...lost.map(orgId => new Packet({ t: 'removed', orgId })),
+      synced,
+    ];
+    feeds.forEach(feed => feed.start());
+  }
+
+  private async sendOpenAlerts(opened: Feed[], greets: boolean) {
+    const feedOf = (orgId: string) =>
+      opened.find(feed => feed.orgId === orgId && feed.state !== 'stopped');
+    const { urgent, others, closedAlertIds } = await this.alerts.reconcile(
+      () => openAlertsFor(this.db, this.userId),
+      orgId => feedOf(orgId)?.startsOver ?? false,
+    );
+    if (this.closed) {
+      return;
+    }
+    urgent.forEach(packet => this.outlet.send(packet));
+    if (greets || closedAlertIds.length > 0) {
+      const now = Date.now();
+      this.outlet.send(new Packet({ t: 'welcome', now, closedAlertIds }));
+    }
+    this.first.push(...others);
+  }
+
+  /** False if nothing more can go until there is room, or a read has finished. */
+  private sendNext(room: number): boolean {
+    if (room === 0) {
+      return false;
+    }
+    if (this.isSynced()) {
+      return this.watcher?.sendOwed(room) ?? false;
+    }
+    if (this.watcher?.sendSelected()) {
+      return true;
+    }
+    const feed = this.feedBehind();
+    const isSettled = !feed && this.refreshes === 0;
+    const packet = this.first.shift() ?? (isSettled && this.last.shift());
+    if (packet) {
+      this.outlet.send(packet);
+    } else if (feed && !this.reading) {
+      void this.advance(feed, room);
+    }
+    return Boolean(packet);
+  }
+
+  private async advance(feed: Feed, room: number) {
+    // To the back of the line, so that a long snapshot does not hold up another organization.
+    this.feeds.delete(feed.orgId);
+    this.feeds.set(feed.orgId, feed);
+    this.reading = true;
+    await feed.advance(room).catch((error: unknown) => this.fail(error));
+    this.reading = false;
+    this.pump();
+  }
+
+  private feedBehind(): Feed | undefined {
+    for (const feed of this.feeds.values()) {
+      if (feed.state === 'behind') {
+        return feed;
+      }
+    }
+  }
+
+  private startWatching() {
+    const { watch } = this;
+    const feed = watch && !this.watcher && this.feeds.get(watch.orgId);
+    if (feed && feed.state !== 'opening' && !feed.startsOver) {
+      this.watcher = feed.viewer?.seesMap
+        ? new MapWatcher(this, feed.channel, watch)
+        : null;
+    }
+  }
+
+  private stopWatching() {
+    this.watcher?.stop();
+    this.watcher = null;
+  }
+}
