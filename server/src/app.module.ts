@@ -1,9 +1,31 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
+import { AccountsModule } from './accounts/accounts.module';
+import { AuthModule } from './auth/auth.module';
+import { ConversationsModule } from './conversations/conversations.module';
+import { DevicesModule } from './devices/devices.module';
+import { DutyModule } from './duty/duty.module';
+import { EventsModule } from './events/events.module';
 import { FoundationModule, type Foundation } from './foundation.module';
+import { InvitesModule } from './invites/invites.module';
+import { MembersModule } from './members/members.module';
+import { OrgsModule } from './orgs/orgs.module';
+import { SiteModule } from './site/site.module';
 
 @Module({
-  imports: [AccessModule],
+  imports: [
+    AccessModule,
+    AccountsModule,
+    AuthModule,
+    ConversationsModule,
+    DevicesModule,
+    DutyModule,
+    EventsModule,
+    InvitesModule,
+    MembersModule,
+    OrgsModule,
+    SiteModule,
+  ],
 })
 export class AppModule {
   static on(foundation: Foundation): DynamicModule {

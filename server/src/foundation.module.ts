@@ -1,11 +1,12 @@
-import {
-  Global,
-  Module,
-  type DynamicModule,
-  type OnApplicationShutdown,
-} from '@nestjs/common';
+import { Global, Module, type DynamicModule } from '@nestjs/common';
 import { Database } from './database/database';
+import { Courier } from './delivery/courier';
+import { Housekeeping } from './housekeeping/housekeeping';
+import { AttemptLimiter } from './limits/attempt-limiter';
+import { RequestLimiter } from './limits/request-limiter';
 import { Log } from './logging/log';
+import { Metrics } from './metrics/metrics';
+import { MetricsListener } from './metrics/metrics.listener';
 import { Settings } from './settings/settings';
 
 export interface Foundation {
@@ -14,10 +15,18 @@ export interface Foundation {
   db: Database;
 }
 
-/** Offers the settings, the log and the database to every module. */
+const services = [
+  AttemptLimiter,
+  Courier,
+  Housekeeping,
+  Metrics,
+  RequestLimiter,
+];
+
+/** What any module may ask for without importing it. */
 @Global()
-@Module({})
-export class FoundationModule implements OnApplicationShutdown {
+@Module({ providers: [...services, MetricsListener], exports: services })
+export class FoundationModule {
   static on({ settings, log, db }: Foundation): DynamicModule {
     return {
       module: FoundationModule,
@@ -28,11 +37,5 @@ export class FoundationModule implements OnApplicationShutdown {
       ],
       exports: [Settings, Log, Database],
     };
-  }
-
-  constructor(private readonly db: Database) {}
-
-  onApplicationShutdown() {
-    return this.db.$client.end();
   }
 }

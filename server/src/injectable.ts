@@ -3,4 +3,4 @@
  * that a factory makes, so that it can be asked for like any service.
  */
 export const injectable = <Value extends object>() =>
-  class {} as abstract new () => Value;
+  class {} as unknown as abstract new () => Value;

@@ -1,10 +1,43 @@
 import { existsSync } from 'node:fs';
-import { createServer, readSettings } from './index';
+import { describeStartFailure } from './start-failure';
+import { createLog } from './logging/log';
+import { createServer } from './server';
+import { readSettings } from './settings/settings';
 
-if (existsSync('.env')) {
-  process.loadEnvFile();
+const stopDeadlineMs = 20_000;
+
+async function main() {
+  if (existsSync('.env')) {
+    process.loadEnvFile();
+  }
+  const settings = readSettings(process.env);
+  const log = createLog(settings);
+
+  // Node would print these whole, with whatever query or text they quote.
+  process.on('unhandledRejection', err =>
+    log.error({ err }, 'A background task failed'),
+  );
+  process.on('uncaughtException', err => {
+    log.fatal({ err }, 'Turnout crashed');
+    process.exit(1);
+  });
+
+  const starting = createServer(settings, log);
+  const stop = async (signal: string) => {
+    log.info({ signal }, 'Turnout is stopping');
+    setTimeout(() => process.exit(1), stopDeadlineMs);
+    await (await starting).close();
+    process.exit(0);
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void stop(signal));
+  }
+  await starting;
 }
-const server = await createServer(readSettings(process.env));
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.close());
-}
+
+main().catch((error: unknown) => {
+  process.stderr.write(
+    `Turnout cannot start.\n${describeStartFailure(error)}\n`,
+    () => process.exit(1),
+  );
+});

@@ -4,32 +4,62 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
+import { once } from 'es-toolkit';
 import type { AddressInfo } from 'node:net';
 import { AppModule } from './app.module';
 import { connect } from './database/connect';
 import { RefusalFilter } from './http/refusal.filter';
-import { createLog, forNest } from './logging/log';
+import { createTransport } from './http/transport';
+import { createLog, forNest, type Log } from './logging/log';
 import type { Settings } from './settings/settings';
+import { serveWebApp } from './site/web-app';
+import { trackConnections } from './http/connections';
 
 export interface RunningServer {
   app: NestFastifyApplication;
   port: number;
+  /** Lets requests under way finish, for ten seconds at most. */
   close(): Promise<void>;
 }
 
+const graceMs = 10_000;
+
 /** Migrates the database, then builds the server and starts it listening. */
-export async function createServer(settings: Settings): Promise<RunningServer> {
-  const log = createLog(settings);
+export async function createServer(
+  settings: Settings,
+  log: Log = createLog(settings),
+): Promise<RunningServer> {
+  const http = await createTransport(settings, log);
+  const connections = trackConnections(http.server);
+  await serveWebApp(http, settings);
+
   const db = await connect(settings, log);
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.on({ settings, log, db }),
-    new FastifyAdapter({ forceCloseConnections: true }),
-    { logger: forNest(log), abortOnError: false },
+    new FastifyAdapter(http),
+    // Fastify's own JSON parser is the only one wanted.
+    { logger: forNest(log), abortOnError: false, bodyParser: false },
   );
   app.useGlobalFilters(new RefusalFilter(log));
-  await app.listen(settings.PORT, settings.HOST);
 
-  const { port } = app.getHttpServer().address() as AddressInfo;
-  log.info({ host: settings.HOST, port }, 'Turnout is listening');
-  return { app, port, close: () => app.close() };
+  const close = once(async () => {
+    connections.endUnused();
+    const deadline = setTimeout(connections.endAll, graceMs);
+    await app.close();
+    clearTimeout(deadline);
+    await db.$client.end();
+  });
+
+  await app
+    .listen(settings.PORT, settings.HOST)
+    .catch(async (error: unknown) => {
+      await close();
+      throw error;
+    });
+  const { port } = http.server.address() as AddressInfo;
+  log.info(
+    { host: settings.HOST, port, publicUrl: settings.PUBLIC_URL },
+    'Turnout is listening',
+  );
+  return { app, port, close };
 }

@@ -30,15 +30,6 @@ export const codes = pgTable(
     expiresAt: moment().notNull(),
     /** The attempt that used it, which alone may use it again. */
     usedBy: uuid(),
-    /** The sign-in that it gave. */
-    deviceId: uuid(),
   },
   table => [index('codes_subject').on(table.subject)],
 );
-
-/** Counts against the limits that every instance must share. */
-export const attempts = pgTable('attempts', {
-  key: text().primaryKey(),
-  count: integer().notNull(),
-  resetsAt: moment().notNull(),
-});

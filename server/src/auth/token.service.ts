@@ -6,7 +6,7 @@ import { Refusal } from '../http/refusal';
 import { Settings } from '../settings/settings';
 import { isSameSecret, keyedHash } from './secrets';
 
-const invalidToken = () =>
+export const invalidToken = () =>
   new Refusal(401, 'token_invalid', 'Sign in to continue.');
 
 export const signedOut = () =>

@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../logging/log';
@@ -12,17 +12,44 @@ export const connectionOptions = (settings: Settings): pg.ClientConfig => ({
   connectionTimeoutMillis: 15_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
+  // An instance that freezes or is cut off must not keep an organization's lock.
+  idle_in_transaction_session_timeout: 20_000,
 });
 
 /** Instances that start together take turns. Closing the connection releases the lock. */
 async function migrateInTurn(client: pg.Client) {
-  await client.connect();
+  await client.connect().catch((cause: unknown) => {
+    throw new Error('The database at DATABASE_URL cannot be reached.', {
+      cause,
+    });
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('turnout.migrate'))");
     await migrate(drizzle(client), { migrationsFolder: migrationsDir });
   } finally {
     await client.end();
   }
+}
+
+/**
+ * Drizzle never returns a connection whose BEGIN failed, so each restart of
+ * PostgreSQL would shrink the pool. Here the connection is lent to it instead.
+ */
+function onPool(pool: pg.Pool): Database {
+  const options = { casing: 'snake_case' } as const;
+  const lent = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const db = drizzle(pool, options);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const onClient = lent.get(client) ?? drizzle(client, options);
+    lent.set(client, onClient);
+    try {
+      return await onClient.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 export async function connect(settings: Settings, log: Log): Promise<Database> {
@@ -37,5 +64,5 @@ export async function connect(settings: Settings, log: Log): Promise<Database> {
   // connections, and repeats what the listener on each one has already logged.
   pool.on('connect', client => client.on('error', noteLoss));
   pool.on('error', () => {});
-  return drizzle(pool, { casing: 'snake_case' });
+  return onPool(pool);
 }

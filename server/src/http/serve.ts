@@ -7,6 +7,7 @@ import {
   SetMetadata,
   type ExecutionContext,
 } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import type { Route } from '@turnout/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Actor } from '../access/actor';
@@ -32,6 +33,8 @@ export const Serve = (route: Route) =>
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
     HttpCode(successStatus(route)),
     SetMetadata(routeKey, route),
+    // A file keeps its length, by which a download shows progress.
+    RouteConfig(route.file === 'download' ? { compress: false } : {}),
   );
 
 /** The validated `{params, query, body}`. */

@@ -30,6 +30,8 @@ export const invites = pgTable(
   table => [index('invites_org').on(table.orgId, table.createdAt)],
 );
 
+export type InviteRow = typeof invites.$inferSelect;
+
 /** Who has used which invite, so that a second acceptance costs no second use. */
 export const inviteUses = pgTable(
   'invite_uses',

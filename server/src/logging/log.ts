@@ -1,5 +1,5 @@
 import type { LoggerService } from '@nestjs/common';
-import { pino, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 import { injectable } from '../injectable';
 import type { Settings } from '../settings/settings';
 
@@ -28,13 +28,16 @@ function describeError(error: unknown): object {
   };
 }
 
-export const createLog = (settings: Settings): Log =>
-  pino({
-    level: settings.LOG_LEVEL,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: { level: level => ({ level }) },
-    serializers: { err: describeError },
-  });
+export const createLog = (settings: Settings, to?: DestinationStream): Log =>
+  pino(
+    {
+      level: settings.LOG_LEVEL,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: level => ({ level }) },
+      serializers: { err: describeError },
+    },
+    to,
+  );
 
 /** Sends the framework's own lines to the same log. */
 export function forNest(log: Log): LoggerService {

@@ -1,9 +1,9 @@
 import type { Member, Membership } from '@turnout/contract';
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables';
 import { only, type Queryable } from '../database/database';
 import { organizations } from '../orgs/orgs.tables';
-import { membershipOf, memberships } from './members.tables';
+import { isActive, membershipOf, memberships } from './members.tables';
 
 const standing = {
   userId: memberships.userId,
@@ -15,8 +15,8 @@ const standing = {
 export const memberColumns = {
   ...standing,
   slot: memberships.slot,
-  displayName: users.displayName,
-  callsign: users.callsign,
+  displayName: sql<string>`coalesce(${memberships.formerName}, ${users.displayName})`,
+  callsign: sql<string>`coalesce(${memberships.formerCallsign}, ${users.callsign})`,
 };
 
 /** A query for Members, to which the caller adds its conditions. */
@@ -58,3 +58,18 @@ export const readMembership = async (
   orgId: string,
   userId: string,
 ) => only(await readMemberships(db, membershipOf(orgId, userId)));
+
+export async function findMembershipRow(
+  db: Queryable,
+  orgId: string,
+  userId: string,
+) {
+  const [row] = await db
+    .select()
+    .from(memberships)
+    .where(membershipOf(orgId, userId));
+  return row;
+}
+
+export const activeIn = (orgId: string, ...more: SQL[]) =>
+  and(eq(memberships.orgId, orgId), isActive, ...more);

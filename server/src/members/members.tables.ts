@@ -23,8 +23,11 @@ export const memberships = pgTable(
     /** The event at which what they may see last changed. An earlier cursor gets a snapshot. */
     rightsSeq: eventNumber().notNull().default(0),
     joinedAt: moment().notNull().defaultNow(),
-    /** When an admin last removed them. Only a later invite lets them back in. */
-    removedAt: moment(),
+    /** When an admin last removed them or made them a guest. Only a later invite undoes that. */
+    restrictedAt: moment(),
+    /** Set while they are a former member, so that they cannot relabel their old messages. */
+    formerName: text(),
+    formerCallsign: text(),
   },
   table => [
     unique('memberships_user_org').on(table.userId, table.orgId),

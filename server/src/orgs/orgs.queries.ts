@@ -28,3 +28,13 @@ export const readAgencies = (db: Queryable, orgId: string): Promise<Agency[]> =>
     .from(agencies)
     .where(eq(agencies.orgId, orgId))
     .orderBy(agencies.name);
+
+export async function findAgency(
+  db: Queryable,
+  orgId: string,
+  id: string | null,
+) {
+  return id
+    ? (await readAgencies(db, orgId)).find(agency => agency.id === id)
+    : undefined;
+}

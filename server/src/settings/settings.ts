@@ -1,124 +1,72 @@
-import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
-import { accessSync, constants } from 'node:fs';
-import { resolve } from 'node:path';
-import { z } from 'zod';
-import { builtWebDir } from '../paths';
+import { attempt, mapValues, uniq } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+import type { z } from 'zod';
+import { readCreator } from '../access/org-creators';
 import { injectable } from '../injectable';
+import { schema } from './schema';
 
-const address = (...schemes: string[]) =>
-  z
-    .string()
-    .refine(
-      value =>
-        URL.canParse(value) &&
-        schemes.includes(new URL(value).protocol.slice(0, -1)),
-      `must be an address that starts with ${schemes.join(':// or ')}://`,
-    );
-
-const whole = (min: number, max: number) => {
-  const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
-};
-
-const listOf = (item: z.ZodType<string, string>) =>
-  z
-    .string()
-    .transform(value => value.split(/[\s,;]+/).filter(Boolean))
-    .pipe(z.array(item));
-
-const folder = z.string().transform(path => resolve(path));
-
-const readableFile = z.string().refine(path => {
-  try {
-    accessSync(path, constants.R_OK);
-    return true;
-  } catch {
-    return false;
-  }
-}, 'must name a file that the server can read');
-
-const fields = z.object({
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL_SIZE: whole(2, 500).default(10),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: whole(0, 65535).default(8443),
-  PUBLIC_URL: address('https', 'http')
-    .transform(value => new URL(value))
-    .refine(url => url.pathname === '/', 'must have no path')
-    .transform(url => url.origin),
-  TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters'),
-  ACCESS_TOKEN_SECONDS: whole(1, 86_400).default(3600),
-  TLS_CERT_FILE: readableFile.optional(),
-  TLS_KEY_FILE: readableFile.optional(),
-  TRUST_PROXY: listOf(
-    z.union(
-      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-      'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24',
-    ),
-  ).optional(),
-  SMTP_URL: address('smtp', 'smtps'),
-  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
-  SMS_URL: address('https', 'http').optional(),
-  PHONE_REGION: z
-    .string()
-    .toUpperCase()
-    .refine(isSupportedCountry, 'must be a two-letter country code, such as US')
-    .transform(code => code as CountryCode)
-    .default('US'),
-  MEDIA_DIR: folder.prefault('.data/media'),
-  MEDIA_QUOTA_MB: whole(1, 100_000_000).default(10_240),
-  MAP_TILE_URL: address('https', 'http')
-    .refine(
-      value => ['{z}', '{x}', '{y}'].every(part => value.includes(part)),
-      'must hold {z}, {x} and {y}',
-    )
-    .optional(),
-  MAP_ATTRIBUTION: z.string().optional(),
-  ORG_CREATORS: z
-    .string()
-    .transform(value => value.split(/[,;]/).map(entry => entry.trim()))
-    .optional(),
-  WEB_DIR: folder.prefault(builtWebDir),
-  EVENT_RETENTION_DAYS: whole(1, 3650).default(30),
-  MAX_SOCKETS: whole(1, 1_000_000).default(20_000),
-  REQUESTS_PER_MINUTE: whole(1, 1e9).default(1200),
-  SIGN_INS_PER_ADDRESS: whole(1, 1e9).default(1000),
-  METRICS_TOKEN: z
-    .string()
-    .min(32, 'must be at least 32 characters')
-    .optional(),
-  LOG_LEVEL: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
-    .default('info'),
-});
-
-export abstract class Settings extends injectable<z.output<typeof fields>>() {}
+export abstract class Settings extends injectable<z.output<typeof schema>>() {}
 
 export class SettingsError extends Error {}
+
+type Given = Partial<Record<keyof Settings, string>>;
+
+const pairs = [
+  ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
+  ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256'],
+] as const;
+
+/** Null where a proxy ends TLS. */
+export const readCertificate = ({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) =>
+  TLS_CERT_FILE && TLS_KEY_FILE
+    ? { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }
+    : null;
+
+function* missingPartners(given: Given) {
+  for (const [one, other] of pairs) {
+    if (!given[one] !== !given[other]) {
+      yield `${one} and ${other} must be set together`;
+    }
+  }
+  if (!given.TLS_CERT_FILE && !given.TLS_KEY_FILE && !given.TRUST_PROXY) {
+    yield 'TLS_CERT_FILE and TLS_KEY_FILE, or else TRUST_PROXY, must be set: all traffic uses TLS';
+  }
+}
+
+function* unusableValues(settings: Settings) {
+  const [badPair] = attempt(() =>
+    createSecureContext({ ...readCertificate(settings) }),
+  );
+  if (badPair) {
+    yield 'TLS_CERT_FILE and TLS_KEY_FILE must hold a certificate and its own key, in PEM form';
+  }
+  for (const entry of settings.ORG_CREATORS ?? []) {
+    const [badEntry] = attempt(() => readCreator(entry, settings.PHONE_REGION));
+    if (badEntry) {
+      yield `ORG_CREATORS holds "${entry}", which is not an address, a domain or a phone number`;
+    }
+  }
+}
 
 /** Throws a SettingsError that names every bad setting. An empty value counts as unset. */
 export function readSettings(
   env: Record<string, string | undefined>,
 ): Settings {
-  const given = Object.fromEntries(
-    Object.entries(env).map(([name, value]) => [
-      name,
-      value?.trim() || undefined,
-    ]),
-  );
-  const result = fields.safeParse(given, {
+  const given: Given = mapValues(env, value => value?.trim() || undefined);
+  const { data, error } = schema.safeParse(given, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });
-  if (!result.success) {
-    throw new SettingsError(
-      result.error.issues
-        .map(({ path, message }) => `${String(path[0])} ${message}`)
-        .join('\n'),
-    );
+  const problems = [
+    ...(data
+      ? unusableValues(data)
+      : error.issues.map(
+          ({ path, message }) => `${String(path[0])} ${message}`,
+        )),
+    ...missingPartners(given),
+  ];
+  if (!data || problems.length > 0) {
+    throw new SettingsError(uniq(problems).join('\n'));
   }
-  return result.data;
+  return data;
 }

@@ -1,0 +1,148 @@
+import { Injectable } from '@nestjs/common';
+import { limits } from '@turnout/contract';
+import { desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  day,
+  minute,
+  now,
+  secondsAgo,
+  secondsFromNow,
+} from '../database/clock';
+import { Database, type Tx } from '../database/database';
+import { Courier } from '../delivery/courier';
+import { Housekeeping } from '../housekeeping/housekeeping';
+import { Refusal } from '../http/refusal';
+import { AttemptLimiter, type Allowance } from '../limits/attempt-limiter';
+import { Settings } from '../settings/settings';
+import { codes } from './auth.tables';
+import { codeLifeSeconds, matchCode } from './code-rules';
+import { keyedHash } from './secrets';
+
+/** What a code proves. One sent for any other claim does not count. */
+export interface Claim {
+  purpose: 'sign-in' | 'confirmation';
+  /** The address or number that it goes to. */
+  to: string;
+  userId?: string;
+}
+
+export interface UsedCode {
+  id: string;
+  /** The same attempt has used it before. */
+  isRepeat: boolean;
+}
+
+const unusedCodesFor = (to: string): Allowance[] => [
+  { what: 'codes were asked for', per: to, most: 5, seconds: 10 * minute },
+  { what: 'codes were asked for', per: to, most: 20, seconds: day },
+];
+
+const randomCode = () =>
+  String(randomInt(10 ** limits.codeLength)).padStart(limits.codeLength, '0');
+
+/** One-time codes, which show that someone can read an address or number. */
+@Injectable()
+export class CodeService {
+  constructor(
+    private readonly db: Database,
+    private readonly settings: Settings,
+    private readonly courier: Courier,
+    private readonly limiter: AttemptLimiter,
+    housekeeping: Housekeeping,
+  ) {
+    housekeeping.add('codes', () =>
+      db.delete(codes).where(lt(codes.expiresAt, secondsAgo(day))),
+    );
+  }
+
+  async send(claim: Claim, network: string): Promise<void> {
+    const allowances = unusedCodesFor(claim.to);
+    await this.limiter.spend([
+      ...allowances,
+      {
+        what: 'codes were asked for from this network',
+        per: network,
+        most: this.settings.SIGN_INS_PER_ADDRESS,
+        seconds: 10 * minute,
+      },
+    ]);
+
+    const code = randomCode();
+    const headline = `${code} is your Turnout ${claim.purpose} code`;
+    try {
+      await this.courier.send(claim.to, {
+        subject: headline,
+        text: `${headline}. It works once, for ten minutes. Give it to nobody.`,
+      });
+    } catch (error) {
+      await this.limiter.refund(allowances);
+      throw error;
+    }
+
+    // Stored only now, or a failing delivery would give guesses that no limit counts.
+    const subject = this.subjectOf(claim);
+    await this.db.insert(codes).values({
+      subject,
+      hash: this.hashOf(subject, code),
+      expiresAt: secondsFromNow(codeLifeSeconds),
+    });
+  }
+
+  /** Uses the code up and runs `grant` in one transaction, or counts a wrong try and refuses. */
+  async redeem<Granted>(
+    claim: Claim,
+    { code, attemptId = randomUUID() }: { code: string; attemptId?: string },
+    grant: (tx: Tx, used: UsedCode) => Promise<Granted>,
+  ): Promise<Granted> {
+    const subject = this.subjectOf(claim);
+    const outcome = await this.db.transaction(async tx => {
+      const sent = await tx
+        .select({
+          ...getTableColumns(codes),
+          isExpired: lt(codes.expiresAt, now).mapWith(Boolean),
+        })
+        .from(codes)
+        .where(eq(codes.subject, subject))
+        .orderBy(desc(codes.expiresAt), codes.id)
+        .for('update');
+
+      const match = matchCode(sent, this.hashOf(subject, code), attemptId);
+      if (match instanceof Refusal) {
+        await tx
+          .update(codes)
+          .set({ wrongTries: sql`${codes.wrongTries} + 1` })
+          .where(
+            inArray(
+              codes.id,
+              sent.map(({ id }) => id),
+            ),
+          );
+        // Returned, since throwing would roll the count back.
+        return match;
+      }
+      await tx
+        .update(codes)
+        .set({ usedBy: attemptId })
+        .where(eq(codes.id, match.id));
+      const used = { id: match.id, isRepeat: match.usedBy !== null };
+      return { used, granted: await grant(tx, used) };
+    });
+
+    if (outcome instanceof Refusal) {
+      throw outcome;
+    }
+    if (!outcome.used.isRepeat) {
+      await this.limiter.refund(unusedCodesFor(claim.to));
+    }
+    return outcome.granted;
+  }
+
+  private subjectOf({ purpose, to, userId = '' }: Claim): string {
+    return keyedHash(this.settings, 'claim', purpose, to, userId);
+  }
+
+  private hashOf(subject: string, code: string): string {
+    return keyedHash(this.settings, 'code', subject, code);
+  }
+}

@@ -1,0 +1,77 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Counter } from 'prom-client';
+import { Refusal } from '../http/refusal';
+import { Log } from '../logging/log';
+import { Metrics } from '../metrics/metrics';
+import { Settings } from '../settings/settings';
+import { isMailAddress } from './identifier';
+import { openMail } from './mail';
+import { sendSms } from './sms';
+
+/** An SMS holds only the text. */
+export interface Notice {
+  subject: string;
+  text: string;
+}
+
+/** Reaches a person outside the app, by e-mail or SMS. */
+@Injectable()
+export class Courier implements OnApplicationShutdown {
+  private readonly mail: ReturnType<typeof openMail>;
+  private readonly deliveries: Counter<'channel' | 'outcome'>;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly log: Log,
+    metrics: Metrics,
+  ) {
+    this.mail = openMail(settings);
+    this.deliveries = new Counter({
+      name: 'turnout_deliveries_total',
+      help: 'Codes and alerts handed to the mail server or the SMS gateway',
+      labelNames: ['channel', 'outcome'],
+      registers: [metrics],
+    });
+  }
+
+  get canText(): boolean {
+    return this.settings.SMS_URL !== undefined;
+  }
+
+  async send(to: string, { subject, text }: Notice): Promise<void> {
+    if (isMailAddress(to)) {
+      return this.watch(
+        'mail',
+        this.mail.sendMail({ to: { name: '', address: to }, subject, text }),
+      );
+    }
+    if (!this.settings.SMS_URL) {
+      throw new Refusal(
+        400,
+        'sms_unavailable',
+        'This server cannot send text messages. Use an e-mail address.',
+      );
+    }
+    return this.watch('sms', sendSms(this.settings.SMS_URL, to, text));
+  }
+
+  onApplicationShutdown() {
+    this.mail.close();
+  }
+
+  private async watch(channel: 'mail' | 'sms', sending: Promise<unknown>) {
+    try {
+      await sending;
+      this.deliveries.inc({ channel, outcome: 'sent' });
+    } catch (err) {
+      this.deliveries.inc({ channel, outcome: 'failed' });
+      this.log.warn({ err, channel }, 'A delivery failed');
+      const what = channel === 'mail' ? 'e-mail' : 'text message';
+      throw new Refusal(
+        502,
+        'delivery_failed',
+        `The ${what} could not be sent. Try again shortly.`,
+      );
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import {
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
+import { domainToASCII } from 'node:url';
+import { z } from 'zod';
+import { Refusal } from '../http/refusal';
+
+export const isMailAddress = (identifier: string) => identifier.includes('@');
+
+const invalid = (message: string) =>
+  new Refusal(400, 'invalid_identifier', message);
+
+function readMailAddress(typed: string): string {
+  const address = typed
+    .toLowerCase()
+    .replace(/^mailto:/, '')
+    .replace(/^[^<>]*<(.*)>$/, '$1')
+    .replace(/(?<=@)[^@/?#\\%]+$/, domainToASCII);
+  if (!z.regexes.html5Email.test(address) || !/\.[a-z][^.@]+$/.test(address)) {
+    throw invalid(
+      'That is not a whole e-mail address, such as name@example.org.',
+    );
+  }
+  return address;
+}
+
+/** The number in E.164 form. */
+export function readPhoneNumber(typed: string, region: CountryCode): string {
+  const phone = parsePhoneNumberFromString(
+    tidy(typed).replace(/^tel:|^\((?=\+)/i, ''),
+    {
+      defaultCountry: region,
+      extract: false,
+    },
+  );
+  if (!phone?.isPossible()) {
+    throw invalid(
+      'That is not a whole phone number. Include the area code and, for another country, + and its code.',
+    );
+  }
+  if (phone.ext) {
+    throw invalid('A number with an extension cannot get text messages.');
+  }
+  return phone.number;
+}
+
+/** Text that is copied from a contact card carries invisible direction marks. */
+function tidy(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
+
+/** The one spelling of an e-mail address or phone number, however it was typed. */
+export function readIdentifier(typed: string, region: CountryCode): string {
+  const text = tidy(typed);
+  if (isMailAddress(text)) {
+    return readMailAddress(text);
+  }
+  if (!/\d{3}|^[\d+(]/.test(text)) {
+    throw invalid('Enter a phone number or an e-mail address.');
+  }
+  return readPhoneNumber(text, region);
+}

@@ -1,0 +1,84 @@
+import compress from '@fastify/compress';
+import proxyAddr from '@fastify/proxy-addr';
+import { throttle } from 'es-toolkit';
+import { fastify, type FastifyInstance } from 'fastify';
+import type { Socket } from 'node:net';
+import type { Log } from '../logging/log';
+import { readCertificate, type Settings } from '../settings/settings';
+import { RefusalFilter } from './refusal.filter';
+
+const jsonBodyBytes = 128 * 1024;
+
+// At 2.4 kbit/s an upload takes hours and a new TLS connection over ten seconds.
+// So a request has no deadline, only silence ends it, and connections are kept for reuse.
+const openingMs = 3 * 60_000;
+const keepAliveMs = 10 * 60_000;
+const silenceMs = 15 * 60_000;
+
+// Kept short: on such a link every 300 bytes of headers cost a second.
+const apiHeaders = {
+  'strict-transport-security': 'max-age=31536000',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+  'cache-control': 'no-store',
+};
+
+/** Without a certificate, whatever does not come through the proxy has travelled in the clear. */
+function admitOnlyProxies(http: FastifyInstance, proxies: string[], log: Log) {
+  const isProxy = proxyAddr.compile(proxies);
+  const report = throttle(
+    (peer: string) =>
+      log.warn({ peer }, 'Dropped a connection from outside TRUST_PROXY'),
+    10_000,
+    { edges: ['leading'] },
+  );
+  http.server.on('connection', (socket: Socket) => {
+    const peer = socket.remoteAddress;
+    if (peer && !isProxy(peer, 0)) {
+      report(peer);
+      socket.destroy();
+    }
+  });
+}
+
+/** The HTTP server, with its TLS, limits, headers and compression. */
+export async function createTransport(settings: Settings, log: Log) {
+  const certificate = readCertificate(settings);
+  const http = fastify({
+    https: certificate && {
+      ...certificate,
+      minVersion: 'TLSv1.2',
+      handshakeTimeout: openingMs,
+    },
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: jsonBodyBytes,
+    requestTimeout: 0,
+    connectionTimeout: silenceMs,
+    keepAliveTimeout: keepAliveMs,
+    return503OnClosing: false,
+    frameworkErrors: (error, _, reply) =>
+      new RefusalFilter(log).answer(error, reply),
+  }) as FastifyInstance;
+  http.server.headersTimeout = openingMs;
+  // Each device may hold one connection for requests beside its socket.
+  http.server.maxConnections = 2 * settings.MAX_SOCKETS + 1000;
+  if (!certificate) {
+    admitOnlyProxies(http, settings.TRUST_PROXY ?? [], log);
+  }
+
+  http.removeContentTypeParser('text/plain');
+  http.addHook('onRequest', ({ raw: { headers } }, reply, next) => {
+    reply.headers(apiHeaders);
+    // Many clients name a type even when they send no body.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+    next();
+  });
+  await http.register(compress, {
+    threshold: 400,
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  return http;
+}

@@ -1,0 +1,17 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import { conversations } from '../conversations/conversations.tables';
+import type { Queryable } from '../database/database';
+import { organizations } from '../orgs/orgs.tables';
+import { invites } from './invites.tables';
+
+/** Invites with the names of what they lead to. */
+export const selectInvites = (db: Queryable) =>
+  db
+    .select({
+      ...getTableColumns(invites),
+      orgName: organizations.name,
+      conversationTitle: conversations.title,
+    })
+    .from(invites)
+    .innerJoin(organizations, eq(organizations.id, invites.orgId))
+    .leftJoin(conversations, eq(conversations.id, invites.conversationId));

@@ -1,0 +1,26 @@
+import { Injectable } from '@nestjs/common';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { Settings } from '../settings/settings';
+import { rateLimited } from './rate-limited';
+
+/** The ceiling on ordinary requests, counted in this process. */
+@Injectable()
+export class RequestLimiter {
+  private readonly counts: RateLimiterMemory;
+
+  constructor(settings: Settings) {
+    this.counts = new RateLimiterMemory({
+      points: settings.REQUESTS_PER_MINUTE,
+      duration: 60,
+    });
+  }
+
+  /** `caller` is a device or, before sign-in, a network. */
+  async take(caller: string): Promise<void> {
+    await this.counts
+      .consume(caller)
+      .catch(({ msBeforeNext }: RateLimiterRes) => {
+        throw rateLimited('requests', msBeforeNext);
+      });
+  }
+}

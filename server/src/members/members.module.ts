@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { DutyModule } from '../duty/duty.module';
+import { MembersController } from './members.controller';
+import { MembersService } from './members.service';
+
+@Module({
+  imports: [DutyModule],
+  controllers: [MembersController],
+  providers: [MembersService],
+  exports: [MembersService],
+})
+export class MembersModule {}

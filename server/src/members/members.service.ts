@@ -1,0 +1,136 @@
+import { Injectable } from '@nestjs/common';
+import type { InputOf, Membership, ReplyOf, Routes } from '@turnout/contract';
+import { eq } from 'drizzle-orm';
+import type { OrgActor } from '../access/actor';
+import { requireStillAdmin } from '../access/still-admin';
+import { users } from '../accounts/accounts.tables';
+import { dropFromOpenAlerts } from '../alerts/alert-changes';
+import { leaveAllGroups } from '../conversations/group-members';
+import { thisInstant } from '../database/clock';
+import { Database } from '../database/database';
+import { DutyService } from '../duty/duty.service';
+import { EventLog, type OrgChange } from '../events/event-log';
+import { notFound } from '../http/refusal';
+import { recordAudit } from '../records/audit';
+import {
+  changeAgency,
+  changeRole,
+  requireAnotherAdmin,
+  saveMember,
+} from './member-changes';
+import {
+  activeIn,
+  findMembershipRow,
+  memberColumns,
+  readMember,
+  readMembership,
+} from './members.queries';
+import { membershipOf, memberships } from './members.tables';
+
+@Injectable()
+export class MembersService {
+  constructor(
+    private readonly db: Database,
+    private readonly log: EventLog,
+    private readonly duty: DutyService,
+  ) {}
+
+  async list(orgId: string): Promise<ReplyOf<Routes['listMembers']>> {
+    const rows = await this.db
+      .select({
+        ...memberColumns,
+        phoneOrEmail: users.phoneOrEmail,
+        joinedAt: memberships.joinedAt,
+      })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(activeIn(orgId))
+      .orderBy(users.displayName, memberships.slot);
+    return {
+      members: rows.map(row => ({
+        ...row,
+        phoneOrEmail: row.phoneOrEmail ?? '',
+        joinedAt: row.joinedAt.toISOString(),
+      })),
+    };
+  }
+
+  update(
+    actor: OrgActor,
+    userId: string,
+    { role, agencyId }: InputOf<Routes['updateMember']>['body'],
+  ): Promise<Membership> {
+    return this.log.transact(actor.orgId, async change => {
+      const member = await findMembershipRow(change.tx, actor.orgId, userId);
+      if (member?.status !== 'active') {
+        throw notFound('member');
+      }
+      if (agencyId !== undefined) {
+        await changeAgency(change, member, agencyId, actor.userId);
+      }
+      if (role) {
+        await requireStillAdmin(change.tx, actor);
+        await changeRole(change, member, role, actor.userId);
+      }
+      return readMembership(change.tx, actor.orgId, userId);
+    });
+  }
+
+  /** Also bars someone who has already left from the invites that they know. */
+  remove(admin: OrgActor, userId: string): Promise<void> {
+    return this.log.transact(admin.orgId, async change => {
+      const { tx, org } = change;
+      await requireStillAdmin(tx, admin);
+      await requireAnotherAdmin(tx, org, userId);
+      const { rowCount } = await tx
+        .update(memberships)
+        .set({ restrictedAt: thisInstant })
+        .where(membershipOf(org.id, userId));
+      if (!rowCount) {
+        throw notFound('member');
+      }
+      await this.depart(change, userId, admin.userId);
+    });
+  }
+
+  leave({ orgId, userId }: OrgActor): Promise<void> {
+    return this.log.transact(orgId, async change => {
+      await requireAnotherAdmin(change.tx, change.org, userId);
+      await this.depart(change, userId, userId);
+    });
+  }
+
+  /** The one way out of an organization: by removal, by leaving, or by deleting the account. */
+  async depart(
+    change: OrgChange,
+    userId: string,
+    actorId: string,
+  ): Promise<void> {
+    const { tx } = change;
+    const orgId = change.org.id;
+    const { status, slot, role, displayName, callsign } = await readMember(
+      tx,
+      orgId,
+      userId,
+    );
+    if (status !== 'active') {
+      return;
+    }
+    await this.duty.end(change, userId, actorId);
+    await saveMember(change, userId, {
+      status: 'removed',
+      formerName: displayName,
+      formerCallsign: callsign,
+    });
+    await leaveAllGroups(change, { orgId, userId });
+    await dropFromOpenAlerts(change, { userId, slot });
+    await recordAudit(tx, {
+      orgId,
+      actorId,
+      detail: { role },
+      ...(actorId === userId
+        ? { action: 'member_left' }
+        : { action: 'member_removed', subjectId: userId }),
+    });
+  }
+}
