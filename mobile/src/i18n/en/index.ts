@@ -8,6 +8,7 @@ import duty from './duty';
 import errors from './errors';
 import join from './join';
 import map from './map';
+import names from './names';
 import notifications from './notifications';
 import records from './records';
 import settings from './settings';
@@ -23,6 +24,7 @@ export const en = {
   errors,
   join,
   map,
+  names,
   notifications,
   records,
   settings,
