@@ -1,0 +1,132 @@
+import { Injectable } from '@nestjs/common';
+import {
+  broadcastConversationId,
+  directConversationId,
+  type Conversation,
+  type NewConversation,
+} from '@turnout/contract';
+import { and, eq, inArray } from 'drizzle-orm';
+import { orderBy, uniq, without } from 'es-toolkit';
+import type { OrgActor } from '../access/actor';
+import { requireAudience } from '../access/audiences';
+import { Database, only } from '../database/database';
+import { EventLog, type OrgChange } from '../events/event-log';
+import { Refusal } from '../http/refusal';
+import { agencies } from '../orgs/orgs.tables';
+import {
+  conversationEvent,
+  pageConversations,
+  viewConversation,
+} from './conversation-views';
+import { conversations } from './conversations.tables';
+import { bringIn } from './invitees';
+
+type Draft = Omit<typeof conversations.$inferInsert, 'orgId' | 'createdBy'>;
+
+/** Stores a conversation and returns its id, unless it is already there. */
+async function create({ tx }: OrgChange, actor: OrgActor, draft: Draft) {
+  const [created] = await tx
+    .insert(conversations)
+    .values({ ...draft, orgId: actor.orgId, createdBy: actor.userId })
+    .onConflictDoNothing()
+    .returning({ id: conversations.id });
+  return created?.id;
+}
+
+type Opener = (
+  change: OrgChange,
+  actor: OrgActor,
+  request: NewConversation,
+) => Promise<string>;
+
+const openDirect: Opener = async (change, actor, { memberIds = [] }) => {
+  const [otherId, ...more] = without(uniq(memberIds), actor.userId);
+  if (!otherId || more.length > 0) {
+    throw new Refusal(
+      400,
+      'invalid_request',
+      'memberIds: A direct conversation is with exactly one other person.',
+    );
+  }
+  const id = directConversationId(actor.orgId, actor.userId, otherId);
+  if (await create(change, actor, { id, type: 'direct' })) {
+    await bringIn(change, actor, id, [actor.userId, otherId]);
+  }
+  return id;
+};
+
+const openGroup: Opener = async (change, actor, request) => {
+  const { title, clientId, memberIds = [] } = request;
+  if (!title) {
+    throw new Refusal(400, 'title_required', 'title: A group needs a name.');
+  }
+  const id = await create(change, actor, { type: 'group', title, clientId });
+  if (id) {
+    await bringIn(change, actor, id, [actor.userId, ...memberIds]);
+    return id;
+  }
+  const first = await change.tx
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(
+      and(
+        eq(conversations.clientId, clientId!),
+        eq(conversations.createdBy, actor.userId),
+        eq(conversations.orgId, actor.orgId),
+      ),
+    );
+  return only(first).id;
+};
+
+const openBroadcast: Opener = async (change, actor, request) => {
+  requireAudience('admin', actor);
+  const agencyIds = uniq(request.agencyIds ?? []).sort();
+  const known = await change.tx.$count(
+    agencies,
+    and(eq(agencies.orgId, actor.orgId), inArray(agencies.id, agencyIds)),
+  );
+  if (known < agencyIds.length) {
+    throw new Refusal(
+      400,
+      'agency_unknown',
+      'agencyIds: One of these agencies does not exist.',
+    );
+  }
+  const id = broadcastConversationId(actor.orgId, agencyIds);
+  const draft: Draft = { id, type: 'broadcast', agencyIds, everAddressed: [] };
+  if (await create(change, actor, draft)) {
+    change.append(await conversationEvent(change.tx, id, []));
+  }
+  return id;
+};
+
+const openers = {
+  direct: openDirect,
+  group: openGroup,
+  broadcast: openBroadcast,
+};
+
+@Injectable()
+export class ConversationsService {
+  constructor(
+    private readonly db: Database,
+    private readonly log: EventLog,
+  ) {}
+
+  open(actor: OrgActor, request: NewConversation): Promise<Conversation> {
+    return this.log.transact(
+      actor.orgId,
+      async change => {
+        const id = await openers[request.type](change, actor, request);
+        return viewConversation(change.tx, actor, id);
+      },
+      // A critical alert may be waiting for it.
+      { urgent: request.type === 'broadcast' && actor.role === 'admin' },
+    );
+  }
+
+  async list(actor: OrgActor): Promise<Conversation[]> {
+    const all = await pageConversations(this.db, actor);
+    return orderBy(all, ['lastMessageAt', 'lastSeq'], ['desc', 'desc']);
+  }
+}

@@ -1,0 +1,85 @@
+import type { ConversationInfo } from '@turnout/contract';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/accounts.tables';
+import { eventNumber, moment, primaryId } from '../database/columns';
+import { slotRuns } from '../database/slot-runs';
+import { organizations } from '../orgs/orgs.tables';
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: primaryId(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    type: text().$type<ConversationInfo['type']>().notNull(),
+    title: text(),
+    agencyIds: uuid().array().notNull().default([]),
+    /** Of a broadcast: everyone it ever went to. For the others there is nothing to search. */
+    everAddressed: slotRuns(),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    clientId: uuid(),
+    createdAt: moment().notNull().defaultNow(),
+  },
+  table => [
+    index('conversations_org_type').on(table.orgId, table.type),
+    unique('conversations_request').on(
+      table.clientId,
+      table.createdBy,
+      table.orgId,
+    ),
+  ],
+);
+
+export type ConversationRow = typeof conversations.$inferSelect;
+
+const personInConversation = () => ({
+  conversationId: uuid()
+    .notNull()
+    .references(() => conversations.id),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+});
+
+/** Who is in a group or a direct conversation. A broadcast has no members. */
+export const conversationMembers = pgTable(
+  'conversation_members',
+  {
+    ...personInConversation(),
+    orgId: uuid().notNull(),
+    /** The event that added them. */
+    joinedSeq: eventNumber().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.conversationId, table.userId] }),
+    index('conversation_members_user').on(
+      table.userId,
+      table.orgId,
+      table.conversationId,
+    ),
+  ],
+);
+
+/** What one person has read and muted. With no row, the defaults apply. */
+export const conversationMarks = pgTable(
+  'conversation_marks',
+  {
+    ...personInConversation(),
+    readSeq: eventNumber().notNull().default(0),
+    /** How far the others are told that they have read. */
+    receiptSeq: eventNumber().notNull().default(0),
+    muted: boolean().notNull().default(false),
+  },
+  table => [primaryKey({ columns: [table.conversationId, table.userId] })],
+);

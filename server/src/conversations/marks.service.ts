@@ -1,0 +1,94 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, gt, lte, ne } from 'drizzle-orm';
+import type { OrgActor } from '../access/actor';
+import { requireSeat } from '../access/conversation-seat';
+import { Database, type Tx } from '../database/database';
+import { Bus } from '../events/bus';
+import { EventLog } from '../events/event-log';
+import { messages } from '../messages/messages.tables';
+import { marksOf, unreadBy } from './conversation-views';
+import { conversationMarks } from './conversations.tables';
+
+type Marks = typeof conversationMarks.$inferInsert;
+
+const saveMarks = (tx: Tx, marks: Marks) =>
+  tx
+    .insert(conversationMarks)
+    .values(marks)
+    .onConflictDoUpdate({
+      target: [conversationMarks.conversationId, conversationMarks.userId],
+      set: marks,
+    });
+
+interface Reading {
+  conversationId: string;
+  seq: number;
+  receipt: boolean;
+}
+
+/** How far each person has read, and what they have muted. */
+@Injectable()
+export class MarksService {
+  constructor(
+    private readonly db: Database,
+    private readonly log: EventLog,
+    private readonly bus: Bus,
+  ) {}
+
+  /** Marks only move forward, and never past the newest message. */
+  markRead(actor: OrgActor, reading: Reading): Promise<void> {
+    const { orgId, userId } = actor;
+    const { conversationId } = reading;
+    const whose = { conversationId, userId };
+
+    return this.log.transact(orgId, async ({ tx, append }) => {
+      const seat = await requireSeat(tx, actor, conversationId);
+      const [read] = await tx
+        .select({ seq: messages.seq, marks: conversationMarks })
+        .from(messages)
+        .leftJoin(conversationMarks, marksOf(conversationId, userId))
+        .where(and(seat.visible, lte(messages.seq, reading.seq)))
+        .orderBy(desc(messages.seq))
+        .limit(1);
+      const { seq = 0, marks } = read ?? {};
+
+      if (seq > (marks?.readSeq ?? 0)) {
+        await saveMarks(tx, { ...whose, readSeq: seq });
+        const unreadCount = await tx.$count(
+          messages,
+          and(seat.visible, unreadBy(userId, seq)),
+        );
+        append({ type: 'read', ...whose, readSeq: seq, unreadCount });
+      }
+      const tell = reading.receipt && seat.conversation.type !== 'broadcast';
+      if (tell && seq > (marks?.receiptSeq ?? 0)) {
+        await saveMarks(tx, { ...whose, receiptSeq: seq });
+        await this.bus.publish('receipt', { orgId, ...whose, seq }, tx);
+      }
+    });
+  }
+
+  setMuted(actor: OrgActor, conversationId: string, muted: boolean) {
+    const mute = { conversationId, userId: actor.userId, muted };
+    return this.log.transact(actor.orgId, async ({ tx, append }) => {
+      await requireSeat(tx, actor, conversationId);
+      await saveMarks(tx, mute);
+      append({ type: 'mute', ...mute });
+    });
+  }
+
+  async receipts(actor: OrgActor, conversationId: string) {
+    await requireSeat(this.db, actor, conversationId);
+    const rows = await this.db
+      .select()
+      .from(conversationMarks)
+      .where(
+        and(
+          eq(conversationMarks.conversationId, conversationId),
+          ne(conversationMarks.userId, actor.userId),
+          gt(conversationMarks.receiptSeq, 0),
+        ),
+      );
+    return Object.fromEntries(rows.map(row => [row.userId, row.receiptSeq]));
+  }
+}

@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import { isCritical, type Message, type NewMessage } from '@turnout/contract';
+import { and, desc, eq } from 'drizzle-orm';
+import type { OrgActor } from '../access/actor';
+import { requireSeat } from '../access/conversation-seat';
+import { Database } from '../database/database';
+import { EventLog } from '../events/event-log';
+import { notFound } from '../http/refusal';
+import { acceptMessage } from './accept-message';
+import { shown, shownOrder, toMessage } from './message-views';
+import { messages } from './messages.tables';
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly db: Database,
+    private readonly log: EventLog,
+  ) {}
+
+  /** The organization's lock makes copies that arrive together find each other. */
+  send(actor: OrgActor, draft: NewMessage): Promise<Message> {
+    return this.log.transact(
+      actor.orgId,
+      async change => {
+        const [first] = await change.tx
+          .select()
+          .from(messages)
+          .where(
+            and(
+              eq(messages.clientId, draft.clientId),
+              eq(messages.senderId, actor.userId),
+              eq(messages.orgId, actor.orgId),
+            ),
+          );
+        return first ? toMessage(first) : acceptMessage(change, actor, draft);
+      },
+      { urgent: isCritical(draft) && actor.role === 'admin' },
+    );
+  }
+
+  async page(
+    actor: OrgActor,
+    conversationId: string,
+    { before, limit }: { before?: string; limit: number },
+  ) {
+    const { visible } = await requireSeat(this.db, actor, conversationId);
+    const [edge] = before
+      ? await this.db
+          .select()
+          .from(messages)
+          .where(and(eq(messages.id, before), visible))
+      : [];
+    if (before && !edge) {
+      throw notFound('message');
+    }
+    const rows = await this.db
+      .select()
+      .from(messages)
+      .where(and(visible, edge && shown('<', edge)))
+      .orderBy(...shownOrder.map(column => desc(column)))
+      .limit(limit + 1);
+    return {
+      messages: rows.slice(0, limit).reverse().map(toMessage),
+      hasMore: rows.length > limit,
+    };
+  }
+}
