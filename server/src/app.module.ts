@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { AccountsModule } from './accounts/accounts.module';
+import { AlertsModule } from './alerts/alerts.module';
 import { AuthModule } from './auth/auth.module';
 import { ConversationsModule } from './conversations/conversations.module';
 import { DevicesModule } from './devices/devices.module';
@@ -8,22 +9,29 @@ import { DutyModule } from './duty/duty.module';
 import { EventsModule } from './events/events.module';
 import { FoundationModule, type Foundation } from './foundation.module';
 import { InvitesModule } from './invites/invites.module';
+import { MediaModule } from './media/media.module';
 import { MembersModule } from './members/members.module';
+import { MessagesModule } from './messages/messages.module';
 import { OrgsModule } from './orgs/orgs.module';
+import { RecordsModule } from './records/records.module';
 import { SiteModule } from './site/site.module';
 
 @Module({
   imports: [
     AccessModule,
     AccountsModule,
+    AlertsModule,
     AuthModule,
     ConversationsModule,
     DevicesModule,
     DutyModule,
     EventsModule,
     InvitesModule,
+    MediaModule,
     MembersModule,
+    MessagesModule,
     OrgsModule,
+    RecordsModule,
     SiteModule,
   ],
 })

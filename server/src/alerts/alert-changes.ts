@@ -1,0 +1,149 @@
+import type { Alert, Tally } from '@turnout/contract';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { countRecipients } from '../access/recipients';
+import { users } from '../accounts/accounts.tables';
+import { only } from '../database/database';
+import { holdsSlot, runsValue } from '../database/slot-runs';
+import type { OrgChange } from '../events/event-log';
+import { recordAudit } from '../records/audit';
+import { deedOn } from './alert-deeds';
+import { scopeOf, senderColumns, toAlert } from './alert-views';
+import {
+  alertResponses,
+  alerts,
+  ofRecipient,
+  type AlertRow,
+} from './alerts.tables';
+import { planEscalation } from './escalation-plan';
+
+export type NewAlert = Pick<
+  typeof alerts.$inferInsert,
+  | 'id'
+  | 'kind'
+  | 'conversationId'
+  | 'privateTo'
+  | 'senderId'
+  | 'text'
+  | 'pin'
+  | 'recipients'
+  | 'createdAt'
+  | 'sentAt'
+>;
+
+/** Stores an alert and sounds it. Nothing here grows with the number of recipients. */
+export async function openAlert(
+  change: OrgChange,
+  draft: NewAlert,
+): Promise<Alert> {
+  const { tx, org } = change;
+  const tally: Tally = {
+    revision: 0,
+    recipients: countRecipients(draft.recipients),
+    reached: 0,
+    acknowledged: 0,
+    needHelp: 0,
+    acknowledgedBy: [],
+  };
+  const row = only(
+    await tx
+      .insert(alerts)
+      .values({
+        ...draft,
+        ...planEscalation(draft.sentAt, org.policy),
+        orgId: org.id,
+        seq: change.nextSeq(),
+        tally,
+      })
+      .returning(),
+  );
+  const sender = only(
+    await tx
+      .select(senderColumns)
+      .from(users)
+      .where(eq(users.id, row.senderId)),
+  );
+  const alert = toAlert(row, sender);
+  change.append({ type: 'alert_opened', alert }, { alert: scopeOf(row) });
+  await recordAudit(
+    tx,
+    deedOn(row, 'opened', row.senderId, {
+      recipients: tally.recipients,
+      // Every admin reads the trail, so words from a private conversation stay out of it.
+      ...(row.text && !row.privateTo && { text: row.text }),
+    }),
+  );
+  return alert;
+}
+
+/** `actorId` is null where it ends by itself. */
+export async function endAlert(
+  { tx, append }: OrgChange,
+  row: AlertRow,
+  actorId: string | null,
+): Promise<void> {
+  const endedAt = new Date();
+  await tx
+    .update(alerts)
+    .set({ endedAt, nextStepAt: null })
+    .where(eq(alerts.id, row.id));
+  append(
+    { type: 'alert_ended', alertId: row.id, endedAt: endedAt.toISOString() },
+    { alert: scopeOf(row) },
+  );
+  await recordAudit(tx, deedOn(row, 'ended', actorId));
+}
+
+/** A critical alert is over once everyone has acknowledged it. */
+export async function endIfAnswered(change: OrgChange, row: AlertRow) {
+  const { acknowledged, recipients } = row.tally;
+  if (row.kind === 'critical' && !row.endedAt && acknowledged >= recipients) {
+    await endAlert(change, row, null);
+  }
+}
+
+/** Open alerts stop waiting for someone who is no longer a member. An answer they gave stays. */
+export async function dropFromOpenAlerts(
+  change: OrgChange,
+  { userId, slot }: { userId: string; slot: number },
+): Promise<void> {
+  const { tx, org } = change;
+  const awaiting = await tx
+    .select({
+      id: alerts.id,
+      tally: alerts.tally,
+      reachedAt: alertResponses.reachedAt,
+    })
+    .from(alerts)
+    .leftJoin(alertResponses, ofRecipient(alertResponses, alerts.id, userId))
+    .where(
+      and(
+        eq(alerts.orgId, org.id),
+        isNull(alerts.endedAt),
+        holdsSlot(alerts.recipients, slot),
+        isNull(alertResponses.ackAt),
+      ),
+    );
+
+  for (const { id, tally, reachedAt } of awaiting) {
+    const row = only(
+      await tx
+        .update(alerts)
+        .set({
+          recipients: sql`${alerts.recipients} - ${runsValue([[slot, slot + 1]])}`,
+          tally: {
+            ...tally,
+            revision: tally.revision + 1,
+            recipients: tally.recipients - 1,
+            reached: tally.reached - (reachedAt ? 1 : 0),
+          },
+        })
+        .where(eq(alerts.id, id))
+        .returning(),
+    );
+    change.append(
+      { type: 'alert_tally', alertId: id, tally: row.tally },
+      { alert: scopeOf(row) },
+    );
+    await endIfAnswered(change, row);
+  }
+}

@@ -1,0 +1,62 @@
+import type { RosterEntry } from '@turnout/contract';
+import { eq, isNotNull, sql } from 'drizzle-orm';
+import { users } from '../accounts/accounts.tables';
+import type { Queryable } from '../database/database';
+import { duties, dutyOfMembership } from '../duty/duty.tables';
+import { locationFixOf } from '../duty/duty.views';
+import { memberships } from '../members/members.tables';
+import {
+  alertResponses,
+  alertTexts,
+  ofRecipient,
+  type AlertRow,
+} from './alerts.tables';
+import { isRecipientOf } from './audience';
+
+const iso = (time: Date | null) => time?.toISOString() ?? null;
+
+/** Every recipient: those who need help, then the unreached, the silent and the rest. */
+export async function readRoster(
+  db: Queryable,
+  alert: AlertRow,
+): Promise<RosterEntry[]> {
+  const { reachedAt, ackAt, answer } = alertResponses;
+  const rows = await db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      callsign: users.callsign,
+      state: sql<RosterEntry['state']>`case
+        when ${ackAt} is not null then 'acknowledged'
+        when ${reachedAt} is not null then 'reached'
+        else 'not_reached' end`,
+      reachedAt,
+      ackAt,
+      textedAt: alertTexts.sentAt,
+      answer,
+      duty: duties,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(alertResponses, ofRecipient(alertResponses, alert.id, users.id))
+    .leftJoin(alertTexts, ofRecipient(alertTexts, alert.id, users.id))
+    .leftJoin(
+      duties,
+      alert.kind === 'roll_call' ? dutyOfMembership : sql`false`,
+    )
+    .where(isRecipientOf(alert))
+    .orderBy(
+      sql`${answer} is distinct from 'need_help'`,
+      isNotNull(ackAt),
+      isNotNull(reachedAt),
+      users.displayName,
+      users.id,
+    );
+  return rows.map(({ duty, ...row }) => ({
+    ...row,
+    reachedAt: iso(row.reachedAt),
+    ackAt: iso(row.ackAt),
+    textedAt: iso(row.textedAt),
+    fix: locationFixOf(duty),
+  }));
+}

@@ -1,0 +1,48 @@
+import {
+  auditActions,
+  type AuditAction,
+  type AuditEntry,
+} from '@turnout/contract';
+import { sql } from 'drizzle-orm';
+import { users } from '../accounts/accounts.tables';
+import type { Queryable } from '../database/database';
+import { auditEntries } from './records.tables';
+
+export interface Deed {
+  orgId: string;
+  action: AuditAction;
+  /** Null for what the server did by itself. */
+  actorId: string | null;
+  /** The person to whom it was done. */
+  subjectId?: string | null;
+  detail?: AuditEntry['detail'];
+}
+
+const categoryOf = new Map(
+  Object.entries(auditActions).flatMap(([category, actions]) =>
+    actions.map(action => [action, category] as const),
+  ),
+);
+
+/** Adds to the audit trail, with people's names as they are now. */
+export async function recordAudit(
+  db: Queryable,
+  deeds: Deed | Deed[],
+): Promise<void> {
+  const rows = [deeds].flat().map(deed => ({
+    ...deed,
+    category: categoryOf.get(deed.action),
+  }));
+  if (rows.length === 0) {
+    return;
+  }
+  await db.execute(sql`
+    insert into ${auditEntries}
+      (org_id, at, category, action, actor_id, actor_name, subject_id, subject_name, detail)
+    select "orgId", statement_timestamp(), category, action,
+      "actorId", coalesce((select display_name from ${users} where id = "actorId"), ''),
+      "subjectId", (select display_name from ${users} where id = "subjectId"),
+      coalesce(detail, '{}')
+    from json_to_recordset(${JSON.stringify(rows)}) as deed(
+      "orgId" uuid, category text, action text, "actorId" uuid, "subjectId" uuid, detail jsonb)`);
+}

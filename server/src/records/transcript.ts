@@ -1,0 +1,40 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { extname } from 'node:path/posix';
+import { users } from '../accounts/accounts.tables';
+import { senderColumns } from '../alerts/alert-views';
+import type { Queryable } from '../database/database';
+import { shown, shownOrder } from '../messages/message-views';
+import { messages } from '../messages/messages.tables';
+import { pagesOf } from './pages';
+
+const selectLines = (db: Queryable) =>
+  db
+    .select({ ...getTableColumns(messages), ...senderColumns })
+    .from(messages)
+    .innerJoin(users, eq(users.id, messages.senderId));
+
+export type Line = Awaited<ReturnType<typeof selectLines>>[number];
+
+/** Some of a conversation's messages with their senders, in the order in which they show. */
+export const readTranscript = (db: Queryable, which: SQL | undefined) =>
+  pagesOf<Line>((last, limit) =>
+    selectLines(db)
+      .where(and(which, last && shown('>', last)))
+      .orderBy(...shownOrder)
+      .limit(limit),
+  );
+
+const clip = (text: string, chars: number) =>
+  [...text].slice(0, chars).join('');
+
+/** Where a message's attachment is in a ZIP: unique, inside its folder, and a legal name on every system. */
+export function archivePath(seq: number, name: string): string {
+  const safe = name.replace(/[\p{Cc}\p{Bidi_Control}<>:"/\\|?*]/gu, '_');
+  const extension = extname(safe);
+  const stem = safe.slice(0, safe.length - extension.length);
+  const fitted =
+    Buffer.byteLength(safe) <= 230
+      ? safe
+      : clip(stem, 45) + clip(extension, 10);
+  return `attachments/${seq}-${fitted.replace(/[. ]$/, '_')}`;
+}
