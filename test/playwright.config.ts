@@ -3,6 +3,7 @@ import { chromiumOptions } from './acceptance/support/chromium';
 
 export default defineConfig({
   testDir: 'acceptance',
+  tsconfig: 'acceptance/tsconfig.json',
   testMatch: process.env.SHOTS_DIR ? '*.shots.ts' : '*.spec.ts',
   globalSetup: './acceptance/support/buildSite.ts',
   // Playwright empties this folder as it starts, which would upset another run under way.

@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Letter } from '../inbox/letter';
+import { accounts, type SamplePerson } from '../sample/people';
 import { sitePaths } from '../site/paths';
 import { CopyButton } from './CopyButton';
 import { Section } from './Section';
-import type { InboxEntry, PanelStatus, SampleAccount } from './status';
+import type { PanelStatus } from './status';
 
-const AccountCard = ({ role, displayName, identifier }: SampleAccount) => (
+const AccountCard = ({ role, displayName, identifier }: SamplePerson) => (
   <li className="card">
     <div>
       <strong>
@@ -16,12 +18,15 @@ const AccountCard = ({ role, displayName, identifier }: SampleAccount) => (
   </li>
 );
 
-const InboxCard = ({ to, text, code, at }: InboxEntry) => (
+const InboxCard = ({ channel, to, text, code, receivedAt }: Letter) => (
   <li className="card">
     <div>
       {code ? <code>{code}</code> : <span>{text}</span>}
       <small>{to}</small>
-      <small>{new Date(at).toLocaleTimeString()}</small>
+      <small>
+        {channel === 'sms' ? 'SMS' : 'Mail'},{' '}
+        {new Date(receivedAt).toLocaleTimeString()}
+      </small>
     </div>
     {code && <CopyButton text={code} />}
   </li>
@@ -45,26 +50,26 @@ export function SignInHelp() {
       )}
       <Section icon="badge" title="Sample accounts">
         <p>
-          {data?.accounts
-            ? 'Enter an address on a phone, then its code from the inbox. Any other address or number starts with nothing.'
-            : 'Setting up the sample organization…'}
+          Enter an address on a phone, then its code from the inbox. Any other
+          address or number starts with nothing.
         </p>
         <ul>
-          {data?.accounts?.map(account => (
+          {Object.values(accounts).map(account => (
             <AccountCard key={account.identifier} {...account} />
           ))}
         </ul>
       </Section>
       <Section icon="inbox" title="Inbox">
-        {!data?.inbox.length && (
+        {!data?.letters.length && (
           <p>Mail and SMS from the server arrive here.</p>
         )}
         <ul>
-          {data?.inbox.map(entry => (
-            <InboxCard key={entry.at + entry.to} {...entry} />
+          {data?.letters.map(letter => (
+            <InboxCard key={letter.id} {...letter} />
           ))}
         </ul>
       </Section>
+      {data && <p className="last">The API is at {data.serverUrl}</p>}
     </aside>
   );
 }

@@ -27,6 +27,9 @@
     padding: 16px;
     overflow-y: auto;
   }
+  .last {
+    margin-top: auto;
+  }
   > main {
     display: flex;
     align-items: safe center;

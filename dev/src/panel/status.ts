@@ -1,20 +1,8 @@
-export interface InboxEntry {
-  to: string;
-  text: string;
-  code: string | null;
-  at: string;
-}
-
-export interface SampleAccount {
-  role: string;
-  displayName: string;
-  identifier: string;
-}
+import type { Letter } from '../inbox/letter';
 
 /** What `npm run dev` tells the panel. */
 export interface PanelStatus {
   /** Newest first. */
-  inbox: InboxEntry[];
-  /** Null until the sample organization is ready. */
-  accounts: SampleAccount[] | null;
+  letters: Letter[];
+  serverUrl: string;
 }

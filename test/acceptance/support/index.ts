@@ -1,4 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { loadSample } from '@turnout/dev/src/sample/load';
+import { accounts } from '@turnout/dev/src/sample/people';
 import type { PhoneState } from '@turnout/dev/src/standIns/phoneState';
 import { installCamera } from './camera';
 import { collectErrors } from './console';
@@ -25,12 +27,28 @@ interface Fixtures {
   ): Promise<TestPhone>;
 }
 
-export const test = base.extend<Fixtures, { server: Site }>({
+interface WorkerFixtures {
+  server: Site;
+  /** The sample organization's accounts, with its units on duty and moving. */
+  sample: typeof accounts;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
   server: [
     async ({}, provide) => {
       const site = await startSite();
       await provide(site);
       await site.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  sample: [
+    async ({ server }, provide) => {
+      const { startSample } = await loadSample();
+      const sample = await startSample(server.url, server.inbox);
+      await provide(accounts);
+      await sample.stop();
     },
     { scope: 'worker', timeout: 120_000 },
   ],

@@ -1,0 +1,5 @@
+import { importWithApp } from '../importWithApp';
+import type * as Sample from '.';
+
+export const loadSample = () =>
+  importWithApp<typeof Sample>('@turnout/dev/src/sample');
