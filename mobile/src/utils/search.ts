@@ -25,3 +25,11 @@ export function searchMatcher(query: string) {
     return words.every(word => folded.some(text => text.includes(word)));
   };
 }
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** In the order that people expect: case aside, and "E-2" before "E-12". */
+export const sortByName = <Item>(
+  items: Item[],
+  nameOf: (item: Item) => string,
+): Item[] => [...items].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));

@@ -22,7 +22,7 @@ interface CodeInputProps {
   autoFocus?: boolean;
   onChange(code: string): void;
   /** The last cell was filled, or Enter was pressed on a whole code. */
-  onComplete(code: string): void;
+  onComplete?(code: string): void;
 }
 
 export function CodeInput({
@@ -40,7 +40,7 @@ export function CodeInput({
 
   const offer = (code: string) => {
     if (code.length === limits.codeLength) {
-      onComplete(code);
+      onComplete?.(code);
     }
   };
 

@@ -26,7 +26,8 @@ export interface Question {
   /** Goes under the body. */
   detail?: ReactNode;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for news that leaves nothing to choose. */
+  cancelLabel?: string | null;
   /** Runs on confirming. If it fails, the dialog stays open and says why. */
   action?(): unknown;
 }
@@ -78,13 +79,15 @@ export function ConfirmDialog({
           <ErrorBanner error={run.error} />
           <View style={styles.buttons}>
             <ButtonRow>
-              <Button
-                compact
-                variant="outlined"
-                tone="neutral"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={cancel}
-              />
+              {cancelLabel !== null && (
+                <Button
+                  compact
+                  variant="outlined"
+                  tone="neutral"
+                  label={cancelLabel ?? t('common.cancel')}
+                  onPress={cancel}
+                />
+              )}
               <Button
                 compact
                 tone={tone}

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, space, themedStyles } from '../../theme';
+import { ConnectionStrip } from './ConnectionStrip';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -38,6 +39,7 @@ export function Screen({
       ]}
     >
       {header}
+      {!!header && <ConnectionStrip />}
       {layout === 'scroll' ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -23,6 +23,11 @@ export function Rule() {
   return <View style={useStyles().rule} />;
 }
 
+/** A padded part of a section, for fields and buttons among its rows. */
+export function SectionBody({ children }: { children: ReactNode }) {
+  return <View style={useStyles().body}>{children}</View>;
+}
+
 interface SectionProps {
   title?: string;
   /** Small print under the card. */
@@ -57,6 +62,7 @@ export function Section({ title, note, children }: SectionProps) {
 
 const useStyles = themedStyles(colors => ({
   section: { gap: space.sm, paddingBottom: space.xs },
+  body: { gap: space.lg, padding: space.lg },
   aside: { paddingHorizontal: space.xs },
   rule: { height: 1, backgroundColor: colors.border },
 }));

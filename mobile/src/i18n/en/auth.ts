@@ -1,1 +1,35 @@
-export default {} as const;
+export default {
+  tagline: 'Unit map and team messaging',
+  signIn: {
+    title: 'Sign in',
+    body: 'We will send you a six-digit code. New here? This creates your account.',
+    identifier: 'Phone or e-mail',
+    placeholder: 'you@agency.gov',
+    send: 'Send code',
+    server: 'Server: {{host}}',
+    privacy: 'Your location is shared only while you are on duty.',
+    signedOut: 'You were signed out',
+    signedOutBody:
+      'Sign in again to get alerts. Anything unsent is kept for you.',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a code to {{identifier}}. It works for ten minutes.',
+    label: 'Sign-in code',
+    incomplete: 'Enter all six digits.',
+    submit: 'Sign in',
+    resend: 'Send again',
+    resendIn: 'Send again in {{seconds}} s',
+    resent: 'Another code is on its way',
+    change: 'Change address',
+  },
+  firstRun: {
+    title: 'About you',
+    body: 'This is how your team sees you on the map and in messages.',
+    submit: 'Continue',
+  },
+  name: 'Name',
+  callsign: 'Callsign',
+  callsignHint: 'Optional. What you are called on the radio, such as E-12.',
+  signedInAs: 'Signed in as {{identifier}}',
+} as const;

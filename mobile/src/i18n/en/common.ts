@@ -18,6 +18,17 @@ export default {
   noAgency: 'No agency',
   you: 'You',
   role: { admin: 'Admin', member: 'Member', guest: 'Guest' },
+  ok: 'OK',
+  tabs: { Map: 'Map', Comms: 'Comms', Settings: 'Settings' },
+  tabUnread: '{{tab}}, {{count}} unread',
+  connection: {
+    offline: 'Offline. Messages wait, and alerts cannot reach you.',
+    unreachable: 'No answer from the server. Messages wait.',
+    connecting: 'Connecting…',
+    syncing: 'Catching up…',
+    constrained: 'Constrained link. Alerts and text go first.',
+    retry: 'Reconnect',
+  },
   discard: {
     title: 'Discard changes?',
     body: 'What you entered here has not been saved.',

@@ -1,0 +1,50 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType } from 'react';
+import { AlertOverlay } from '../components/alerts/AlertOverlay';
+import { SessionNotices } from '../components/settings/SessionNotices';
+import { useClient } from '../hooks/useClient';
+import { useMembership } from '../hooks/useOrg';
+import type { StackParams } from '../types/navigation';
+import { Container } from './Container';
+import { linkingFor } from './linking';
+import { NotificationTaps } from './NotificationTaps';
+import { screensFor, stackScreens } from './stackScreens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+interface SignedInStackProps {
+  getFirstLink: LinkingOptions<StackParams>['getInitialURL'];
+}
+
+export function SignedInStack({ getFirstLink }: SignedInStackProps) {
+  const { serverUrl } = useClient().device;
+  const membership = useMembership();
+  const [ready, setReady] = useState(false);
+  const linking = useMemo(
+    () => linkingFor(serverUrl, getFirstLink),
+    [serverUrl, getFirstLink],
+  );
+
+  return (
+    <Container linking={linking} onReady={() => setReady(true)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* A change of organization closes every screen of the last one. */}
+        <Stack.Group navigationKey={membership?.orgId ?? 'none'}>
+          {membership && <Stack.Screen name="Tabs" component={Tabs} />}
+          {screensFor(membership?.role).map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={stackScreens[name].component as ComponentType}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      {ready && <NotificationTaps />}
+      <SessionNotices />
+      <AlertOverlay />
+    </Container>
+  );
+}

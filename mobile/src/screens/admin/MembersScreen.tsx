@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Role, type Member } from '@turnout/contract';
+import { compact, countBy } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  Header,
+  IconButton,
+  LinkRow,
+  LoadingState,
+  RolePill,
+  Screen,
+  SearchBox,
+} from '../../components/common';
+import { useMemberDetails } from '../../hooks/useMemberDetails';
+import {
+  useAgencies,
+  useDirectory,
+  useMembers,
+  useOrgLoaded,
+} from '../../hooks/useOrg';
+import { nameOf } from '../../stores/views/names';
+import { radius, space } from '../../theme';
+import { searchMatcher, sortByName } from '../../utils/search';
+
+export function MembersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const members = useMembers();
+  const agencies = useAgencies();
+  const details = useMemberDetails();
+  const loaded = useOrgLoaded();
+  const [search, setSearch] = useState('');
+  const [role, setRole] = useState<Role | null>(null);
+  const query = useDeferredValue(search);
+
+  const active = useMemo(
+    () =>
+      sortByName(
+        Object.values(members).filter(member => member.status === 'active'),
+        nameOf,
+      ),
+    [members],
+  );
+  const shown = useMemo(() => {
+    const matches = searchMatcher(query);
+    return active.filter(
+      member =>
+        (role ?? member.role) === member.role &&
+        matches(
+          member.displayName,
+          member.callsign,
+          agencies[member.agencyId ?? '']?.name,
+          details?.[member.userId]?.phoneOrEmail,
+        ),
+    );
+  }, [active, agencies, details, query, role]);
+  const counts = countBy(active, member => member.role);
+
+  return (
+    <Screen
+      layout="column"
+      header={
+        <Header
+          title={t('admin.members.title')}
+          right={
+            <IconButton
+              icon="person-add"
+              tone="primary"
+              label={t('admin.members.invite')}
+              onPress={() => navigation.navigate('Invites')}
+            />
+          }
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchBox
+          label={t('admin.members.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+      <ChipRow label={t('admin.role')} contentStyle={styles.chips}>
+        <Chip
+          single
+          label={t('admin.members.all')}
+          count={active.length}
+          selected={role === null}
+          onPress={() => setRole(null)}
+        />
+        {Role.options.map(each => (
+          <Chip
+            key={each}
+            single
+            label={t(`admin.members.filters.${each}`)}
+            count={counts[each] ?? 0}
+            selected={role === each}
+            onPress={() => setRole(each)}
+          />
+        ))}
+      </ChipRow>
+      <FlashList
+        data={shown}
+        keyExtractor={member => member.userId}
+        renderItem={({ item }) => <MemberCard member={item} />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          loaded ? (
+            <EmptyState
+              icon="person-search"
+              title={t('admin.members.noMatch')}
+              body={t('admin.members.noMatchBody')}
+            />
+          ) : (
+            <LoadingState />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function MemberCard({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, callsign, agencyId, role } = member;
+  const agency = useAgencies()[agencyId ?? ''];
+  const onDuty = useDirectory(directory => directory?.duties[userId]?.onDuty);
+
+  return (
+    <Card flush style={styles.card}>
+      <LinkRow
+        left={<Avatar name={member.displayName} color={agency?.color} />}
+        title={nameOf(member)}
+        subtitle={compact([
+          callsign,
+          agency?.name,
+          onDuty && t('admin.members.onDuty'),
+        ]).join(' · ')}
+        right={role !== 'member' && <RolePill role={role} />}
+        onPress={() => navigation.navigate('Member', { userId })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  chips: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  card: { marginBottom: space.sm, borderRadius: radius.md },
+});

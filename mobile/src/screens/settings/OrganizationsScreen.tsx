@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Membership } from '@turnout/contract';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  ChoiceRow,
+  Header,
+  LinkRow,
+  Pill,
+  Screen,
+  Section,
+  showToast,
+  useConfirm,
+} from '../../components/common';
+import { useClient, useStoreOf } from '../../hooks/useClient';
+import { useMembership } from '../../hooks/useOrg';
+import { useOwnDuty } from '../../hooks/useOwnDuty';
+
+export function OrganizationsScreen() {
+  const { t } = useTranslation();
+  const { account } = useClient();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const memberships = useStoreOf('session', state => state.memberships);
+  const active = useMembership();
+  const duty = useOwnDuty();
+
+  const show = ({ orgId, orgName }: Membership) => {
+    account.switchOrg(orgId);
+    showToast(t('settings.organizations.switched', { name: orgName }));
+  };
+
+  const leave = ({ orgId, orgName }: Membership) =>
+    confirm({
+      icon: 'exit-to-app',
+      tone: 'danger',
+      title: t('settings.organizations.leaveTitle', { name: orgName }),
+      body: t('settings.organizations.leaveBody'),
+      confirmLabel: t('settings.organizations.leaveConfirm'),
+      action: () => account.leaveOrg(orgId),
+    });
+
+  return (
+    <Screen header={<Header title={t('settings.organizations.title')} />}>
+      <Section note={t('settings.organizations.note')}>
+        {memberships.map(membership => (
+          <ChoiceRow
+            key={membership.orgId}
+            left={<Avatar name={membership.orgName} icon="domain" size={38} />}
+            title={membership.orgName}
+            subtitle={t(`common.role.${membership.role}`)}
+            right={
+              duty.orgId === membership.orgId && (
+                <Pill
+                  tone="success"
+                  label={t('settings.organizations.onDuty')}
+                />
+              )
+            }
+            selected={membership === active}
+            onPress={() => show(membership)}
+          />
+        ))}
+      </Section>
+      <Section>
+        <LinkRow
+          icon="domain-add"
+          title={t('settings.organizations.join')}
+          onPress={() => navigation.navigate('Join')}
+        />
+        {active && (
+          <LinkRow
+            icon="exit-to-app"
+            tone="danger"
+            chevron={false}
+            title={t('settings.organizations.leave', { name: active.orgName })}
+            onPress={() => leave(active)}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}
