@@ -27,7 +27,6 @@ const metroConventions: Plugin = {
       optimizeDeps: {
         rolldownOptions: {
           moduleTypes,
-          plugins: [worklets()],
           resolve: { extensions },
           transform: { define },
         },
@@ -37,10 +36,9 @@ const metroConventions: Plugin = {
   },
 };
 
-// The drawer's library, like our source, leaves its worklets for the app's bundler to compile.
+// Animations and gestures need their worklets compiled. Babel is slow, so it sees no other file.
 const worklets = () =>
   babel({
-    exclude: [/node_modules[\\/](?!@gorhom)/, /^\0/],
     presets: [
       {
         preset: () => ({ plugins: ['react-native-worklets/plugin'] }),

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import getPort from 'get-port';
 import { createServer, mergeConfig } from 'vite';
 import { startInbox } from './inbox';
@@ -39,9 +40,12 @@ watchServer({
   SMTP_URL: inbox.smtpUrl,
   SMS_URL: inbox.smsUrl,
 });
-await untilHealthy(serverUrl);
 const { startSample } = await loadSample();
-await startSample(serverUrl, inbox);
+// Saving a file restarts the server, which may happen meanwhile.
+await retry(async () => {
+  await untilHealthy(serverUrl);
+  await startSample(serverUrl, inbox);
+}, 2);
 
 const usedBySample = inbox.letters.length;
 const status = panelStatus(() => ({

@@ -4,28 +4,40 @@ import type { SamplePerson } from './people';
 
 export interface Actor extends HeadlessPhone {
   person: SamplePerson;
-  userId: string;
+  readonly userId: string;
 }
 
-/** Everyone in the sample, signed in on a simulated phone. */
+/** Everyone in the sample, each with a simulated phone. */
 export interface Cast {
   all: Actor[];
   named(callsign: string): Actor;
 }
 
-async function signIn(
-  serverUrl: string,
+export function createCast(serverUrl: string, people: SamplePerson[]): Cast {
+  const all = people.map((person): Actor => {
+    const phone = createHeadlessPhone(serverUrl);
+    return {
+      ...phone,
+      person,
+      get userId() {
+        return phone.client.stores.session.getState().user!.id;
+      },
+    };
+  });
+  return {
+    all,
+    named: callsign => all.find(({ person }) => person.callsign === callsign)!,
+  };
+}
+
+export async function signIn(
+  { client, person: { identifier } }: Actor,
   inbox: Inbox,
-  person: SamplePerson,
-): Promise<Actor> {
-  const phone = createHeadlessPhone(serverUrl);
-  const { api, session, device, start } = phone.client;
-  await start();
-  await session.requestCode(person.identifier);
-  await session.signIn(
-    person.identifier,
-    await inbox.takeCode(person.identifier),
-  );
+): Promise<void> {
+  const { api, session, device } = client;
+  await client.start();
+  await session.requestCode(identifier);
+  await session.signIn(identifier, await inbox.takeCode(identifier));
 
   const { devices } = await api.listDevices();
   const leftByEarlierRuns = devices.filter(
@@ -34,23 +46,4 @@ async function signIn(
   for (const { id } of leftByEarlierRuns) {
     await api.signOutDevice({ params: { id } });
   }
-  return {
-    ...phone,
-    person,
-    userId: phone.client.stores.session.getState().user!.id,
-  };
-}
-
-export async function signInCast(
-  serverUrl: string,
-  inbox: Inbox,
-  people: SamplePerson[],
-): Promise<Cast> {
-  const all = await Promise.all(
-    people.map(person => signIn(serverUrl, inbox, person)),
-  );
-  return {
-    all,
-    named: callsign => all.find(({ person }) => person.callsign === callsign)!,
-  };
 }

@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import type { Inbox } from '../inbox';
-import { signInCast, type Cast } from './cast';
+import { createCast, signIn, type Cast } from './cast';
 import { answerAsCrew } from './crew';
 import { writeHistory } from './history';
 import { buildOrganization, unfinishedName } from './organization';
@@ -17,37 +17,44 @@ async function seed(cast: Cast) {
   }
 }
 
-/** Makes the sample organization through the server's API, and puts its units on duty. */
-export async function startSample(serverUrl: string, inbox: Inbox) {
-  const cast = await signInCast(serverUrl, inbox, [
-    ...Object.values(accounts),
-    ...units,
-  ]);
-  await seed(cast);
-  for (const { callsign } of Object.values(accounts)) {
-    await cast.named(callsign).client.session.signOut();
-  }
-
-  const stopPatrols = startPatrols(cast);
-  const shift = new AbortController();
-  setMaxListeners(0, shift.signal);
+async function startShift(cast: Cast, signal: AbortSignal) {
+  signal.addEventListener('abort', startPatrols(cast));
   for (const { callsign, status, trouble } of units) {
     const actor = cast.named(callsign);
+    const { duty, stores } = actor.client;
+    actor.setPermission(trouble === 'location_denied' ? 'denied' : 'precise');
     // The developer may have removed this unit.
-    if (actor.client.stores.session.getState().activeOrgId) {
-      await actor.client.duty.goOnDuty();
-      actor.client.duty.setStatus(status);
+    if (stores.session.getState().activeOrgId) {
+      await duty.goOnDuty();
+      duty.setStatus(status);
     }
     if (!trouble) {
-      answerAsCrew(actor, shift.signal);
+      answerAsCrew(actor, signal);
     }
   }
+}
 
-  return {
-    async stop() {
-      shift.abort();
-      stopPatrols();
-      await Promise.all(cast.all.map(({ client }) => client.stop()));
-    },
-  };
+/** Makes the sample organization through the server's API, and puts its units on duty. */
+export async function startSample(serverUrl: string, inbox: Inbox) {
+  const cast = createCast(serverUrl, [...Object.values(accounts), ...units]);
+  const shift = new AbortController();
+  setMaxListeners(0, shift.signal);
+
+  async function stop() {
+    shift.abort();
+    await Promise.all(cast.all.map(({ client }) => client.stop()));
+  }
+
+  try {
+    await Promise.all(cast.all.map(actor => signIn(actor, inbox)));
+    await seed(cast);
+    for (const { callsign } of Object.values(accounts)) {
+      await cast.named(callsign).client.session.signOut();
+    }
+    await startShift(cast, shift.signal);
+    return { stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }
