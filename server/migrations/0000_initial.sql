@@ -111,7 +111,7 @@ CREATE TABLE "duties" (
 	"device_id" uuid,
 	"status" text NOT NULL,
 	"status_at" timestamp (3) with time zone NOT NULL,
-	"status_chosen" boolean NOT NULL,
+	"status_chosen_at" timestamp (3) with time zone,
 	"mayday_id" uuid,
 	"slot" integer NOT NULL,
 	"tracked" boolean NOT NULL,

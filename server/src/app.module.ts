@@ -14,6 +14,7 @@ import { MembersModule } from './members/members.module';
 import { MessagesModule } from './messages/messages.module';
 import { OrgsModule } from './orgs/orgs.module';
 import { RecordsModule } from './records/records.module';
+import { RealtimeModule } from './realtime/realtime.module';
 import { SiteModule } from './site/site.module';
 
 @Module({
@@ -32,6 +33,7 @@ import { SiteModule } from './site/site.module';
     MessagesModule,
     OrgsModule,
     RecordsModule,
+    RealtimeModule,
     SiteModule,
   ],
 })

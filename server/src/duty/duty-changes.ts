@@ -70,7 +70,7 @@ export async function changeShift(
     ...(action === 'duty_started' && {
       status: 'available',
       statusAt: at,
-      statusChosen: false,
+      statusChosenAt: null,
     }),
   });
 }
@@ -88,13 +88,10 @@ export async function changeStatus(
     subjectId: before.userId,
     detail: { status },
   });
-  const at = Math.max(
-    before.statusAt.getTime(),
-    Math.min(chosenAt, Date.now()),
-  );
+  const at = Math.min(chosenAt, Date.now());
   return saveDuty(change, before, {
     status,
-    statusAt: new Date(at),
-    statusChosen: true,
+    statusAt: new Date(Math.max(at, before.statusAt.getTime())),
+    statusChosenAt: new Date(at),
   });
 }

@@ -75,11 +75,13 @@ export class DutyService {
       if (!row.onDuty) {
         throw offDuty();
       }
-      const since = row.statusAt.getTime();
+
       const chosen = request.at ? Date.parse(request.at) : Infinity;
       // A phone that went on duty offline chose its status before the shift's recorded start.
-      const opensShift = !row.statusChosen && row.deviceId === actor.deviceId;
-      if (row.status === request.status || (chosen < since && !opensShift)) {
+      const since =
+        row.statusChosenAt ??
+        (row.deviceId === actor.deviceId ? 0 : row.statusAt);
+      if (row.status === request.status || chosen < Number(since)) {
         return dutyStateOf(row);
       }
       return changeStatus(change, row, request.status, chosen);

@@ -35,8 +35,8 @@ export const duties = pgTable(
     deviceId: uuid(),
     status: text().$type<UnitStatus>().notNull(),
     statusAt: moment().notNull(),
-    /** False while the status is still the one that a shift starts with. */
-    statusChosen: boolean().notNull(),
+    /** Null until a status is chosen. Before `statusAt` if that was offline, ahead of the shift's start. */
+    statusChosenAt: moment(),
     maydayId: uuid(),
 
     // These two repeat the membership and the policy, so that a fix is accepted

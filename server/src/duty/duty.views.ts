@@ -33,7 +33,7 @@ export const neverOnDuty = ({
   deviceId: null,
   status: 'available',
   statusAt: new Date(0),
-  statusChosen: false,
+  statusChosenAt: null,
   maydayId: null,
   ...noFix,
 });

@@ -1,5 +1,5 @@
 /** How much of the link's time the unconfirmed bytes may take. An alert waits no longer. */
-const targetMs = 450;
+const targetMs = 550;
 const initialBytes = 200;
 const leastBytes = 100;
 const mostBytes = 256 * 1024;
@@ -34,6 +34,7 @@ export class SendWindow {
   private eventsUpTo = 0;
   private burst = { bytes: 0, at: 0 };
   private leastRoundTrip = Infinity;
+  private leastBurst = Infinity;
   private probes = 0;
 
   get unconfirmed(): number {
@@ -100,8 +101,9 @@ export class SendWindow {
 
   private resize(burst: number, delay: number) {
     this.leastRoundTrip = Math.min(this.leastRoundTrip, delay);
-    const carrying = delay - this.leastRoundTrip;
-    const measured = (burst * targetMs) / carrying;
+    this.leastBurst = Math.min(this.leastBurst, burst);
+    const carrying = Math.max(delay - this.leastRoundTrip, 1);
+    const measured = ((burst - this.leastBurst) * targetMs) / carrying;
     // Jitter can make a measurement far too high. So the window at most doubles
     // on what was really sent, unless even the whole round trip proves more.
     const trusted = burst * Math.max(2, targetMs / delay);
