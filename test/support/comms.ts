@@ -1,4 +1,4 @@
-import type { RequestOf, Routes } from '@turnout/contract';
+import type { RequestOf, RollCallAnswer, Routes } from '@turnout/contract';
 import { randomUUID } from 'node:crypto';
 import type { Api, Person } from './api';
 
@@ -70,3 +70,21 @@ export function upload(
 
 export const removeMember = (admin: Api, { userId }: Pick<Person, 'userId'>) =>
   admin.call('removeMember', { params: { userId } });
+
+export const acknowledge = (
+  person: Api,
+  { id }: Named,
+  answer?: RollCallAnswer,
+) => person.call('acknowledge', { body: { messageId: id, answer } });
+
+export const confirmReached = (person: Api, { id }: Named) =>
+  person.call('confirmReached', { body: { alertId: id } });
+
+export const endAlert = (person: Api, { id }: Named) =>
+  person.call('endAlert', { body: { alertId: id } });
+
+export const raiseMayday = (person: Api, clientId: string = randomUUID()) =>
+  person.call('raiseMayday', { body: { clientId } });
+
+export const rosterOf = (admin: Api, alert: Named) =>
+  admin.call('getRoster', byId(alert));
