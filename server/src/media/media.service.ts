@@ -67,7 +67,7 @@ export class MediaService {
         return this.register({ ...known, sizeBytes, thumbnail });
       });
     } catch (err) {
-      if (!['ENOSPC', 'EDQUOT', 'EFBIG'].includes(errorCode(err))) {
+      if (!['ENOSPC', 'EDQUOT'].includes(errorCode(err))) {
         throw err;
       }
       this.log.error({ err }, 'The media volume is full');
