@@ -13,6 +13,11 @@ export async function sendSms(
   const url = new URL(gateway);
   url.searchParams.set('to', to);
   url.searchParams.set('text', text);
+  // Otherwise Kannel turns each character outside the GSM alphabet into a question mark.
+  if (/[^\p{ASCII}]|`/u.test(text)) {
+    url.searchParams.set('coding', '2');
+    url.searchParams.set('charset', 'UTF-8');
+  }
   const response = await fetch(url, {
     redirect: 'error',
     signal: AbortSignal.timeout(15_000),
