@@ -2,6 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType } from 'react';
 import { AlertOverlay } from '../components/alerts/AlertOverlay';
+import { UrgentStrips } from '../components/alerts/UrgentStrips';
+import { ConnectionStrip, ScreenNotices } from '../components/common';
 import { SessionNotices } from '../components/settings/SessionNotices';
 import { useClient } from '../hooks/useClient';
 import { useMembership } from '../hooks/useOrg';
@@ -13,6 +15,13 @@ import { screensFor, stackScreens } from './stackScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const notices = (
+  <>
+    <UrgentStrips />
+    <ConnectionStrip />
+  </>
+);
 
 interface SignedInStackProps {
   getFirstLink: LinkingOptions<StackParams>['getInitialURL'];
@@ -29,19 +38,21 @@ export function SignedInStack({ getFirstLink }: SignedInStackProps) {
 
   return (
     <Container linking={linking} onReady={() => setReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {/* A change of organization closes every screen of the last one. */}
-        <Stack.Group navigationKey={membership?.orgId ?? 'none'}>
-          {membership && <Stack.Screen name="Tabs" component={Tabs} />}
-          {screensFor(membership?.role).map(name => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={stackScreens[name].component as ComponentType}
-            />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
+      <ScreenNotices value={notices}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {/* A change of organization closes every screen of the last one. */}
+          <Stack.Group navigationKey={membership?.orgId ?? 'none'}>
+            {membership && <Stack.Screen name="Tabs" component={Tabs} />}
+            {screensFor(membership?.role).map(name => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={stackScreens[name].component as ComponentType}
+              />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </ScreenNotices>
       {ready && <NotificationTaps />}
       <SessionNotices />
       <AlertOverlay />

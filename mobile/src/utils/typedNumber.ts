@@ -8,6 +8,8 @@ export const typedNumber = (rule: z.ZodType<number, number>) =>
     .string()
     .transform(typed => {
       const text = typed.normalize('NFKC').trim();
-      return wholeNumber.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+      return wholeNumber.test(text)
+        ? Math.min(Number(text.replace(/\D/g, '')), Number.MAX_SAFE_INTEGER)
+        : NaN;
     })
     .pipe(rule);

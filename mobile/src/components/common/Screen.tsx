@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, space, themedStyles } from '../../theme';
-import { ConnectionStrip } from './ConnectionStrip';
+
+/** What must be seen on every screen, drawn under its header. */
+export const ScreenNotices = createContext<ReactNode>(null);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -24,6 +26,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const notices = useContext(ScreenNotices);
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabBar ? 0 : insets.bottom;
@@ -39,7 +42,7 @@ export function Screen({
       ]}
     >
       {header}
-      {!!header && <ConnectionStrip />}
+      {!!header && notices}
       {layout === 'scroll' ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './CodeInput';
 export * from './ConfirmDialog';
 export * from './ConfirmProvider';
+export * from './ConnectionStrip';
 export * from './Counts';
 export * from './EmptyState';
 export * from './FieldNote';

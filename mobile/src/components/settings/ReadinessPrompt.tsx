@@ -25,7 +25,7 @@ export function ReadinessPrompt() {
       title={t(`settings.readiness.${check}.problem`)}
       body={t(`settings.readiness.${check}.why`)}
       action={
-        report[check] === 'unasked'
+        report[check] === 'unasked' || check === 'sound'
           ? {
               label: t('settings.readiness.allow'),
               onPress: () => readiness.fix(check).catch(showError),
