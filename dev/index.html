@@ -7,7 +7,6 @@
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
   </head>
   <body>
-    <div id="root"></div>
     <script type="module" src="/src/pages/app.ts"></script>
   </body>
 </html>

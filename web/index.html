@@ -13,7 +13,6 @@
   </head>
   <body>
     <noscript>Turnout needs JavaScript.</noscript>
-    <div id="root"></div>
     <script type="module" src="/src/main.ts"></script>
   </body>
 </html>

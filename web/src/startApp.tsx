@@ -5,13 +5,13 @@ import { createRoot } from 'react-dom/client';
 import { holdDroppedFiles } from './device/pickers';
 import './page.css';
 
-/** Builds a client on these adapters, and draws its screens in the page's `#root`. */
+/** Builds a client on these adapters, and draws its screens on the page. */
 export function startApp(device: Device, screen: ScreenDevice): Client {
   holdDroppedFiles();
   const client = createClient(device);
   client.start();
-  createRoot(document.getElementById('root')!).render(
-    <App client={client} screen={screen} />,
-  );
+  const root = Object.assign(document.createElement('div'), { id: 'root' });
+  document.body.append(root);
+  createRoot(root).render(<App client={client} screen={screen} />);
   return client;
 }

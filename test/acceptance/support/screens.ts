@@ -38,3 +38,15 @@ export async function joinByCode(app: App, code: string) {
   await field(app, 'Invite code').fill(code);
   await button(app, 'Join').click();
 }
+
+export const dutySwitch = (app: App) =>
+  app.getByRole('switch', { name: 'On duty' });
+
+/** The messages of the open conversation that hold this text. */
+export const messagesWith = (app: App, hasText: string) =>
+  app.getByRole('article').filter({ hasText });
+
+export async function sendText(app: App, text: string) {
+  await field(app, 'Message').fill(text);
+  await button(app, 'Send').click();
+}

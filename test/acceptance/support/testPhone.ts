@@ -59,6 +59,16 @@ export class TestPhone {
     await this.started();
   }
 
+  /** One more browser tab on the same storage. */
+  async openTab(path?: string) {
+    const other = new TestPhone(
+      await this.page.context().newPage(),
+      this.inbox,
+    );
+    await other.openApp(path);
+    return other;
+  }
+
   async closeApp() {
     await this.leavePage(() => this.set({ open: false }));
     expect(this.isClosed()).toBe(true);

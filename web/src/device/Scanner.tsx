@@ -12,8 +12,11 @@ export function Scanner({ onCode, onUnavailable }: ScannerProps) {
   const reportUnavailable = useEffectEvent(onUnavailable);
 
   useEffect(() => {
+    if (!video.current) {
+      return;
+    }
     const scanner = new QrScanner(
-      video.current!,
+      video.current,
       ({ data }) => data && reportCode(data),
       { maxScansPerSecond: 8, returnDetailedScanResult: true },
     );

@@ -15,7 +15,10 @@ export async function shrinkPhoto(
     scaled(bitmap.width),
     scaled(bitmap.height),
   );
-  const context = canvas.getContext('2d')!;
+  const context = canvas.getContext('2d');
+  if (!context) {
+    throw new Error('The browser gave no canvas to draw on.');
+  }
   // JPEG would turn a transparent ground black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
