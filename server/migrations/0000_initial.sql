@@ -71,6 +71,13 @@ CREATE TABLE "sign_ins" (
 	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "broadcast_starts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"place" bigint NOT NULL,
+	"newcomers" "int4multirange" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversation_marks" (
 	"conversation_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -94,7 +101,6 @@ CREATE TABLE "conversations" (
 	"type" text NOT NULL,
 	"title" text,
 	"agency_ids" uuid[] DEFAULT '{}' NOT NULL,
-	"ever_addressed" "int4multirange",
 	"created_by" uuid NOT NULL,
 	"client_id" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -252,6 +258,7 @@ ALTER TABLE "alert_texts" ADD CONSTRAINT "alert_texts_alert_id_alerts_id_fk" FOR
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_starts" ADD CONSTRAINT "broadcast_starts_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_marks" ADD CONSTRAINT "conversation_marks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_marks" ADD CONSTRAINT "conversation_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +286,7 @@ CREATE INDEX "alerts_open" ON "alerts" USING btree ("org_id") WHERE "alerts"."en
 CREATE INDEX "alerts_due" ON "alerts" USING btree ("next_step_at") WHERE "alerts"."next_step_at" is not null;--> statement-breakpoint
 CREATE INDEX "codes_subject" ON "codes" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "broadcast_starts_place" ON "broadcast_starts" USING btree ("conversation_id","place");--> statement-breakpoint
 CREATE INDEX "conversation_members_user" ON "conversation_members" USING btree ("user_id","org_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "conversations_org_type" ON "conversations" USING btree ("org_id","type");--> statement-breakpoint
 CREATE UNIQUE INDEX "duties_one_at_a_time" ON "duties" USING btree ("user_id") WHERE on_duty;--> statement-breakpoint

@@ -92,6 +92,17 @@ describe('a broadcast', () => {
     });
   });
 
+  test('that was overtaken reaches someone who joined after the alert that passed it', async () => {
+    const toAll = await openBroadcast(admin);
+    const createdAt = new Date(Date.now() - 1).toISOString();
+    await sendAlert(admin, 'Evacuate', toAll);
+    const recruit = await join(admin, await signIn(server));
+    await send(admin, toAll, 'Welcome');
+    await send(admin, toAll, 'Enter', { createdAt });
+    expect(await textsIn(recruit, toAll)).toEqual(['Enter', 'Welcome']);
+    await removeMember(admin, recruit);
+  });
+
   test('to nobody, or to an unknown agency, is refused', async () => {
     const toNobody = await openBroadcast(admin, [await newAgency('Marine')]);
     await expect(send(admin, toNobody, 'Hi')).rejects.toMatchObject(

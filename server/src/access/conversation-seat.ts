@@ -9,6 +9,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import {
+  broadcastStarts,
   conversationMembers,
   conversations,
   type ConversationRow,
@@ -20,7 +21,6 @@ import { messages } from '../messages/messages.tables';
 import { requireAudience } from './audiences';
 import type { OrgActor } from './actor';
 import type { Person } from './conversation-access';
-import { isRecipient } from './recipients';
 
 export interface OrgPerson extends Person {
   orgId: string;
@@ -43,24 +43,31 @@ export const memberOf = (
     eq(conversationMembers.userId, userId),
   );
 
-/** `seesMessage`, as a condition on the messages of a conversation that the person may read. */
-export function messagesSeenBy(
-  { role, slot }: Person,
-  joinedSeq: SQLWrapper | number,
-): SQL | undefined {
+/** The place after which a person's part of a conversation starts. Null for a broadcast that never went to them. */
+export function historyStart({ role, slot }: Person): SQL<string | null> {
+  const { conversationId, place, newcomers } = broadcastStarts;
   switch (role) {
     case 'admin':
-      return undefined;
-    case 'member':
-      return or(
-        isNull(messages.recipients),
-        holdsSlot(messages.recipients, slot),
-      );
+      return sql`0::bigint`;
     case 'guest':
-      // The first implies the second, which bounds a scan in order of arrival.
-      return and(gt(messages.place, joinedSeq), gt(messages.seq, joinedSeq));
+      return sql`${conversationMembers.joinedSeq}`;
+    case 'member':
+      return sql`case when ${conversations.type} <> 'broadcast' then 0 else (
+        select min(${place}) - 1 from ${broadcastStarts}
+        where ${conversationId} = ${conversations.id} and ${holdsSlot(newcomers, slot)}) end`;
   }
 }
+
+/** `seesMessage`, as a condition on the messages of a conversation that the person may read. */
+export const messagesSeenBy = ({ role, slot }: Person, start: SQLWrapper) =>
+  and(
+    gt(messages.place, start),
+    // Implied by the line above, and bounds a scan in order of arrival.
+    gt(messages.seq, start),
+    role === 'member'
+      ? or(isNull(messages.recipients), holdsSlot(messages.recipients, slot))
+      : undefined,
+  );
 
 export async function requireSeat(
   db: Queryable,
@@ -71,6 +78,7 @@ export async function requireSeat(
     .select({
       conversation: conversations,
       joinedSeq: conversationMembers.joinedSeq,
+      start: historyStart(person),
     })
     .from(conversations)
     .leftJoin(conversationMembers, memberOf(conversations.id, person.userId))
@@ -83,20 +91,16 @@ export async function requireSeat(
   ) {
     throw notFound('conversation');
   }
-  const { conversation, joinedSeq } = row;
-  const { type, everAddressed } = conversation;
+  const { conversation, joinedSeq, start } = row;
+  const { type } = conversation;
   if (type === 'broadcast' ? person.role === 'guest' : joinedSeq === null) {
     throw new Refusal(403, 'forbidden', 'You are not in this conversation.');
   }
-  const neverAddressed =
-    person.role !== 'admin' &&
-    everAddressed &&
-    !isRecipient(everAddressed, person.slot);
   return {
     conversation,
     visible: and(
       eq(messages.conversationId, conversationId),
-      neverAddressed ? sql`false` : messagesSeenBy(person, joinedSeq ?? 0),
+      messagesSeenBy(person, sql`${start}::bigint`),
     ),
   };
 }

@@ -1,13 +1,13 @@
 import type { Alert, Tally } from '@turnout/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { countRecipients } from '../access/recipients';
-import { users } from '../accounts/accounts.tables';
 import { only } from '../database/database';
 import { holdsSlot, runsValue } from '../database/slot-runs';
 import type { OrgChange } from '../events/event-log';
+import { selectSender } from '../messages/sender';
 import { recordAudit } from '../records/audit';
 import { deedOn } from './alert-deeds';
-import { scopeOf, senderColumns, toAlert } from './alert-views';
+import { scopeOf, toAlert } from './alert-views';
 import {
   alertResponses,
   alerts,
@@ -56,13 +56,7 @@ export async function openAlert(
       })
       .returning(),
   );
-  const sender = only(
-    await tx
-      .select(senderColumns)
-      .from(users)
-      .where(eq(users.id, row.senderId)),
-  );
-  const alert = toAlert(row, sender);
+  const alert = toAlert(row, only(await selectSender(tx, row)));
   change.append({ type: 'alert_opened', alert }, { alert: scopeOf(row) });
   await recordAudit(
     tx,

@@ -4,23 +4,18 @@ import { partition } from 'es-toolkit';
 import { followsAlert, type AlertScope } from '../access/alert-access';
 import { memberOf, type OrgPerson } from '../access/conversation-seat';
 import { isRecipient } from '../access/recipients';
-import { users } from '../accounts/accounts.tables';
 import { conversationMembers } from '../conversations/conversations.tables';
 import type { Queryable } from '../database/database';
 import { holdsSlot } from '../database/slot-runs';
 import { notFound, Refusal } from '../http/refusal';
 import { isActive, memberships } from '../members/members.tables';
+import { selectSender } from '../messages/sender';
 import {
   alertResponses,
   alerts,
   ofRecipient,
   type AlertRow,
 } from './alerts.tables';
-
-export const senderColumns = {
-  senderName: users.displayName,
-  senderCallsign: users.callsign,
-};
 
 export const scopeOf = (row: AlertRow): AlertScope => ({
   senderId: row.senderId,
@@ -31,7 +26,7 @@ export const scopeOf = (row: AlertRow): AlertScope => ({
 /** An alert as its sender sees it. */
 export const toAlert = (
   row: AlertRow,
-  sender: Pick<Alert, keyof typeof senderColumns>,
+  sender: Pick<Alert, 'senderName' | 'senderCallsign'>,
 ): Alert => ({
   id: row.id,
   orgId: row.orgId,
@@ -51,11 +46,13 @@ export const toAlert = (
 });
 
 /** A query for the alerts of a person's organizations, to which the caller adds its conditions. */
-export const selectAlerts = (db: Queryable, userId: string) =>
-  db
+export function selectAlerts(db: Queryable, userId: string) {
+  const sender = selectSender(db, alerts).as('sender');
+  const { senderName, senderCallsign } = sender;
+  return db
     .select({
       row: alerts,
-      sender: senderColumns,
+      sender: { senderName, senderCallsign },
       person: {
         userId: memberships.userId,
         role: memberships.role,
@@ -74,9 +71,10 @@ export const selectAlerts = (db: Queryable, userId: string) =>
         isActive,
       ),
     )
-    .innerJoin(users, eq(users.id, alerts.senderId))
+    .crossJoinLateral(sender)
     .leftJoin(conversationMembers, memberOf(alerts.privateTo, userId))
     .leftJoin(alertResponses, ofRecipient(alertResponses, alerts.id, userId));
+}
 
 type Selected = Awaited<ReturnType<typeof selectAlerts>>[number];
 

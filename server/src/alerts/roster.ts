@@ -4,6 +4,7 @@ import { users } from '../accounts/accounts.tables';
 import type { Queryable } from '../database/database';
 import { duties, dutyOfMembership } from '../duty/duty.tables';
 import { locationFixOf } from '../duty/duty.views';
+import { memberColumns } from '../members/members.queries';
 import { memberships } from '../members/members.tables';
 import {
   alertResponses,
@@ -24,8 +25,8 @@ export async function readRoster(
   const rows = await db
     .select({
       userId: users.id,
-      displayName: users.displayName,
-      callsign: users.callsign,
+      displayName: memberColumns.displayName,
+      callsign: memberColumns.callsign,
       state: sql<RosterEntry['state']>`case
         when ${ackAt} is not null then 'acknowledged'
         when ${reachedAt} is not null then 'reached'
@@ -49,7 +50,7 @@ export async function readRoster(
       sql`${answer} is distinct from 'need_help'`,
       isNotNull(ackAt),
       isNotNull(reachedAt),
-      users.displayName,
+      memberColumns.displayName,
       users.id,
     );
   return rows.map(({ duty, ...row }) => ({

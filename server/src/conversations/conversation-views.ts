@@ -6,21 +6,19 @@ import {
   eq,
   gt,
   inArray,
-  isNull,
   ne,
-  or,
   sql,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import {
+  historyStart,
   memberOf,
   messagesSeenBy,
   type OrgPerson,
 } from '../access/conversation-seat';
 import { only, type Queryable } from '../database/database';
-import { holdsSlot } from '../database/slot-runs';
 import { shownOrder, toMessage } from '../messages/message-views';
 import { messages, type MessageRow } from '../messages/messages.tables';
 import {
@@ -109,13 +107,7 @@ async function selectViews(
 ): Promise<Conversation[]> {
   const visible = and(
     eq(messages.conversationId, conversations.id),
-    messagesSeenBy(person, conversationMembers.joinedSeq),
-    person.role === 'admin'
-      ? undefined
-      : or(
-          isNull(conversations.everAddressed),
-          holdsSlot(conversations.everAddressed, person.slot),
-        ),
+    messagesSeenBy(person, historyStart(person)),
   );
   const { last, newest } = latestOf(db, visible);
   const readSeq = sql`coalesce(${conversationMarks.readSeq}, 0)`;

@@ -93,7 +93,7 @@ const openBroadcast: Opener = async (change, actor, request) => {
     );
   }
   const id = broadcastConversationId(actor.orgId, agencyIds);
-  const draft: Draft = { id, type: 'broadcast', agencyIds, everAddressed: [] };
+  const draft: Draft = { id, type: 'broadcast', agencyIds };
   if (await create(change, actor, draft)) {
     change.append(await conversationEvent(change.tx, id, []));
   }

@@ -23,8 +23,6 @@ export const conversations = pgTable(
     type: text().$type<ConversationInfo['type']>().notNull(),
     title: text(),
     agencyIds: uuid().array().notNull().default([]),
-    /** Of a broadcast: everyone it ever went to. For the others there is nothing to search. */
-    everAddressed: slotRuns(),
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
@@ -43,10 +41,27 @@ export const conversations = pgTable(
 
 export type ConversationRow = typeof conversations.$inferSelect;
 
-const personInConversation = () => ({
-  conversationId: uuid()
+const conversationId = () =>
+  uuid()
     .notNull()
-    .references(() => conversations.id),
+    .references(() => conversations.id);
+
+/** Where a broadcast first addressed some people, so that reading it for them searches nothing older. */
+export const broadcastStarts = pgTable(
+  'broadcast_starts',
+  {
+    id: primaryId(),
+    conversationId: conversationId(),
+    place: eventNumber().notNull(),
+    newcomers: slotRuns().notNull(),
+  },
+  table => [
+    index('broadcast_starts_place').on(table.conversationId, table.place),
+  ],
+);
+
+const personInConversation = () => ({
+  conversationId: conversationId(),
   userId: uuid()
     .notNull()
     .references(() => users.id),

@@ -1,15 +1,12 @@
 import { isCritical, type Message, type NewMessage } from '@turnout/contract';
-import { eq, sql } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireSeat, requireSendingRight } from '../access/conversation-seat';
+import type { Recipients } from '../access/recipients';
 import { openAlert } from '../alerts/alert-changes';
 import { isInAgencies, requireRecipients } from '../alerts/audience';
-import {
-  conversations,
-  type ConversationRow,
-} from '../conversations/conversations.tables';
+import { broadcastStarts } from '../conversations/conversations.tables';
 import { isInConversation } from '../conversations/group-members';
 import { requireBothPresent } from '../conversations/invitees';
 import type { Tx } from '../database/database';
@@ -20,26 +17,19 @@ import { toMessage } from './message-views';
 import { messages, type MessageRow } from './messages.tables';
 import { timeMessage } from './timing';
 
-/** Fixes who a broadcast goes to: its audience as it is now. */
-async function addressBroadcast(
+/** Notes the recipients to whom no earlier message of this broadcast went. */
+const noteNewcomers = (
   tx: Tx,
-  actor: OrgActor,
-  { id, agencyIds, everAddressed }: ConversationRow,
-) {
-  const recipients = await requireRecipients(
-    tx,
-    actor,
-    isInAgencies(agencyIds),
-  );
-  if (!isEqual(recipients, everAddressed)) {
-    const both = sql`${conversations.everAddressed} + ${runsValue(recipients)}`;
-    await tx
-      .update(conversations)
-      .set({ everAddressed: both })
-      .where(eq(conversations.id, id));
-  }
-  return recipients;
-}
+  { conversationId, place }: MessageRow,
+  recipients: Recipients,
+) =>
+  tx.execute(sql`
+    insert into ${broadcastStarts} (conversation_id, place, newcomers)
+    select ${conversationId}::uuid, ${place}::bigint, slots from (
+      select ${runsValue(recipients)} - coalesce(range_agg(run), '{}') as slots
+      from ${broadcastStarts}, unnest(newcomers) as run
+      where conversation_id = ${conversationId} and place <= ${place}) as fresh
+    where not isempty(slots)`);
 
 /** Checks a new message, stores it, and sounds it if it is critical. */
 export async function acceptMessage(
@@ -58,7 +48,7 @@ export async function acceptMessage(
 
   const recipients =
     conversation.type === 'broadcast'
-      ? await addressBroadcast(tx, actor, conversation)
+      ? await requireRecipients(tx, actor, isInAgencies(conversation.agencyIds))
       : null;
   const attached = draft.attachment
     ? await takeAttachment(tx, actor, draft.attachment.url)
@@ -104,6 +94,9 @@ export async function acceptMessage(
     place: timing.place ?? seq,
   };
   await tx.insert(messages).values(row);
+  if (recipients) {
+    await noteNewcomers(tx, row, recipients);
+  }
   const message = toMessage(row);
   change.append(
     { type: 'message', message },

@@ -1,17 +1,19 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, type SQL } from 'drizzle-orm';
 import { extname } from 'node:path/posix';
-import { users } from '../accounts/accounts.tables';
-import { senderColumns } from '../alerts/alert-views';
 import type { Queryable } from '../database/database';
 import { shown, shownOrder } from '../messages/message-views';
 import { messages } from '../messages/messages.tables';
+import { selectSender } from '../messages/sender';
 import { pagesOf } from './pages';
 
-const selectLines = (db: Queryable) =>
-  db
-    .select({ ...getTableColumns(messages), ...senderColumns })
+function selectLines(db: Queryable) {
+  const sender = selectSender(db, messages).as('sender');
+  const { senderName, senderCallsign } = sender;
+  return db
+    .select({ ...getTableColumns(messages), senderName, senderCallsign })
     .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId));
+    .crossJoinLateral(sender);
+}
 
 export type Line = Awaited<ReturnType<typeof selectLines>>[number];
 
