@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocate, useOwnFix } from '../../hooks/useFixes';
+import { useNow } from '../../hooks/useNow';
+import type { UnitBoard } from '../../hooks/useUnitBoard';
+import { size, space } from '../../theme';
+import { AppText, IconButton } from '../common';
+
+interface ListHeadingProps {
+  board: UnitBoard;
+  /** More buttons. */
+  children?: ReactNode;
+}
+
+/** How many units the list holds, and in what order. */
+export function ListHeading({ board, children }: ListHeadingProps) {
+  const { t } = useTranslation();
+  const located = useOwnFix(useNow()) !== undefined;
+  const { locate, locating } = useLocate();
+  const total = board.units.length;
+  const shown = board.shown.length;
+
+  function title() {
+    if (shown === 0) {
+      return t(total === 0 ? 'map.list.label' : 'map.noMatch');
+    }
+    return shown === total
+      ? t('map.list.count', { count: total })
+      : t('map.list.filtered', { shown, total });
+  }
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.words}>
+        <AppText role="heading" aria-level={2} variant="cardTitle">
+          {title()}
+        </AppText>
+        {shown > 1 && (
+          <AppText variant="caption" tone="muted">
+            {t(located ? 'map.list.nearestFirst' : 'map.list.byCallsign')}
+          </AppText>
+        )}
+      </View>
+      {shown > 1 && !located && (
+        <IconButton
+          icon="near-me"
+          tone="primary"
+          label={t('map.list.sortNearest')}
+          disabled={locating}
+          onPress={locate}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../common';
+
+export function NoMapBanner() {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      flush
+      tone="neutral"
+      icon="map"
+      title={t('map.noMap')}
+      body={t('map.noMapBody')}
+    />
+  );
+}

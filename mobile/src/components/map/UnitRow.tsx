@@ -1,0 +1,136 @@
+import type { Point } from '@turnout/contract';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSighting } from '../../hooks/useFixes';
+import { useOwnId } from '../../hooks/useOrg';
+import { useDistanceText } from '../../hooks/usePlaceText';
+import type { Selection } from '../../hooks/useUnitBoard';
+import { space, themedStyles } from '../../theme';
+import { bearingBetween, metresBetween } from '../../utils/distance';
+import { compassPoint } from '../../utils/distanceText';
+import { formatAgo } from '../../utils/time';
+import type { MapUnit } from '../../utils/units';
+import { AppText, Icon, Touchable } from '../common';
+import { statusLooks } from '../duty/statusLooks';
+import { UnitDisc } from './UnitDisc';
+import { statusText, titleOf, whoIs } from './unitWords';
+
+export const rowHeight = 62;
+
+interface UnitRowProps {
+  unit: MapUnit;
+  now: number;
+  /** Where the user is. */
+  from: Point | undefined;
+  selected: boolean;
+  onSelect(selection: Selection): void;
+}
+
+export const UnitRow = memo(function Row({
+  unit,
+  now,
+  from,
+  selected,
+  onSelect,
+}: UnitRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const ownId = useOwnId();
+  const distanceText = useDistanceText();
+  const { state, fix } = useSighting(unit, now);
+  const mayday = unit.duty.maydayId !== null;
+  const marked = state === 'hidden' ? undefined : fix;
+
+  const title = titleOf(unit, ownId);
+  const who = whoIs(unit);
+  const status = mayday ? t('map.mayday') : statusText(unit.duty, now);
+  const seen = [
+    state !== 'fresh' && t(`map.sighting.${state}`),
+    marked && formatAgo(marked.at, now),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const metres =
+    from && marked && unit.id !== ownId && metresBetween(from, marked);
+  const away =
+    from && marked && metres
+      ? `${distanceText(metres)} ${compassPoint(bearingBetween(from, marked))}`
+      : '';
+
+  return (
+    <Touchable
+      aria-label={[title, who, status, away, seen].filter(Boolean).join(', ')}
+      onPress={() => {
+        Keyboard.dismiss();
+        onSelect({ userId: unit.id });
+      }}
+      style={[styles.row, selected && styles.selected, mayday && styles.mayday]}
+    >
+      <UnitDisc unit={unit} grey={state !== 'fresh'} size={36} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="cardTitle" numberOfLines={1} style={styles.shrinks}>
+            {title}
+          </AppText>
+          <AppText
+            variant="small"
+            tone="muted"
+            numberOfLines={1}
+            style={styles.lines}
+          >
+            {who}
+          </AppText>
+          <AppText variant="label">{away}</AppText>
+        </View>
+        <View style={[styles.line, styles.facts]}>
+          <AppText
+            variant={mayday ? 'overline' : 'small'}
+            tone={mayday ? 'danger' : statusLooks[unit.duty.status].tone}
+          >
+            {status}
+          </AppText>
+          <View style={styles.seen}>
+            {state !== 'fresh' && (
+              <Icon
+                name={fix ? 'history' : 'location-off'}
+                size={14}
+                tone="warning"
+              />
+            )}
+            <AppText
+              variant="small"
+              tone={state === 'fresh' ? 'muted' : 'warning'}
+            >
+              {seen}
+            </AppText>
+          </View>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    minHeight: rowHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  selected: { backgroundColor: colors.selected },
+  mayday: { backgroundColor: colors.danger.tint },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  facts: {
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  shrinks: { flexShrink: 1 },
+  seen: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));

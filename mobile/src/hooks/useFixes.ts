@@ -1,0 +1,63 @@
+import { freshnessOf, isTracked, type Fix } from '@turnout/contract';
+import { useMutation } from '@tanstack/react-query';
+import { startTransition, useEffect, useState } from 'react';
+import { showError } from '../components/common';
+import { sightingOf, type MapUnit } from '../utils/units';
+import { useClient, useStoreOf } from './useClient';
+import { useDirectory, useOwnId, usePolicy } from './useOrg';
+
+/** Every unit's fix. The more there are, the less often it changes, down to once a second. */
+export function useFixes() {
+  const { positions } = useClient().stores;
+  const [fixes, setFixes] = useState(positions.getState().fixes);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const take = () => {
+      timer = undefined;
+      startTransition(() => setFixes(positions.getState().fixes));
+    };
+    const unsubscribe = positions.subscribe(state => {
+      timer ??= setTimeout(take, Math.min(1000, state.fixes.size));
+    });
+    take();
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [positions]);
+  return fixes;
+}
+
+/** Follows one unit's fix, and no other's. */
+export function useSighting({ member, duty }: MapUnit, now: number) {
+  const fix = useStoreOf('positions', state => state.fixes.get(member.slot));
+  return sightingOf(duty, fix, usePolicy(), now);
+}
+
+/** Where the user is, by this device or the one that reports for them, unless that is stale. */
+export function useOwnFix(now: number): Fix | undefined {
+  const ownId = useOwnId();
+  const policy = usePolicy();
+  const slot = useDirectory(directory => {
+    const duty = directory?.duties[ownId];
+    return duty && isTracked(duty, policy)
+      ? directory.members[ownId]?.slot
+      : undefined;
+  });
+  const reported = useStoreOf('positions', s => s.fixes.get(slot ?? -1));
+  const local = useStoreOf('location', s => s.fix) ?? undefined;
+  return [local, reported].find(
+    fix => fix && freshnessOf(now - fix.at, policy) === 'fresh',
+  );
+}
+
+/** Takes one fix for the user's own use. Nothing is sent. */
+export function useLocate(onFound?: (fix: Fix) => void) {
+  const { location } = useClient();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => location.current(),
+    onSuccess: fix => onFound?.(fix),
+    onError: showError,
+  });
+  return { locate: () => mutate(), locating: isPending };
+}

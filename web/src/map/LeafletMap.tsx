@@ -1,0 +1,138 @@
+import type { MapViewProps } from '@turnout/mobile/src/device/mapView';
+import { useStoreOf } from '@turnout/mobile/src/hooks/useClient';
+import { useTheme } from '@turnout/mobile/src/theme';
+import 'leaflet/dist/leaflet.css';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type CSSProperties,
+  type PropsWithChildren,
+} from 'react';
+import {
+  AttributionControl,
+  Circle,
+  MapContainer,
+  ScaleControl,
+  useMap,
+} from 'react-leaflet';
+import type { LeafletMouseEvent } from 'leaflet';
+import { fit, moveTo, nearestCopy, viewportOf } from './camera';
+import './map.css';
+import { Marker } from './Marker';
+
+export const maxZoom = 19;
+
+/** The map without its ground, which the children draw. */
+export function LeafletMap({
+  children,
+  ...props
+}: PropsWithChildren<MapViewProps>) {
+  const { colors } = useTheme();
+  const unit = useStoreOf('settings', state => state.distanceUnit);
+  const variables = {
+    '--covered-top': `${props.padding.top}px`,
+    '--covered-bottom': `${props.padding.bottom}px`,
+    '--ground': props.dark ? colors.page : colors.inset,
+    '--card': colors.card,
+    '--muted': colors.muted,
+  } as CSSProperties;
+
+  return (
+    <div
+      role="region"
+      aria-label={props.label}
+      className={props.dark ? 'map map-dark' : 'map'}
+      style={variables}
+    >
+      <MapContainer
+        center={[0, 0]}
+        zoom={1}
+        minZoom={1}
+        maxZoom={maxZoom}
+        zoomControl={false}
+        attributionControl={false}
+        trackResize={false}
+      >
+        <Contents {...props} />
+        {children}
+        <AttributionControl prefix={false} position="bottomleft" />
+        <ScaleControl
+          key={unit}
+          metric={unit === 'metric'}
+          imperial={unit === 'imperial'}
+        />
+      </MapContainer>
+    </div>
+  );
+}
+
+function Contents({
+  ref,
+  initialBounds,
+  markers,
+  circle,
+  padding,
+  onViewport,
+  onMarkerPress,
+  onPress,
+}: MapViewProps) {
+  const map = useMap();
+  const [centreLng, setCentreLng] = useState(0);
+
+  useImperativeHandle(ref, () => ({
+    moveTo: (point, zoom) => moveTo(map, padding, point, zoom),
+    fit: bounds => fit(map, padding, bounds),
+  }));
+
+  const start = useEffectEvent(() => fit(map, padding, initialBounds, false));
+  const moved = useEffectEvent(() => {
+    setCentreLng(map.getCenter().lng);
+    onViewport(viewportOf(map, padding));
+  });
+  const pressed = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
+    const { lat, lng } = latlng.wrap();
+    onPress?.({ lat, lng });
+  });
+
+  useEffect(() => {
+    const handlers = {
+      moveend: () => moved(),
+      click: (event: LeafletMouseEvent) => pressed(event),
+    };
+    const container = map.getContainer();
+    // A map in a hidden tab has no size, and keeps its view for when it returns.
+    const observer = new ResizeObserver(
+      () => container.clientHeight > 0 && map.invalidateSize(),
+    );
+    observer.observe(container);
+    map.on(handlers);
+    start();
+    return () => {
+      observer.disconnect();
+      map.off(handlers);
+    };
+  }, [map]);
+
+  return (
+    <>
+      {circle && (
+        <Circle
+          center={[circle.lat, nearestCopy(circle.lng, centreLng)]}
+          radius={circle.radiusM}
+          interactive={false}
+          pathOptions={{ color: circle.color, weight: 1, fillOpacity: 0.12 }}
+        />
+      )}
+      {markers.map(marker => (
+        <Marker
+          key={marker.id}
+          {...marker}
+          lng={nearestCopy(marker.lng, centreLng)}
+          onPress={onMarkerPress}
+        />
+      ))}
+    </>
+  );
+}

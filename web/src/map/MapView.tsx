@@ -1,0 +1,32 @@
+import type { MapViewProps } from '@turnout/mobile/src/device/mapView';
+import { useIsAdmin } from '@turnout/mobile/src/hooks/useOrg';
+import { useServerInfo } from '@turnout/mobile/src/hooks/useServerInfo';
+import { escape } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { TileLayer } from 'react-leaflet';
+import { CoordinateGrid } from './CoordinateGrid';
+import { LeafletMap, maxZoom } from './LeafletMap';
+
+/** Draws the tiles that the server names. The grid shows wherever there are none. */
+export function MapView(props: MapViewProps) {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const { data: server } = useServerInfo();
+
+  return (
+    <LeafletMap {...props}>
+      <CoordinateGrid />
+      {server?.mapTileUrl && (
+        <TileLayer
+          className="map-tiles"
+          url={server.mapTileUrl}
+          attribution={escape(server.mapAttribution ?? '')}
+          maxZoom={maxZoom}
+        />
+      )}
+      {isAdmin && server?.mapTileUrl === null && (
+        <p className="map-hint">{t('map.noTiles')}</p>
+      )}
+    </LeafletMap>
+  );
+}

@@ -1,0 +1,62 @@
+.map,
+.map .leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+}
+
+.map .leaflet-container {
+  background: var(--ground);
+  font-family: system-ui, sans-serif;
+  outline-offset: -2px;
+}
+
+.map-dark .map-tiles {
+  filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.5);
+}
+
+.map-marker {
+  position: absolute;
+  display: flex;
+}
+
+.map .leaflet-bottom {
+  bottom: calc(var(--covered-bottom) + 6px);
+  left: 12px;
+}
+
+.map .leaflet-bottom .leaflet-control {
+  margin: 2px 0 0;
+}
+
+.map .leaflet-container .leaflet-control-attribution,
+.map .leaflet-control-scale-line,
+.map-hint {
+  background: var(--card);
+  color: var(--muted);
+  font-size: 11px;
+  text-shadow: none;
+}
+
+.map .leaflet-control-attribution {
+  border-radius: 4px;
+}
+
+.map .leaflet-control-scale-line {
+  border-color: var(--muted);
+  border-width: 0 1px 1px;
+}
+
+.map-hint {
+  position: absolute;
+  z-index: 1000;
+  bottom: calc(var(--covered-bottom) + 32px);
+  left: 12px;
+  max-width: calc(100% - 116px);
+  margin: 0;
+  padding: 4px 8px;
+  border-radius: 8px;
+  font-size: 12px;
+  line-height: 16px;
+  pointer-events: none;
+}
