@@ -1,15 +1,10 @@
 import { closeCodes } from '@turnout/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { apiOf, createOrg, join, signIn } from '../support/api';
+import { openGroup, send, sendAlert } from '../support/comms';
 import { startServer, type TestServer } from '../support/server';
 import { connect } from '../support/socket';
-import {
-  alertEveryone,
-  openGroup,
-  report,
-  say,
-  setDuty,
-} from '../support/units';
+import { report, setDuty } from '../support/units';
 
 let east: TestServer;
 let west: TestServer;
@@ -40,14 +35,16 @@ const cutListeners = () =>
 describe('two instances', () => {
   test('give everyone the same messages, once and in number order', async () => {
     const { admin, members } = await createOrg(east, { members: 1 });
-    const { id } = await openGroup(admin, members[0]);
+    const { id } = await openGroup(admin, [members[0]]);
     const sockets = [
       await connect(east, members[0]),
       await connect(west, members[0]),
     ];
     const senders = [admin, apiOf(west, admin)];
     const sent = await Promise.all(
-      Array.from({ length: 60 }, (_, n) => say(senders[n % 2], id, `${n}`)),
+      Array.from({ length: 60 }, (_, n) =>
+        send(senders[n % 2], { id }, `${n}`),
+      ),
     );
     const inOrder = sent.sort((a, b) => a.seq - b.seq).map(({ text }) => text);
     for (const socket of sockets) {
@@ -61,7 +58,7 @@ describe('two instances', () => {
     const phone = await connect(west, person);
     await join(admin, person);
     await phone.until(() => phone.of('synced').length === 2);
-    await alertEveryone(admin, 'Evacuate');
+    await sendAlert(admin, 'Evacuate');
     await phone.until(() => phone.of('alert').length === 1);
 
     phone.watch({ orgId: org.id });
@@ -84,7 +81,7 @@ describe('two instances', () => {
     const { admin, members } = await createOrg(east, { members: 3 });
     const [stayer, leaver, removed] = members;
     const newcomer = await signIn(east);
-    const { id } = await openGroup(admin, stayer);
+    const { id } = await openGroup(admin, [stayer]);
     await Promise.all([setDuty(admin, true), setDuty(stayer, true)]);
     await report(admin, 40);
     const [staying, leaving, removing, joining] = await Promise.all(
@@ -100,7 +97,7 @@ describe('two instances', () => {
     await Promise.all([
       report(apiOf(west, stayer), 42),
       report(admin, 41),
-      say(admin, id, 'Still there?'),
+      send(admin, { id }, 'Still there?'),
       leaver.call('signOut', { body: { refreshToken: leaver.refreshToken } }),
       join(admin, newcomer),
     ]);
@@ -114,13 +111,13 @@ describe('two instances', () => {
 
   test('start connected and returning clients over once history has been rewound', async () => {
     const { org, admin, members } = await createOrg(east, { members: 1 });
-    const { id } = await openGroup(admin, members[0]);
+    const { id } = await openGroup(admin, [members[0]]);
     const sockets = [
       await connect(east, members[0]),
       await connect(west, members[0]),
     ];
     const backup = sockets[0].cursors()[org.id];
-    await say(admin, id, 'Lost with the disk');
+    await send(admin, { id }, 'Lost with the disk');
     await sockets[1].until(() => texts(sockets[1]).length > 0);
     const cursors = sockets[1].cursors();
 

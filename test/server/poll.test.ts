@@ -2,15 +2,10 @@ import { decodeServerFrame } from '@turnout/contract';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createOrg } from '../support/api';
+import { openGroup, send, sendAlert } from '../support/comms';
 import { startServer, type TestServer } from '../support/server';
 import { connect, readerOf } from '../support/socket';
-import {
-  alertEveryone,
-  openGroup,
-  report,
-  say,
-  setDuty,
-} from '../support/units';
+import { report, setDuty } from '../support/units';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -54,8 +49,8 @@ function pollerOf(person, watch = null as object | null) {
 
 test('small polls add up to what the socket delivers, with the alert first and once', async () => {
   const { admin, members } = await createOrg(server, { members: 6 });
-  await openGroup(admin, members[0]);
-  await alertEveryone(admin, 'Evacuate');
+  await openGroup(admin, [members[0]]);
+  await sendAlert(admin, 'Evacuate');
   const poller = pollerOf(members[0]);
   while (poller.of('synced').length === 0) {
     await poller.poll({ budgetBytes: 200 });
@@ -70,12 +65,12 @@ test('small polls add up to what the socket delivers, with the alert first and o
 
 test('a poll is held until something happens that this person may see', async () => {
   const { admin, members } = await createOrg(server, { members: 1 });
-  const shared = await openGroup(admin, members[0]);
+  const shared = await openGroup(admin, [members[0]]);
   const poller = pollerOf(members[0]);
   await poller.poll();
   const { reply } = await poller.hold();
-  await say(admin, (await openGroup(admin)).id, 'Not for them');
-  const sent = await say(admin, shared.id, 'Report in');
+  await send(admin, await openGroup(admin, []), 'Not for them');
+  const sent = await send(admin, shared, 'Report in');
   expect((await reply).events()).toEqual([{ type: 'message', message: sent }]);
   expect(poller.of('welcome')[1].now).toBeGreaterThanOrEqual(
     Date.parse(sent.sentAt),

@@ -2,9 +2,10 @@ import { Housekeeping } from '@turnout/server/src/housekeeping/housekeeping';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createOrg, join, signIn } from '../support/api';
+import { openGroup, send, sendAlert } from '../support/comms';
 import { startServer, type TestServer } from '../support/server';
 import { connect } from '../support/socket';
-import { alertEveryone, openGroup, say, setDuty } from '../support/units';
+import { setDuty } from '../support/units';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -18,7 +19,7 @@ const heads = socket => socket.of('snapshot').filter(({ head }) => head);
 async function crew() {
   const { org, admin, members } = await createOrg(server, { members: 1 });
   const [member] = members;
-  const group = await openGroup(admin, member);
+  const group = await openGroup(admin, [member]);
   const phone = await connect(server, member);
   return { org, admin, member, group, phone, cursors: phone.cursors() };
 }
@@ -27,7 +28,7 @@ describe('connecting', () => {
   test('brings the waiting alert first, then the head, conversations and units', async () => {
     const { admin, member, group } = await crew();
     await setDuty(admin, true);
-    const alert = await alertEveryone(admin, 'Evacuate');
+    const alert = await sendAlert(admin, 'Evacuate');
     const gone = randomUUID();
     const phone = await connect(server, member, { cursors: { [gone]: null } });
 
@@ -61,8 +62,8 @@ describe('connecting', () => {
 
   test('repeats a held alert only with a snapshot, and names those that have closed', async () => {
     const { admin, member, cursors } = await crew();
-    const open = await alertEveryone(admin, 'Evacuate');
-    const ended = await alertEveryone(admin, 'Drill');
+    const open = await sendAlert(admin, 'Evacuate');
+    const ended = await sendAlert(admin, 'Drill');
     await admin.call('endAlert', { body: { alertId: ended.id } });
     const alertIds = [open.id, ended.id];
 
@@ -75,13 +76,13 @@ describe('connecting', () => {
 
   test('replays what was missed once and in order, while more is being said', async () => {
     const { admin, member, group, cursors } = await crew();
-    const aside = await openGroup(admin);
+    const aside = await openGroup(admin, []);
     const lines = Array.from({ length: 40 }, (_, n) => `Line ${n}`);
     let connecting;
     for (const line of lines) {
-      await say(admin, group.id, line);
+      await send(admin, group, line);
       if (line === 'Line 25') {
-        await say(admin, aside.id, 'Not for them');
+        await send(admin, aside, 'Not for them');
         connecting = connect(server, member, { cursors });
       }
     }
@@ -92,7 +93,7 @@ describe('connecting', () => {
 
   test('goes on from any page of a snapshot', async () => {
     const { org, admin } = await createOrg(server, { members: 4 });
-    await Promise.all([openGroup(admin), openGroup(admin)]);
+    await Promise.all([openGroup(admin, []), openGroup(admin, [])]);
     const whole = await connect(server, admin);
     const { seq, id } = whole.cursors()[org.id];
     const [first, second] = whole
@@ -111,8 +112,8 @@ describe('connecting', () => {
 
   test('gives a snapshot for a cursor that is unknown, ahead or pruned', async () => {
     const { org, admin, member, group, phone, cursors } = await crew();
-    await say(admin, group.id, 'One');
-    await say(admin, group.id, 'Two');
+    await send(admin, group, 'One');
+    await send(admin, group, 'Two');
     await phone.until(() => texts(phone).length === 2);
     const from = change =>
       connect(server, member, {
@@ -133,13 +134,13 @@ describe('connecting', () => {
 
   test('shows a guest only the people of their conversations, past writers included', async () => {
     const { admin, members } = await createOrg(server, { members: 2 });
-    const { id } = await openGroup(admin, members[0]);
+    const { id } = await openGroup(admin, [members[0]]);
     const guest = await join(admin, await signIn(server), {
       role: 'guest',
       conversationId: id,
     });
     await setDuty(admin, true);
-    await say(members[0], id, 'Leaving now');
+    await send(members[0], { id }, 'Leaving now');
     await members[0].call('leaveGroup', { params: { id } });
 
     const phone = await connect(server, guest);
@@ -159,19 +160,19 @@ describe('while connected', () => {
     await join(admin, member);
     await phone.until(() => phone.of('synced').length === 2);
     expect(heads(phone)[1].head.org.id).toBe(org.id);
-    const { id } = await openGroup(admin, member);
-    await say(admin, id, 'Welcome');
+    const { id } = await openGroup(admin, [member]);
+    await send(admin, { id }, 'Welcome');
 
     await admin.call('removeMember', { params: { userId: member.userId } });
-    await say(admin, id, 'Secret');
-    await say(chief, home.id, 'Still here');
+    await send(admin, { id }, 'Secret');
+    await send(chief, home, 'Still here');
     await phone.until(() => phone.of('removed')[0]?.orgId === org.id);
     await expect.poll(() => texts(phone)).toEqual(['Welcome', 'Still here']);
   });
 
   test('a change of role starts the feed over, live and on resuming', async () => {
     const { admin, member, phone, cursors } = await crew();
-    const alert = await alertEveryone(admin, 'Evacuate');
+    const alert = await sendAlert(admin, 'Evacuate');
     await admin.call('updateMember', {
       params: { userId: member.userId },
       body: { role: 'admin' },
@@ -187,9 +188,9 @@ describe('while connected', () => {
 
   test('leaving a group stops its messages, and hides its past from a replay', async () => {
     const { admin, member, group, phone, cursors } = await crew();
-    await say(admin, group.id, 'Before');
+    await send(admin, group, 'Before');
     await member.call('leaveGroup', { params: { id: group.id } });
-    await say(admin, group.id, 'After');
+    await send(admin, group, 'After');
     await phone.flush();
     expect(texts(phone)).toEqual(['Before']);
 
@@ -204,7 +205,7 @@ describe('while connected', () => {
     await admin.call('openConversation', { body: { type: 'broadcast' } });
     await phone.flush();
     phone.frames.length = 0;
-    await alertEveryone(admin, 'Evacuate');
+    await sendAlert(admin, 'Evacuate');
     await phone.until(() => texts(phone).length > 0);
     expect(phone.kinds()).toEqual(['alert', 'events']);
   });

@@ -17,9 +17,9 @@ import {
   vi,
 } from 'vitest';
 import { createOrg } from '../support/api';
+import { openGroup, send } from '../support/comms';
 import { startServer, type TestServer } from '../support/server';
 import { connect, helloOf, openSocket } from '../support/socket';
-import { openGroup, say } from '../support/units';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -63,7 +63,7 @@ describe('a socket', () => {
 
   test('answers a call as HTTP does, refusals included', async () => {
     const { admin, members } = await createOrg(server, { members: 1 });
-    const { id: conversationId } = await openGroup(admin, members[0]);
+    const { id: conversationId } = await openGroup(admin, [members[0]]);
     const socket = await connect(server, members[0]);
     const clientId = randomUUID();
     const text = { clientId, conversationId, kind: 'text', text: 'Copy' };
@@ -88,7 +88,7 @@ describe('a socket', () => {
 
   test('carries typing and receipts within a conversation, and none on a low-bandwidth link', async () => {
     const { org, admin, members } = await createOrg(server, { members: 3 });
-    const { id } = await openGroup(admin, members[0], members[1]);
+    const { id } = await openGroup(admin, [members[0], members[1]]);
     const desk = await connect(server, admin);
     const typist = await connect(server, members[0]);
     const narrow = await connect(server, members[1]);
@@ -97,7 +97,7 @@ describe('a socket', () => {
     for (const socket of [narrow, outsider, typist]) {
       socket.send({ t: 'typing', orgId: org.id, conversationId: id });
     }
-    const { seq } = await say(admin, id, 'Report in');
+    const { seq } = await send(admin, { id }, 'Report in');
     await typist.call('markRead', { conversationId: id, seq, receipt: true });
 
     const from = { conversationId: id, userId: members[0].userId };
@@ -213,8 +213,10 @@ describe('odd frames', () => {
 
   test('get a 4xx, no effect or a closed socket, and never a failure', async () => {
     const { org, admin, members } = await createOrg(server, { members: 1 });
-    const { id: conversationId } = await openGroup(admin, members[0]);
-    const { id: alertId } = await say(admin, conversationId, 'Out', 'alert');
+    const { id: conversationId } = await openGroup(admin, [members[0]]);
+    const { id: alertId } = await send(admin, { id: conversationId }, 'Out', {
+      kind: 'alert',
+    });
     const cursors = (await connect(server, admin)).cursors();
     const orgId = org.id;
     const at = new Date().toISOString();

@@ -1,5 +1,4 @@
 import type { FixReport } from '@turnout/contract';
-import { randomUUID } from 'node:crypto';
 import type { Api } from './api';
 
 export const fixAt = (lat: number, more: Partial<FixReport> = {}) => ({
@@ -20,29 +19,3 @@ export const setDuty = (unit: Api, onDuty: boolean, sharing = true) =>
 
 export const unitsOf = async (viewer: Api) =>
   (await viewer.call('listUnits')).units;
-
-export const say = (
-  sender: Api,
-  conversationId: string,
-  text: string,
-  kind: 'text' | 'alert' = 'text',
-) =>
-  sender.call('sendMessage', {
-    body: { clientId: randomUUID(), conversationId, kind, text },
-  });
-
-export async function alertEveryone(admin: Api, text: string) {
-  const { id } = await admin.call('openConversation', {
-    body: { type: 'broadcast' },
-  });
-  return say(admin, id, text, 'alert');
-}
-
-export const openGroup = (creator: Api, ...others: { userId: string }[]) =>
-  creator.call('openConversation', {
-    body: {
-      type: 'group',
-      title: 'Sector 4',
-      memberIds: others.map(({ userId }) => userId),
-    },
-  });

@@ -1,8 +1,7 @@
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import protobuf, { type Reader } from 'protobufjs/minimal.js';
 import { limits } from '../limits';
-import { dictionary } from './dictionary';
 import { ClientJsonFrame, type ClientFrame, type ServerFrame } from './frames';
+import { readJson, writeJson } from './json';
 import { readFixes, writeFixes } from './positions';
 
 /** A frame's first byte. The server adds `confirmFlag` where it wants a confirmation. */
@@ -11,16 +10,8 @@ const confirmFlag = 64;
 
 const begin = (kind: number) => protobuf.Writer.create().uint32(kind);
 
-function encodeJson(frame: object): Uint8Array {
-  const body = deflateSync(strToU8(JSON.stringify(frame)), { dictionary });
-  const bytes = new Uint8Array(body.length + 1);
-  bytes[0] = kinds.json;
-  bytes.set(body, 1);
-  return bytes;
-}
-
-const decodeJson = ({ buf, pos }: Reader, out?: Uint8Array): unknown =>
-  JSON.parse(strFromU8(inflateSync(buf.subarray(pos), { dictionary, out })));
+const encodeJson = (frame: object) =>
+  writeJson(begin(kinds.json), frame).finish();
 
 export function encodeServerFrame(frame: ServerFrame): Uint8Array {
   switch (frame.t) {
@@ -54,7 +45,7 @@ function readServerFrame(kind: number, reader: Reader): ServerFrame {
     case kinds.heartbeat:
       return { t: 'pong', now: reader.double() };
     case kinds.json:
-      return decodeJson(reader) as ServerFrame;
+      return readJson(reader) as ServerFrame;
     default:
       throw new RangeError(`Unknown frame kind ${kind}`);
   }
@@ -105,10 +96,7 @@ export function decodeClientFrame(bytes: Uint8Array): ClientFrame {
       return { t: 'fix', fix };
     }
     case kinds.json:
-      // A frame that inflates past the limit is cut there, and so fails to parse.
-      return ClientJsonFrame.parse(
-        decodeJson(reader, new Uint8Array(limits.clientFrameBytes)),
-      );
+      return ClientJsonFrame.parse(readJson(reader, limits.clientFrameBytes));
     default:
       throw new RangeError(`Unknown frame kind ${kind}`);
   }

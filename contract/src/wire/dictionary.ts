@@ -1,5 +1,9 @@
 import { strToU8 } from 'fflate';
 
+/** What stands in a frame's text for an id, a time, or one of those repeated. JSON never holds these raw. */
+export const marks = { id: '\x01', time: '\x02', again: '\x03' } as const;
+const { id, time, again } = marks;
+
 /**
  * Deflate's preset dictionary: the words that frames repeat, commonest last. Each
  * frame is compressed alone, so that one buffer serves every recipient, and iOS
@@ -8,17 +12,19 @@ import { strToU8 } from 'fflate';
  */
 export const dictionary = strToU8(
   [
-    '{"t":"hello","token":"eyJhbGciOiJIUzI1NiJ9.eyJ","cursors":{"alertIds":[],"lowBandwidth":false}',
-    '{"t":"watch","watch":{"watchId":,"selectedSlot":null,"bounds":{"south":,"west":,"north":,"east":',
-    '{"t":"welcome","now":,"closedAlertIds":[]}{"t":"synced"}{"t":"typing"{"t":"receipt"',
-    '"head":{"org":{"policy":{"forceSharingOnDuty":false,"updateIntervalSec":30,"staleAfterSec":300,"guestsSeeMap":false,"realertAfterSec":60,"textAfterSec":120,"textAlertContent":false}},"agencies":[{"color":"#"membership":{"orgName":"joinedAt":"role":"admin"guest"',
-    '"conversations":[{"type":"direct"group"broadcast","title":null,"memberIds":["],"agencyIds":[],"createdBy":"lastMessage":{"lastMessageAt":"lastSeq":,"readSeq":,"unreadCount":0,"muted":false}',
-    '{"t":"snapshot","page":"members":[{"userId":"","agencyId":null,"role":"member","status":"active","slot":,"displayName":"","callsign":"',
-    '"duties":[{"type":"duty","duty":{"userId":"","onDuty":true,"sharing":true,"changedAt":"","deviceId":null,"status":"available","statusAt":"","maydayId":null}en_route on_scene',
-    '{"type":"ack","ack":{"messageId":"alertId":"tally":{"revision":,"recipients":,"reached":,"acknowledged":,"needHelp":0,"acknowledgedBy":[]}',
-    '"attachment":{"url":"/media/","name":"","mime":"image/jpeg","sizeBytes":"pin":{"lat":,"lng":,"label":"',
-    '{"t":"call","callId":,"route":"sendMessage","body":{"t":"reply","callId":,"status":200,"body":{"id":"',
-    '{"t":"alert","alert":{"id":"","kind":"critical","senderName":"","senderCallsign":"","endedAt":null,"tally":null,"addressed":true,"ackAt":null,"answer":null}}',
-    '{"t":"events","orgId":"","cursor":{"seq":,"id":""},"events":[{"type":"message","message":{"id":"","clientId":"","conversationId":"","senderId":"","kind":"text","text":"","attachment":null,"pin":null,"critical":false,"priority":"essential","state":"sent","createdAt":"20Z","sentAt":"20Z","seq":,"place":}}]}',
+    `{"t":"hello","token":"eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiI","cursors":{${id}:{"seq":"}},"alertIds":[],"lowBandwidth":false}`,
+    `{"t":"watch","watch":{"selectedSlot":null,"bounds":{"south":,"west":,"north":,"east":},"orgId":${id},"watchId":`,
+    `{"t":"welcome","now":,"closedAlertIds":[]}{"t":"synced"}{"t":"typing"{"t":"receipt"`,
+    `"head":{"org":{"policy":{"forceSharingOnDuty":false,"updateIntervalSec":30,"staleAfterSec":300,"guestsSeeMap":false,"realertAfterSec":60,"textAfterSec":120,"textAlertContent":false}},"agencies":[{"color":"#"membership":{"orgName":"joinedAt":"role":"admin"guest"`,
+    `"conversations":[{"id":${id},"orgId":${again}0,"type":"direct"group"broadcast","title":null,"memberIds":[${id},${id}],"agencyIds":[],"createdBy":"lastMessage":null,"lastMessageAt":"lastSeq":"muted":false}`,
+    `"route":"markRead"confirmReached"acknowledge"setDuty"setStatus"{"type":"read","conversationId":${id},"userId":${id},"readSeq":,"unreadCount":0}`,
+    `{"type":"ack","ack":{"messageId":{"type":"alert_ended","alertId":${id},"tally":{"revision":,"recipients":,"reached":,"acknowledged":,"needHelp":0,"acknowledgedBy":[]}`,
+    `"attachment":{"url":"/media/","name":"","mime":"image/jpeg","sizeBytes":"pin":{"lat":,"lng":,"label":"`,
+    `en_route on_scene"events":[{"type":"duty","duty":{"userId":${id},"orgId":${again}0,"onDuty":false,`,
+    `{"t":"snapshot","orgId":${id},"cursor":{"seq":","page":"m"},"members":[{"userId":${id},"agencyId":${id},"role":"member","status":"active","slot":,"displayName":"","callsign":""},{"userId":${id},"agencyId":null`,
+    `"}],"duties":[{"userId":${again}1,"orgId":${again}0,"onDuty":true,"sharing":true,"changedAt":${time},"deviceId":null,"status":"available","statusAt":${again},"maydayId":null},{"userId":${again},"maydayId":null}]}`,
+    `{"t":"call","callId":,"route":"sendMessage","orgId":${id},"body":{"kind":"text","text":"","clientId":${id},"conversationId":${id},"createdAt":${time}}}{"t":"reply","callId":,"status":204},"status":200,"body":{"id":`,
+    `{"t":"alert","alert":{"id":${id},"orgId":${id},"kind":"critical","conversationId":${id},"senderId":${id},"senderName":"","senderCallsign":"","pin":null,"createdAt":${time},"sentAt":${time},"endedAt":null,"tally":null,"addressed":true,"ackAt":null,"answer":null}}`,
+    `{"t":"events","orgId":${id},"cursor":{"seq":,"id":""},"events":[{"type":"message","message":{"id":${id},"clientId":${id},"conversationId":${id},"senderId":${id},"kind":"text","text":"","attachment":null,"pin":null,"critical":false,"priority":"essential","state":"sent","createdAt":${time},"sentAt":${time},"seq":,"place":}}]}`,
   ].join(''),
 );

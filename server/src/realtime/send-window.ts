@@ -1,5 +1,9 @@
+import { clamp } from 'es-toolkit';
+
 /** How much of the link's time the unconfirmed bytes may take. An alert waits no longer. */
-const targetMs = 550;
+const targetMs = 750;
+/** Added to each measured time, so that jitter cannot make a link seem fast. */
+const jitterMs = 150;
 const initialBytes = 200;
 const leastBytes = 100;
 const mostBytes = 256 * 1024;
@@ -79,6 +83,7 @@ export class SendWindow {
       kind === 'probe' ||
       this.asked.upTo === 0 ||
       unasked >= this.size / 2 ||
+      this.unconfirmed >= this.size * 0.75 ||
       (unasked >= check.afterBytes && now - this.asked.at >= check.everyMs);
     if (asks) {
       const { sent: upTo, burst } = this;
@@ -102,20 +107,16 @@ export class SendWindow {
   private resize(burst: number, delay: number) {
     this.leastRoundTrip = Math.min(this.leastRoundTrip, delay);
     this.leastBurst = Math.min(this.leastBurst, burst);
-    const carrying = Math.max(delay - this.leastRoundTrip, 1);
+    const carrying = delay - Math.max(0, this.leastRoundTrip - jitterMs);
     const measured = ((burst - this.leastBurst) * targetMs) / carrying;
-    // Jitter can make a measurement far too high. So the window at most doubles
-    // on what was really sent, unless even the whole round trip proves more.
-    const trusted = burst * Math.max(2, targetMs / delay);
-    const size =
-      carrying > targetMs
-        ? Math.min(this.size, measured)
-        : Math.max(this.size, Math.min(measured, trusted));
-    this.size = Math.round(Math.min(Math.max(size, leastBytes), mostBytes));
+    // A burst that got through in time says nothing against a larger window.
+    const choose = carrying > targetMs ? Math.min : Math.max;
+    const size = Math.round(choose(this.size, measured));
+    this.size = clamp(size, leastBytes, mostBytes);
   }
 
   private isOverdue(now: number) {
     const sentAt = this.questions[0]?.sentAt ?? now;
-    return now - sentAt > this.leastRoundTrip + 2 * targetMs;
+    return now - sentAt > this.leastRoundTrip + 1.5 * targetMs;
   }
 }
