@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useClient, useStoreOf } from '../../hooks/useClient';
-import { formatCoordinates } from '../../utils/coordinates';
+import { formatPoint } from '../../utils/coordinates';
 import { Section, SelectRow, SwitchRow } from '../common';
 import { ThemeTiles } from './ThemeTiles';
 
@@ -50,7 +50,7 @@ export function Preferences() {
           options={coordinateFormats.map(value => ({
             value,
             title: t(`settings.coordinates.${value}`),
-            subtitle: formatCoordinates(examplePoint, value),
+            subtitle: formatPoint(examplePoint, value),
           }))}
           onChange={coordinateFormat => setState({ coordinateFormat })}
         />
