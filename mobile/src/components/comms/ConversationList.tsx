@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useConversationList } from '../../hooks/useConversations';
+import { useNow } from '../../hooks/useNow';
+import {
+  useDirectory,
+  useMembership,
+  useOrgLoaded,
+  useOwnId,
+} from '../../hooks/useOrg';
+import type { ConversationView } from '../../stores/views/conversations';
+import { previewOf, titleOf } from '../../stores/views/names';
+import { space } from '../../theme';
+import { searchMatcher } from '../../utils/search';
+import { EmptyState, LoadingState, SearchBox } from '../common';
+import { ConversationCard } from './ConversationCard';
+import { NoMatch } from './NoMatch';
+
+/** By title, last message, or the name or callsign of anyone else in it. */
+function useFound(all: ConversationView[], query: string) {
+  const ownId = useOwnId();
+  const directory = useDirectory(held => (query ? held : undefined));
+  return useMemo(() => {
+    if (!directory) {
+      return all;
+    }
+    const matches = searchMatcher(query);
+    const isSought = (id: string) =>
+      id !== ownId &&
+      matches(
+        directory.members[id]?.displayName,
+        directory.members[id]?.callsign,
+      );
+    return all.filter(
+      each =>
+        matches(
+          titleOf(each, directory, ownId),
+          each.lastMessage && previewOf(each.lastMessage),
+        ) || each.memberIds.some(isSought),
+    );
+  }, [all, directory, ownId, query]);
+}
+
+interface ConversationListProps {
+  /** Lies above the conversations, and scrolls with them. */
+  pinned?: ReactElement;
+  selectedId?: string;
+  /** Leaves out broadcasts, which nobody writes in directly. */
+  writableOnly?: boolean;
+  onOpen(conversation: ConversationView): void;
+}
+
+export function ConversationList({
+  pinned,
+  selectedId,
+  writableOnly,
+  onOpen,
+}: ConversationListProps) {
+  const { t } = useTranslation();
+  const now = useNow(60_000);
+  const loaded = useOrgLoaded();
+  const isGuest = useMembership()?.role === 'guest';
+  const [query, setQuery] = useState('');
+  const all = useConversationList();
+  const offered = useMemo(
+    () => all.filter(({ type }) => !writableOnly || type !== 'broadcast'),
+    [all, writableOnly],
+  );
+  const found = useFound(offered, query);
+
+  if (offered.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+        {pinned}
+        {loaded ? (
+          <EmptyState
+            icon="forum"
+            title={t('comms.empty.title')}
+            body={t(isGuest ? 'comms.empty.guest' : 'comms.empty.staff')}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox
+          label={t('comms.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        data={found}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        // Holding the first card in place would hide a conversation that moves above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={pinned}
+        ListEmptyComponent={<NoMatch query={query} />}
+        renderItem={({ item }) => (
+          <ConversationCard
+            conversation={item}
+            now={now}
+            selected={item.id === selectedId}
+            onPress={() => onOpen(item)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // The last card can be scrolled clear of a floating button.
+  content: { paddingHorizontal: space.lg, paddingBottom: 2 * space.xxxl },
+  empty: { flexGrow: 1, paddingTop: space.md },
+});

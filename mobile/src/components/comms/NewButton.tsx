@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMembership } from '../../hooks/useOrg';
+import { radius, shadow, size, space } from '../../theme';
+import { Button, Menu } from '../common';
+
+/** Offers what this person may start. A guest starts nothing. */
+export function NewButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const role = useMembership()?.role ?? 'guest';
+  const [open, setOpen] = useState(false);
+  if (role === 'guest') {
+    return null;
+  }
+
+  return (
+    <>
+      <Button
+        icon="add"
+        label={t('comms.new.title')}
+        onPress={() => setOpen(true)}
+        style={styles.button}
+      />
+      <Menu
+        visible={open}
+        title={t('comms.new.title')}
+        onClose={() => setOpen(false)}
+        items={[
+          {
+            icon: 'person',
+            label: t('comms.new.direct'),
+            subtitle: t('comms.new.directHint'),
+            onPress: () => navigation.navigate('NewDirect'),
+          },
+          {
+            icon: 'groups',
+            label: t('comms.new.group'),
+            subtitle: t('comms.new.groupHint'),
+            onPress: () => navigation.navigate('NewGroup'),
+          },
+          role === 'admin' && {
+            icon: 'campaign',
+            label: t('comms.new.broadcast'),
+            subtitle: t('comms.new.broadcastHint'),
+            onPress: () => navigation.navigate('Broadcast'),
+          },
+          role === 'admin' && {
+            icon: 'fact-check',
+            label: t('comms.new.rollCall'),
+            subtitle: t('comms.new.rollCallHint'),
+            onPress: () => navigation.navigate('RollCall'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...shadow.lg,
+    minHeight: size.header,
+    paddingRight: space.xl,
+    borderRadius: radius.round,
+  },
+});

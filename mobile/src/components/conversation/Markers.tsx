@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useStoreOf } from '../../hooks/useClient';
+import { useMembership } from '../../hooks/useOrg';
+import { isLinked } from '../../stores/connectionStore';
+import { radius, size, space, themedStyles, useTheme } from '../../theme';
+import { AppText, Button } from '../common';
+
+export function DayMarker({ day }: { day: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.day}>
+      <AppText role="heading" aria-level={2} variant="badge" tone="neutral">
+        {day}
+      </AppText>
+    </View>
+  );
+}
+
+export function UnreadMarker() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.unread}>
+      <View style={styles.rule} />
+      <AppText role="heading" aria-level={2} variant="badge" tone="primary">
+        {t('comms.conversation.newMessages')}
+      </AppText>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+interface HistoryEdgeProps {
+  hasEarlier: boolean;
+  failed: boolean;
+  onRetry(): void;
+}
+
+/** What lies above the oldest message held. It keeps one height, so that the messages do not shift. */
+export function HistoryEdge({ hasEarlier, failed, onRetry }: HistoryEdgeProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const linked = useStoreOf('connection', isLinked);
+  const start = useMembership()?.role === 'guest' ? 'guestStart' : 'start';
+  const fetching = failed ? (
+    <Button
+      compact
+      variant="text"
+      icon="refresh"
+      label={t('comms.conversation.earlierRetry')}
+      onPress={onRetry}
+    />
+  ) : (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary.solid}
+    />
+  );
+
+  return (
+    <View style={styles.edge}>
+      {hasEarlier && linked ? (
+        fetching
+      ) : (
+        <AppText variant="caption" tone="muted" centred>
+          {t(`comms.conversation.${hasEarlier ? 'earlierOffline' : start}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  day: {
+    alignSelf: 'center',
+    marginTop: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 5,
+    borderRadius: radius.round,
+    backgroundColor: colors.neutral.tint,
+  },
+  unread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginTop: space.lg,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.primary.mark },
+  edge: {
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+}));

@@ -1,0 +1,87 @@
+import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  Platform,
+  TextInput,
+  type TextInputKeyPressEventData,
+  type TextInputProps,
+} from 'react-native';
+import { size, space, themedStyles, useTheme } from '../../theme';
+
+type BrowserKey = TextInputKeyPressEventData & {
+  shiftKey?: boolean;
+  isComposing?: boolean;
+};
+
+/** Beside a hardware keyboard, a phone shows at most a bar of suggestions. */
+const suggestionBarHeight = 100;
+
+/** Enter sends on a hardware keyboard, and starts a new line on a keyboard on the screen. */
+function useEnterToSend(send: () => void): TextInputProps {
+  const [onScreen, setOnScreen] = useState(Platform.OS !== 'web');
+  if (Platform.OS !== 'web') {
+    return {
+      submitBehavior: onScreen ? 'newline' : 'submit',
+      onSubmitEditing: send,
+      onChange: () =>
+        setOnScreen((Keyboard.metrics()?.height ?? 0) > suggestionBarHeight),
+    };
+  }
+  return {
+    onPointerDown: ({ nativeEvent }) =>
+      setOnScreen(nativeEvent.pointerType === 'touch'),
+    onKeyPress(event) {
+      const { key, shiftKey, isComposing }: BrowserKey = event.nativeEvent;
+      if (key === 'Enter' && !shiftKey && !isComposing && !onScreen) {
+        event.preventDefault();
+        send();
+      }
+    },
+  };
+}
+
+interface MessageFieldProps {
+  ref: Ref<TextInput>;
+  value: string;
+  onChangeText(text: string): void;
+  onSend(): void;
+}
+
+export function MessageField({ onSend, ...input }: MessageFieldProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors, dark } = useTheme();
+  return (
+    <TextInput
+      multiline
+      aria-label={t('comms.composer.label')}
+      placeholder={t('comms.composer.label')}
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      {...useEnterToSend(onSend)}
+      {...input}
+      style={styles.field}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  field: {
+    // A phone's field grows with its text by itself.
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+    flex: 1,
+    minHeight: size.touch,
+    maxHeight: 136,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderRadius: size.touch / 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+    color: colors.text,
+    fontSize: 16,
+    lineHeight: 22,
+  },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useClient, useScreenDevice } from '../../hooks/useClient';
+import { useMembers } from '../../hooks/useOrg';
+import { useCoordinateText } from '../../hooks/usePlaceText';
+import { nameOf } from '../../stores/views/names';
+import { formatDateTime } from '../../utils/time';
+import { LinkRow, Row, Sheet, showError, showToast } from '../common';
+import type { Entry } from './timeline';
+import { useReaders } from './useReaders';
+
+interface MessageMenuProps {
+  entry: Entry;
+  onClose(): void;
+}
+
+export function MessageMenu({ entry, onClose }: MessageMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { outbox } = useClient();
+  const screen = useScreenDevice();
+  const members = useMembers();
+  const coordinateText = useCoordinateText();
+  const readers = useReaders(entry);
+  const { text, pin, source } = entry;
+
+  const copy = (words: string) =>
+    screen.text
+      .copy(words)
+      .then(() => showToast(t('common.copied')), showError);
+  const acting = (act: () => unknown) => ({
+    chevron: false,
+    onPress() {
+      onClose();
+      act();
+    },
+  });
+
+  return (
+    <Sheet flush visible title={t('comms.composer.label')} onClose={onClose}>
+      {!!text && (
+        <LinkRow
+          icon="content-copy"
+          title={t('comms.message.copyText')}
+          {...acting(() => copy(text))}
+        />
+      )}
+      {pin && (
+        <>
+          <LinkRow
+            icon="content-copy"
+            title={t('comms.message.copyPlace')}
+            {...acting(() => copy(coordinateText(pin)))}
+          />
+          <LinkRow
+            icon="share-location"
+            title={t('comms.pin.share')}
+            {...acting(() => navigation.navigate('SharePin', pin))}
+          />
+        </>
+      )}
+      {source.state === 'queued' && (
+        <LinkRow
+          icon="delete-outline"
+          tone="danger"
+          title={t('comms.message.unqueue')}
+          {...acting(() => outbox.remove(source.clientId))}
+        />
+      )}
+      <Row
+        icon="schedule"
+        tone="neutral"
+        title={nameOf(members[entry.senderId])}
+        subtitle={formatDateTime(entry.at)}
+      />
+      {readers.length > 0 && (
+        <Row
+          icon="done-all"
+          tone="neutral"
+          title={t('comms.message.readBy', { count: readers.length })}
+          subtitle={readers.map(id => nameOf(members[id])).join(', ')}
+        />
+      )}
+    </Sheet>
+  );
+}

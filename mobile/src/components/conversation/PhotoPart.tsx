@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import type { FileInfo } from '../../device/files';
+import { useMediaHold } from '../../hooks/useLink';
+import { radius, space, themedStyles } from '../../theme';
+import { formatBytes } from '../../utils/bytes';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  ProgressBar,
+  showError,
+  Touchable,
+} from '../common';
+import { dotted } from '../comms/usePeople';
+import type { Shown } from './timeline';
+import { useMediaFile } from './useMediaFile';
+
+interface PhotoPartProps {
+  source: Shown['source'];
+  file: FileInfo;
+  onOpen(): void;
+  onLongPress(): void;
+}
+
+/** Where media waits, a thumbnail stands in until a tap. A constrained link is spared even that. */
+export function PhotoPart({
+  source,
+  file,
+  onOpen,
+  onLongPress,
+}: PhotoPartProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const hold = useMediaHold();
+  const { uri, transfer, download } = useMediaFile(
+    source,
+    'full',
+    hold === null,
+  );
+  const missing = uri === null;
+  const thumbnail = useMediaFile(
+    source,
+    'thumbnail',
+    missing && hold !== null && hold !== 'constrained',
+  );
+  const picture = uri ?? thumbnail.uri;
+  const size = formatBytes(file.sizeBytes);
+
+  return (
+    <View>
+      <Touchable
+        aria-label={
+          missing
+            ? t('comms.media.downloadPhoto', { size })
+            : t('comms.media.viewPhoto')
+        }
+        onPress={missing ? () => download().catch(showError) : onOpen}
+        onLongPress={onLongPress}
+        style={styles.photo}
+      >
+        {!!picture && (
+          <Image
+            source={{ uri: picture }}
+            blurRadius={missing ? 2 : 0}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {missing && !transfer && (
+          <View style={[styles.plate, styles.offer]}>
+            <Icon name="file-download" size={20} />
+            <AppText variant="label">
+              {dotted(t('comms.media.photo'), size)}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      {transfer && (
+        <IconButton
+          icon="close"
+          label={t(`comms.media.cancel${transfer.direction}`)}
+          onPress={transfer.cancel}
+          style={[styles.plate, styles.cancel]}
+        />
+      )}
+      {transfer?.share !== undefined && (
+        <View style={[styles.plate, styles.progress]}>
+          <ProgressBar label={t('comms.media.photo')} share={transfer.share} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  photo: {
+    height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.neutral.tint,
+  },
+  plate: { borderRadius: radius.round, backgroundColor: colors.card },
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  cancel: { position: 'absolute', top: space.sm, right: space.sm },
+  progress: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    padding: space.xs,
+  },
+}));
