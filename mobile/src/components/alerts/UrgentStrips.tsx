@@ -1,0 +1,12 @@
+import { MaydayStatus } from './MaydayStatus';
+import { UnsentAlerts } from './UnsentAlerts';
+
+/** What every screen says of the user's own urgent traffic. Usually nothing. */
+export function UrgentStrips() {
+  return (
+    <>
+      <MaydayStatus />
+      <UnsentAlerts />
+    </>
+  );
+}

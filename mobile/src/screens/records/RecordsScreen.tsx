@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Header, Screen, Touchable } from '../../components/common';
+import { AuditTrail } from '../../components/records/AuditTrail';
+import { ExportProgress } from '../../components/records/ExportProgress';
+import { PastAlerts } from '../../components/records/PastAlerts';
+import { Transcripts } from '../../components/records/Transcripts';
+import { useExport } from '../../components/records/useExport';
+import { size, themedStyles } from '../../theme';
+
+const tabs = ['trail', 'alerts', 'conversations'] as const;
+
+export function RecordsScreen() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof tabs)[number]>('trail');
+  const job = useExport();
+
+  return (
+    <Screen
+      layout="column"
+      header={<Header title={t('records.title')} />}
+      footer={job.running && <ExportProgress job={job} />}
+    >
+      <View role="tablist" aria-label={t('records.title')} style={styles.tabs}>
+        {tabs.map(each => (
+          <Touchable
+            key={each}
+            role="tab"
+            aria-selected={each === tab}
+            onPress={() => setTab(each)}
+            style={[styles.tab, each === tab && styles.chosen]}
+          >
+            <AppText
+              variant="label"
+              tone={each === tab ? 'primary' : 'muted'}
+              centred
+            >
+              {t(`records.tabs.${each}`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      {tab === 'trail' && <AuditTrail job={job} />}
+      {tab === 'alerts' && <PastAlerts />}
+      {tab === 'conversations' && <Transcripts job={job} />}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  tabs: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  tab: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  chosen: { borderBottomColor: colors.primary.solid },
+}));
