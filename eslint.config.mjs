@@ -83,6 +83,8 @@ export default [
         'error',
         { basePath: import.meta.dirname, zones },
       ],
+      // `void` marks a promise that is intentionally not awaited.
+      'no-void': 'off',
     },
   },
   {
