@@ -8,12 +8,12 @@ import { once } from 'es-toolkit';
 import type { AddressInfo } from 'node:net';
 import { AppModule } from './app.module';
 import { connect } from './database/connect';
-import { RefusalFilter } from './http/refusal.filter';
+import { trackConnections } from './http/connections';
+import { createExceptionFilter } from './http/errors';
 import { createTransport } from './http/transport';
 import { createLog, forNest, type Log } from './logging/log';
 import type { Settings } from './settings/settings';
 import { serveWebApp } from './site/web-app';
-import { trackConnections } from './http/connections';
 
 export interface RunningServer {
   app: NestFastifyApplication;
@@ -37,10 +37,10 @@ export async function createServer(
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.on({ settings, log, db }),
     new FastifyAdapter(http),
-    // Fastify's own JSON parser is the only one wanted.
+    // Use only Fastify's built-in JSON parser.
     { logger: forNest(log), abortOnError: false, bodyParser: false },
   );
-  app.useGlobalFilters(new RefusalFilter(log));
+  app.useGlobalFilters(createExceptionFilter(log));
 
   const close = once(async () => {
     connections.endUnused();

@@ -23,7 +23,7 @@ interface Credentials {
   orgId?: string;
 }
 
-interface Parts {
+export interface Parts {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   /** JSON, or FormData for an upload. */
@@ -37,8 +37,9 @@ export type Person = Awaited<ReturnType<typeof signIn>>;
 type Host = Endpoint & { inbox: Inbox };
 
 export function pathOf(route: Route, { params = {}, query = {} }: Parts) {
+  // The Buffer round trip replaces lone surrogates, on which encodeURIComponent throws.
   const path = route.path.replace(/:(\w+)/g, (_, name) =>
-    encodeURIComponent(String(params[name])),
+    encodeURIComponent(Buffer.from(String(params[name])).toString()),
   );
   const search = new URLSearchParams(
     Object.entries(query).flatMap(([name, value]) =>

@@ -5,7 +5,7 @@ import { Log } from '../logging/log';
 import { Metrics } from '../metrics/metrics';
 import { Settings } from '../settings/settings';
 import { isMailAddress } from './identifier';
-import { openMail } from './mail';
+import { createMailTransport } from './mail';
 import { sendSms } from './sms';
 
 /** An SMS holds only the text. */
@@ -17,7 +17,7 @@ export interface Notice {
 /** Reaches a person outside the app, by e-mail or SMS. */
 @Injectable()
 export class Courier implements OnApplicationShutdown {
-  private readonly mail: ReturnType<typeof openMail>;
+  private readonly mail: ReturnType<typeof createMailTransport>;
   private readonly deliveries: Counter<'channel' | 'outcome'>;
 
   constructor(
@@ -25,7 +25,7 @@ export class Courier implements OnApplicationShutdown {
     private readonly log: Log,
     metrics: Metrics,
   ) {
-    this.mail = openMail(settings);
+    this.mail = createMailTransport(settings);
     this.deliveries = new Counter({
       name: 'turnout_deliveries_total',
       help: 'Codes and alerts handed to the mail server or the SMS gateway',

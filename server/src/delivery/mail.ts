@@ -2,20 +2,20 @@ import { createTransport } from 'nodemailer';
 import { isLoopback } from '../settings/fields';
 import type { Settings } from '../settings/settings';
 
-/** A few reused connections to the mail server. */
-export function openMail({ SMTP_URL, MAIL_FROM }: Settings) {
-  const isLocal = isLoopback(SMTP_URL);
-  return createTransport(
-    {
-      url: SMTP_URL,
-      pool: true,
-      requireTLS: !isLocal,
-      // A relay on this machine often offers STARTTLS with a certificate for another name.
-      ignoreTLS: isLocal,
-      connectionTimeout: 10_000,
-      greetingTimeout: 10_000,
-      socketTimeout: 30_000,
-    },
-    { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } },
-  );
-}
+export const buildSmtpOptions = (url: string) => ({
+  url,
+  pool: true as const,
+  requireTLS: !isLoopback(url),
+  // A loopback relay often offers STARTTLS with a certificate for another hostname.
+  ignoreTLS: isLoopback(url),
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 30_000,
+});
+
+/** A pooled SMTP transport. */
+export const createMailTransport = ({ SMTP_URL, MAIL_FROM }: Settings) =>
+  createTransport(buildSmtpOptions(SMTP_URL), {
+    from: MAIL_FROM,
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });

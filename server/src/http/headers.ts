@@ -5,3 +5,11 @@ export const bearerOf = ({ headers }: FastifyRequest): string =>
 
 export const orgIdOf = ({ headers }: FastifyRequest): string | undefined =>
   headers['x-org-id']?.toString().toLowerCase();
+
+// Kept short: at 2.4 kbit/s every 300 bytes of headers cost a second.
+export const apiHeaders = {
+  'strict-transport-security': 'max-age=31536000',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+  'cache-control': 'no-store',
+};

@@ -5,7 +5,8 @@ import { fastify, type FastifyInstance } from 'fastify';
 import type { Socket } from 'node:net';
 import type { Log } from '../logging/log';
 import { readCertificate, type Settings } from '../settings/settings';
-import { RefusalFilter } from './refusal.filter';
+import { createErrorHandler } from './errors';
+import { apiHeaders } from './headers';
 
 const jsonBodyBytes = 128 * 1024;
 
@@ -14,14 +15,6 @@ const jsonBodyBytes = 128 * 1024;
 const openingMs = 3 * 60_000;
 const keepAliveMs = 10 * 60_000;
 const silenceMs = 15 * 60_000;
-
-// Kept short: on such a link every 300 bytes of headers cost a second.
-const apiHeaders = {
-  'strict-transport-security': 'max-age=31536000',
-  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
-  'x-content-type-options': 'nosniff',
-  'cache-control': 'no-store',
-};
 
 /** Without a certificate, whatever does not come through the proxy has travelled in the clear. */
 function admitOnlyProxies(http: FastifyInstance, proxies: string[], log: Log) {
@@ -44,6 +37,7 @@ function admitOnlyProxies(http: FastifyInstance, proxies: string[], log: Log) {
 /** The HTTP server, with its TLS, limits, headers and compression. */
 export async function createTransport(settings: Settings, log: Log) {
   const certificate = readCertificate(settings);
+  const handleError = createErrorHandler(log);
   const http = fastify({
     https: certificate && {
       ...certificate,
@@ -56,8 +50,7 @@ export async function createTransport(settings: Settings, log: Log) {
     connectionTimeout: silenceMs,
     keepAliveTimeout: keepAliveMs,
     return503OnClosing: false,
-    frameworkErrors: (error, _, reply) =>
-      new RefusalFilter(log).answer(error, reply),
+    frameworkErrors: handleError,
   }) as FastifyInstance;
   http.server.headersTimeout = openingMs;
   // Each device may hold one connection for requests beside its socket.
@@ -66,6 +59,10 @@ export async function createTransport(settings: Settings, log: Log) {
     admitOnlyProxies(http, settings.TRUST_PROXY ?? [], log);
   }
 
+  // Nest installs its own handler last, too late for routes that an awaited plugin has already built.
+  http.addHook('onRoute', route => {
+    route.errorHandler = handleError;
+  });
   http.removeContentTypeParser('text/plain');
   http.addHook('onRequest', ({ raw: { headers } }, reply, next) => {
     reply.headers(apiHeaders);

@@ -27,10 +27,12 @@ export const schema = z.object({
   TLS_CERT_FILE: readableFile.optional(),
   TLS_KEY_FILE: readableFile.optional(),
   TRUST_PROXY: listOf(
-    z.union(
-      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-      'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24',
-    ),
+    z
+      .union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+        'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24',
+      )
+      .refine(range => !range.endsWith('/0'), 'must not cover every address'),
   ).optional(),
 
   TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters'),
