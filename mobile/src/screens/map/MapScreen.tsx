@@ -1,38 +1,20 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen, showToast } from '../../components/common';
+import { Header, Screen } from '../../components/common';
 import { DutyBanner } from '../../components/duty/DutyBanner';
 import { DutyToggle } from '../../components/duty/DutyToggle';
 import { MapBoard } from '../../components/map/MapBoard';
 import { useClient } from '../../hooks/useClient';
+import { useMapTarget } from '../../hooks/useMapTarget';
 import { useMembership } from '../../hooks/useOrg';
-import type { TabParams } from '../../types/navigation';
-import { pinOfRoute } from '../../utils/routePin';
 
-export function MapScreen({
-  navigation,
-  route: { params },
-}: BottomTabScreenProps<TabParams, 'Map'>) {
+export function MapScreen() {
   const { t } = useTranslation();
   const { positions } = useClient();
   const membership = useMembership();
+  const target = useMapTarget();
   useFocusEffect(useCallback(() => positions.show(), [positions]));
-
-  const target = useMemo(() => {
-    const pin = pinOfRoute(params);
-    return params?.userId ? { userId: params.userId } : pin ? { pin } : null;
-  }, [params]);
-  // The params are a request, used once: coming back to the tab must not repeat it.
-  useEffect(() => {
-    if (target || params?.lat !== undefined) {
-      navigation.replaceParams({});
-      if (!target) {
-        showToast(t('map.pin.invalid'), 'warning');
-      }
-    }
-  }, [navigation, params, target, t]);
 
   return (
     <Screen
