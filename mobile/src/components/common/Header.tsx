@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,9 @@ import { size, space, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+
+/** True for a screen that the sidebar opens. Its header has no back button. */
+export const IsRootScreenContext = createContext(false);
 
 interface HeaderProps {
   title?: string;
@@ -23,7 +26,7 @@ interface HeaderProps {
 export function Header({
   title,
   subtitle,
-  leading = 'back',
+  leading: requestedLeading = 'back',
   onLeave,
   right,
   children,
@@ -32,6 +35,9 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const isRootScreen = useContext(IsRootScreenContext);
+  const leading =
+    isRootScreen && requestedLeading === 'back' ? 'none' : requestedLeading;
   const leave = onLeave ?? (() => navigation.goBack());
   const centred = leading === 'cancel';
 

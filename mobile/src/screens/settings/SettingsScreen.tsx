@@ -15,6 +15,7 @@ import { PersonHero } from '../../components/settings/PersonHero';
 import { Preferences } from '../../components/settings/Preferences';
 import { useAccountExits } from '../../hooks/useAccountExits';
 import { useStoreOf } from '../../hooks/useClient';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useMembership } from '../../hooks/useOrg';
 import { useTheme } from '../../theme';
 
@@ -24,6 +25,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const user = useStoreOf('session', state => state.user);
   const membership = useMembership();
+  const isDesk = useIsDesk();
   const { signOut, deleteAccount } = useAccountExits();
   if (!user || !membership) {
     return null;
@@ -35,8 +37,8 @@ export function SettingsScreen() {
         <Header
           leading="none"
           title={t('settings.title')}
-          subtitle={membership.orgName}
-          right={<DutyToggle />}
+          subtitle={isDesk ? undefined : membership.orgName}
+          right={!isDesk && <DutyToggle />}
         />
       }
     >
@@ -53,7 +55,7 @@ export function SettingsScreen() {
           />
         }
       />
-      {membership.role === 'admin' && <AdminSection />}
+      {membership.role === 'admin' && !isDesk && <AdminSection />}
       <AlertsSection />
       <Preferences />
       <Section title={t('settings.sections.account')}>
