@@ -40,6 +40,8 @@ export interface MapViewProps {
   label: string;
   /** Once the map is ready, and after each move. */
   onViewport(viewport: MapViewport): void;
+  /** Called when the user starts to pan or zoom. Never called for a `MapHandle` move or a resize. */
+  onUserMove?(): void;
   onMarkerPress?(id: string): void;
   onPress?(point: Point): void;
 }
