@@ -20,7 +20,7 @@ describe('the send window', () => {
     const queuedMs: number[] = [];
     const totals = { bytes: 0, frames: 0, asked: 0 };
     let freeAt = 0;
-    const send = (bytes, kind, now) => {
+    const sendFrame = (bytes, kind, now) => {
       freeAt = Math.max(freeAt, now) + ((bytes + 24) * 1000) / bytesPerSec(now);
       totals.bytes += bytes;
       totals.frames++;
@@ -30,8 +30,8 @@ describe('the send window', () => {
       }
     };
     // An alert and the welcome come first, so the first round trip is not the least.
-    send(220, 'other', 0);
-    send(20, 'other', 0);
+    sendFrame(220, 'other', 0);
+    sendFrame(20, 'other', 0);
     for (let now = 0; now < 120_000; now += 10) {
       while (confirmations[0] <= now) {
         confirmations.shift();
@@ -40,9 +40,9 @@ describe('the send window', () => {
       const bytes = Math.min(window.room(now), offered(now));
       if (bytes > 0) {
         if (window.takeProbe()) {
-          send(2, 'probe', now);
+          sendFrame(2, 'probe', now);
         }
-        send(bytes, 'other', now);
+        sendFrame(bytes, 'other', now);
       }
       queuedMs.push(Math.max(0, freeAt - now));
     }

@@ -61,10 +61,10 @@ export class PositionsService {
 
   private async write(orgId: string, reports: Map<string, Report>) {
     const rows = await storeReports(this.db, orgId, [...reports.values()]);
-    const fixes = rows.map(({ deviceId, slot }): UnitFix => ({
-      ...reports.get(deviceId)!,
-      slot,
-    }));
+    const fixes = rows.flatMap(({ deviceId, slot }): UnitFix[] => {
+      const report = reports.get(deviceId);
+      return report ? [{ ...report, slot }] : [];
+    });
     if (rows[0]) {
       this.boards.publish(orgId, { seq: rows[0].seq, fixes });
     }
