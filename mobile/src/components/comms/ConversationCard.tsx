@@ -11,23 +11,23 @@ import { AppText, Badge, Card, Icon, Pill } from '../common';
 import { ConversationAvatar } from './Avatars';
 import { useMember, useTitle } from './usePeople';
 
-function useLastWords({ type, unsent, lastMessage }: ConversationView) {
+function usePreview({ type, unsent, lastMessage }: ConversationView) {
   const { t } = useTranslation();
   const ownId = useOwnId();
   const sender = useMember(lastMessage?.senderId);
-  const waiting = unsent.at(-1);
-  const last = waiting
-    ? { ...waiting.payload, attachment: waiting.file }
+  const lastUnsent = unsent.at(-1);
+  const last = lastUnsent
+    ? { ...lastUnsent.payload, attachment: lastUnsent.file }
     : lastMessage;
   if (!last) {
-    return { words: t('comms.conversation.noMessages'), critical: false };
+    return { preview: t('comms.conversation.noMessages'), critical: false };
   }
-  const own = waiting !== undefined || lastMessage?.senderId === ownId;
+  const own = lastUnsent !== undefined || lastMessage?.senderId === ownId;
   const name = own ? t('common.you') : nameOf(sender);
-  const words = previewOf(last);
+  const text = previewOf(last);
   return {
-    words:
-      own || type !== 'direct' ? t('comms.list.said', { name, words }) : words,
+    preview:
+      own || type !== 'direct' ? t('comms.list.preview', { name, text }) : text,
     critical: last.critical,
   };
 }
@@ -36,6 +36,7 @@ interface ConversationCardProps {
   conversation: ConversationView;
   now: number;
   selected: boolean;
+  dense: boolean;
   onPress(): void;
 }
 
@@ -43,16 +44,17 @@ export function ConversationCard({
   conversation,
   now,
   selected,
+  dense,
   onPress,
 }: ConversationCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { id, unreadCount, muted, unsent, activeAt } = conversation;
   const title = useTitle(conversation);
-  const { words, critical } = useLastWords(conversation);
+  const { preview, critical } = usePreview(conversation);
   const unread = unreadCount > 0;
   const draft = useStoreOf('drafts', state =>
-    unread || selected ? undefined : state.byId[id],
+    unread || selected ? undefined : state.byId[id]?.trim(),
   );
   const [failed, queued] = partition(unsent, item => item.state === 'failed');
 
@@ -62,10 +64,10 @@ export function ConversationCard({
       selected={selected}
       stripe={unread ? 'primary' : undefined}
       onPress={onPress}
-      style={[styles.card, unread && styles.unread]}
+      style={[styles.card, dense ? styles.dense : unread && styles.unread]}
     >
-      <ConversationAvatar conversation={conversation} size={48} />
-      <View style={styles.words}>
+      <ConversationAvatar conversation={conversation} size={dense ? 36 : 48} />
+      <View style={[styles.fill, !dense && styles.spaced]}>
         <View style={styles.line}>
           <AppText variant="cardTitle" numberOfLines={1} style={styles.fill}>
             {title}
@@ -86,7 +88,7 @@ export function ConversationCard({
             {!!draft && (
               <AppText tone="warning">{t('comms.list.draft')}</AppText>
             )}
-            {draft ?? words}
+            {draft || preview}
           </AppText>
           {muted && (
             <View role="img" aria-label={t('comms.list.muted')}>
@@ -133,7 +135,16 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.md,
   },
   unread: { backgroundColor: colors.selected },
-  words: { flex: 1, gap: 2 },
+  dense: {
+    marginBottom: 0,
+    paddingVertical: 6,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    borderColor: colors.border,
+    boxShadow: 'none',
+  },
+  spaced: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
   pills: {

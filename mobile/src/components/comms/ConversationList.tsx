@@ -18,8 +18,8 @@ import { EmptyState, LoadingState, SearchBox } from '../common';
 import { ConversationCard } from './ConversationCard';
 import { NoMatch } from './NoMatch';
 
-/** By title, last message, or the name or callsign of anyone else in it. */
-function useFound(all: ConversationView[], query: string) {
+/** Matches `query` against the title, the last message and the other members' names and callsigns. */
+function useSearchResults(all: ConversationView[], query: string) {
   const ownId = useOwnId();
   const directory = useDirectory(held => (query ? held : undefined));
   return useMemo(() => {
@@ -27,7 +27,7 @@ function useFound(all: ConversationView[], query: string) {
       return all;
     }
     const matches = searchMatcher(query);
-    const isSought = (id: string) =>
+    const isMatchingMember = (id: string) =>
       id !== ownId &&
       matches(
         directory.members[id]?.displayName,
@@ -38,7 +38,7 @@ function useFound(all: ConversationView[], query: string) {
         matches(
           titleOf(each, directory, ownId),
           each.lastMessage && previewOf(each.lastMessage),
-        ) || each.memberIds.some(isSought),
+        ) || each.memberIds.some(isMatchingMember),
     );
   }, [all, directory, ownId, query]);
 }
@@ -49,6 +49,10 @@ interface ConversationListProps {
   selectedId?: string;
   /** Leaves out broadcasts, which nobody writes in directly. */
   writableOnly?: boolean;
+  /** Draws ruled rows instead of cards. */
+  dense?: boolean;
+  /** A search query from the parent, which replaces the list's own search box. */
+  query?: string;
   onOpen(conversation: ConversationView): void;
 }
 
@@ -56,26 +60,31 @@ export function ConversationList({
   pinned,
   selectedId,
   writableOnly,
+  dense = false,
+  query: parentQuery,
   onOpen,
 }: ConversationListProps) {
   const { t } = useTranslation();
   const now = useNow(60_000);
   const loaded = useOrgLoaded();
   const isGuest = useMembership()?.role === 'guest';
-  const [query, setQuery] = useState('');
+  const [ownQuery, setOwnQuery] = useState('');
+  const query = parentQuery ?? ownQuery;
   const all = useConversationList();
-  const offered = useMemo(
+  const listed = useMemo(
     () => all.filter(({ type }) => !writableOnly || type !== 'broadcast'),
     [all, writableOnly],
   );
-  const found = useFound(offered, query);
+  const results = useSearchResults(listed, query);
+  const contentStyle = dense ? undefined : styles.content;
 
-  if (offered.length === 0) {
+  if (listed.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+      <ScrollView contentContainerStyle={[contentStyle, styles.empty]}>
         {pinned}
         {loaded ? (
           <EmptyState
+            compact={dense}
             icon="forum"
             title={t('comms.empty.title')}
             body={t(isGuest ? 'comms.empty.guest' : 'comms.empty.staff')}
@@ -89,26 +98,29 @@ export function ConversationList({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchBox
-          label={t('comms.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      {parentQuery === undefined && (
+        <View style={styles.search}>
+          <SearchBox
+            label={t('comms.search')}
+            value={ownQuery}
+            onChangeText={setOwnQuery}
+          />
+        </View>
+      )}
       <FlashList
-        data={found}
+        data={results}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         // Holding the first card in place would hide a conversation that moves above it.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={pinned}
         ListEmptyComponent={<NoMatch query={query} />}
         renderItem={({ item }) => (
           <ConversationCard
             conversation={item}
             now={now}
+            dense={dense}
             selected={item.id === selectedId}
             onPress={() => onOpen(item)}
           />

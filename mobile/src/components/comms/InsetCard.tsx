@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles, type Tone } from '../../theme';
+import { radius, themedStyles, type Tone } from '../../theme';
 import { AppText, IconCircle, Touchable, type IconName } from '../common';
 
 export interface InsetCardProps {

@@ -6,8 +6,13 @@ import { useMembership } from '../../hooks/useOrg';
 import { radius, shadow, size, space } from '../../theme';
 import { Button, Menu } from '../common';
 
+interface NewButtonProps {
+  /** A flat button for a header, instead of a floating one. */
+  compact?: boolean;
+}
+
 /** Offers what this person may start. A guest starts nothing. */
-export function NewButton() {
+export function NewButton({ compact = false }: NewButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const role = useMembership()?.role ?? 'guest';
@@ -22,7 +27,9 @@ export function NewButton() {
         icon="add"
         label={t('comms.new.title')}
         onPress={() => setOpen(true)}
-        style={styles.button}
+        compact={compact}
+        variant={compact ? 'tinted' : 'filled'}
+        style={!compact && styles.floating}
       />
       <Menu
         visible={open}
@@ -60,7 +67,7 @@ export function NewButton() {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  floating: {
     ...shadow.lg,
     minHeight: size.header,
     paddingRight: space.xl,

@@ -7,6 +7,7 @@ import {
   type TextInputKeyPressEventData,
   type TextInputProps,
 } from 'react-native';
+import { useIsDesk } from '../../hooks/useDesk';
 import { size, space, themedStyles, useTheme } from '../../theme';
 
 type BrowserKey = TextInputKeyPressEventData & {
@@ -52,9 +53,12 @@ export function MessageField({ onSend, ...input }: MessageFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
+  const isDesk = useIsDesk();
   return (
     <TextInput
       multiline
+      // On a tablet, focus would open the on-screen keyboard over the messages.
+      autoFocus={isDesk && Platform.OS === 'web'}
       aria-label={t('comms.composer.label')}
       placeholder={t('comms.composer.label')}
       placeholderTextColor={colors.muted}

@@ -16,7 +16,7 @@ export default {
     failed: '{{count}} failed',
     muted: 'Muted',
     draft: 'Draft: ',
-    said: '{{name}}: {{words}}',
+    preview: '{{name}}: {{text}}',
   },
   new: {
     title: 'New',
