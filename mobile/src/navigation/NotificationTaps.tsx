@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useClient, useStoreOf } from '../hooks/useClient';
 
-/** Follows a tap on a notification. An alert needs no more than that: its overlay shows by itself. */
+/** Navigates to the target of a tapped notification. An unanswered alert's overlay opens independently. */
 export function NotificationTaps() {
   const { taps } = useClient();
   const navigation = useNavigation();
@@ -14,6 +14,8 @@ export function NotificationTaps() {
       navigation.navigate('Conversation', {
         conversationId: target.conversationId,
       });
+    } else if (target?.alertId) {
+      navigation.navigate('Roster', { alertId: target.alertId });
     } else if (target) {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Comms' }));
     }

@@ -2,13 +2,12 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType } from 'react';
 import { AlertOverlay } from '../components/alerts/AlertOverlay';
-import { UrgentStrips } from '../components/alerts/UrgentStrips';
-import { ConnectionStrip, ScreenNotices } from '../components/common';
 import { SessionNotices } from '../components/settings/SessionNotices';
 import { useClient } from '../hooks/useClient';
 import { useMembership } from '../hooks/useOrg';
 import type { StackParams } from '../types/navigation';
 import { Container } from './Container';
+import { DeskLayout, type DeskLayoutProps } from './DeskLayout';
 import { linkingFor } from './linking';
 import { NotificationTaps } from './NotificationTaps';
 import { screensFor, stackScreens } from './stackScreens';
@@ -16,12 +15,7 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const notices = (
-  <>
-    <UrgentStrips />
-    <ConnectionStrip />
-  </>
-);
+const renderLayout = (props: DeskLayoutProps) => <DeskLayout {...props} />;
 
 interface SignedInStackProps {
   getFirstLink: LinkingOptions<StackParams>['getInitialURL'];
@@ -38,21 +32,22 @@ export function SignedInStack({ getFirstLink }: SignedInStackProps) {
 
   return (
     <Container linking={linking} onReady={() => setReady(true)}>
-      <ScreenNotices value={notices}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {/* A change of organization closes every screen of the last one. */}
-          <Stack.Group navigationKey={membership?.orgId ?? 'none'}>
-            {membership && <Stack.Screen name="Tabs" component={Tabs} />}
-            {screensFor(membership?.role).map(name => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={stackScreens[name].component as ComponentType}
-              />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
-      </ScreenNotices>
+      <Stack.Navigator
+        layout={renderLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        {/* A change of organization closes every screen of the last one. */}
+        <Stack.Group navigationKey={membership?.orgId ?? 'none'}>
+          {membership && <Stack.Screen name="Tabs" component={Tabs} />}
+          {screensFor(membership?.role).map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={stackScreens[name].component as ComponentType}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
       {ready && <NotificationTaps />}
       <SessionNotices />
       <AlertOverlay />

@@ -3,6 +3,8 @@ import { mapValues, omit } from 'es-toolkit';
 import type { StackParams } from '../types/navigation';
 import { stackScreens } from './stackScreens';
 
+export const tabPaths = { Map: 'map', Comms: 'comms', Settings: 'settings' };
+
 export const linkingFor = (
   serverUrl: string,
   getInitialURL: LinkingOptions<StackParams>['getInitialURL'],
@@ -13,7 +15,7 @@ export const linkingFor = (
     // A screen that a link opens has the tabs to go back to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Map: 'map', Comms: 'comms', Settings: 'settings' } },
+      Tabs: { screens: tabPaths },
       ...mapValues(stackScreens, screen => omit(screen, ['component'])),
     },
   },

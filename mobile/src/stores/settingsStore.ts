@@ -8,6 +8,8 @@ export interface Settings {
   shareLocation: boolean;
   coordinateFormat: 'decimal' | 'minutes' | 'usng';
   distanceUnit: 'metric' | 'imperial';
+  /** Null until the user toggles it: the window's width decides. */
+  sidebarCollapsed: boolean | null;
   notifications: {
     direct: boolean;
     group: boolean;
@@ -26,6 +28,7 @@ export const createSettingsStore = () =>
     shareLocation: true,
     coordinateFormat: 'decimal',
     distanceUnit: 'imperial',
+    sidebarCollapsed: null,
     notifications: {
       direct: true,
       group: true,

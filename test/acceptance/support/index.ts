@@ -7,6 +7,7 @@ import { collectErrors } from './console';
 import { startSite, type Site } from './site';
 import { TestPhone } from './testPhone';
 
+export * from './desk';
 export * from './pair';
 export * from './screens';
 export { expect, TestPhone };

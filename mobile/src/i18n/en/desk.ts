@@ -1,1 +1,28 @@
-export default {} as const;
+export default {
+  title: 'Desk',
+  sidebar: {
+    label: 'Sections',
+    collapse: 'Collapse sidebar',
+    expand: 'Expand sidebar',
+  },
+  counts: { onDuty: 'On duty', openAlerts: 'Open alerts' },
+  noConversation: {
+    title: 'No conversation open',
+    body: 'Choose one from the list.',
+  },
+  members: {
+    name: 'Name',
+    callsign: 'Callsign',
+    agency: 'Agency',
+    duty: 'Duty',
+    joined: 'Joined',
+  },
+  invites: {
+    code: 'Code',
+    used: 'Used',
+    uses: '{{uses, number}} of {{maxUses, number}}',
+    expires: 'Expires',
+    actions: 'Actions',
+    show: 'Show {{code}}',
+  },
+} as const;

@@ -3,7 +3,12 @@ import type { Invite } from '@turnout/contract';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { InviteForm } from '../../components/admin/InviteForm';
 import { InviteSheet } from '../../components/admin/InviteSheet';
 import {
@@ -14,11 +19,18 @@ import {
   QueryState,
   Screen,
   Section,
+  SectionLabel,
   useConfirm,
 } from '../../components/common';
+import { breakpoints } from '../../components/desk/dimensions';
+import {
+  InvitesTable,
+  type ActiveInvite,
+} from '../../components/desk/InvitesTable';
 import { useClient } from '../../hooks/useClient';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useInvites } from '../../hooks/useInvites';
-import { space } from '../../theme';
+import { readableColumn, size, space } from '../../theme';
 import type { StackParams } from '../../types/navigation';
 import { formatDateTime } from '../../utils/time';
 
@@ -29,6 +41,9 @@ export function InvitesScreen({
   const { api } = useClient();
   const confirm = useConfirm();
   const query = useInvites();
+  const isDesk = useIsDesk();
+  const hasTwoColumns =
+    useWindowDimensions().width >= breakpoints.medium && isDesk;
   const [shown, setShown] = useState<Invite | null>(null);
 
   const revoke = (code: string) =>
@@ -42,44 +57,71 @@ export function InvitesScreen({
         api.revokeInvite({ params: { code } }).then(() => query.refetch()),
     });
 
-  return (
-    <Screen header={<Header title={t('admin.invites.title')} />}>
-      <InviteForm
-        groupId={route.params?.conversationId}
-        onCreated={invite => {
-          setShown(invite);
-          query.refetch();
-        }}
+  const form = (
+    <InviteForm
+      groupId={route.params?.conversationId}
+      onCreated={invite => {
+        setShown(invite);
+        query.refetch();
+      }}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      compact
+      icon="mail-outline"
+      title={t('admin.invites.none')}
+      body={t('admin.invites.noneBody')}
+    />
+  );
+  const renderTable = (invites: ActiveInvite[]) => (
+    <View style={styles.table}>
+      <SectionLabel>{t('admin.invites.active')}</SectionLabel>
+      <InvitesTable
+        invites={invites}
+        empty={emptyState}
+        onShow={setShown}
+        onRevoke={revoke}
       />
-      <QueryState query={query}>
-        {({ invites }) => (
-          <Section title={t('admin.invites.active')}>
-            {invites.length === 0 && (
-              <EmptyState
-                compact
-                icon="mail-outline"
-                title={t('admin.invites.none')}
-                body={t('admin.invites.noneBody')}
-              />
-            )}
-            {invites.map(invite => (
-              <InviteRow
-                key={invite.code}
-                invite={invite}
-                onShow={() => setShown(invite)}
-                onRevoke={() => revoke(invite.code)}
-              />
-            ))}
-          </Section>
-        )}
-      </QueryState>
+    </View>
+  );
+  const renderList = (invites: ActiveInvite[]) => (
+    <Section title={t('admin.invites.active')}>
+      {invites.length === 0 && emptyState}
+      {invites.map(invite => (
+        <InviteRow
+          key={invite.code}
+          invite={invite}
+          onShow={() => setShown(invite)}
+          onRevoke={() => revoke(invite.code)}
+        />
+      ))}
+    </Section>
+  );
+
+  return (
+    <Screen layout="full" header={<Header title={t('admin.invites.title')} />}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          isDesk ? styles.deskContent : styles.content,
+          hasTwoColumns && styles.twoColumns,
+        ]}
+      >
+        <View style={hasTwoColumns && styles.formColumn}>{form}</View>
+        <QueryState query={query}>
+          {({ invites }) =>
+            isDesk ? renderTable(invites) : renderList(invites)
+          }
+        </QueryState>
+      </ScrollView>
       {shown && <InviteSheet invite={shown} onClose={() => setShown(null)} />}
     </Screen>
   );
 }
 
 interface InviteRowProps {
-  invite: Invite & { conversationTitle: string | null };
+  invite: ActiveInvite;
   onShow(): void;
   onRevoke(): void;
 }
@@ -118,4 +160,9 @@ function InviteRow({ invite, onShow, onRevoke }: InviteRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   summary: { flex: 1 },
+  content: { ...readableColumn, flexGrow: 1, gap: space.lg, padding: space.lg },
+  deskContent: { flexGrow: 1, gap: space.xl, padding: space.xl },
+  twoColumns: { flexDirection: 'row' },
+  formColumn: { width: size.dialog },
+  table: { flex: 1, minHeight: 400, gap: space.sm },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
+  Button,
   Card,
   Chip,
   ChipRow,
@@ -19,6 +20,8 @@ import {
   Screen,
   SearchBox,
 } from '../../components/common';
+import { MembersTable } from '../../components/desk/MembersTable';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useMemberDetails } from '../../hooks/useMemberDetails';
 import {
   useAgencies,
@@ -33,6 +36,7 @@ import { searchMatcher, sortByName } from '../../utils/search';
 export function MembersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isDesk = useIsDesk();
   const members = useMembers();
   const agencies = useAgencies();
   const details = useMemberDetails();
@@ -64,75 +68,97 @@ export function MembersScreen() {
   }, [active, agencies, details, query, role]);
   const counts = countBy(active, member => member.role);
 
+  const openMember = ({ userId }: Member) =>
+    navigation.navigate('Member', { userId });
+  const inviteAction = {
+    icon: 'person-add',
+    label: t('admin.members.invite'),
+    onPress: () => navigation.navigate('Invites'),
+  } as const;
+  const emptyState = loaded ? (
+    <EmptyState
+      icon="person-search"
+      title={t('admin.members.noMatch')}
+      body={t('admin.members.noMatchBody')}
+    />
+  ) : (
+    <LoadingState />
+  );
+
   return (
     <Screen
-      layout="column"
+      layout={isDesk ? 'full' : 'column'}
       header={
         <Header
           title={t('admin.members.title')}
           right={
-            <IconButton
-              icon="person-add"
-              tone="primary"
-              label={t('admin.members.invite')}
-              onPress={() => navigation.navigate('Invites')}
-            />
+            isDesk ? (
+              <Button compact variant="text" {...inviteAction} />
+            ) : (
+              <IconButton tone="primary" {...inviteAction} />
+            )
           }
         />
       }
     >
-      <View style={styles.search}>
-        <SearchBox
-          label={t('admin.members.search')}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </View>
-      <ChipRow label={t('admin.role')} contentStyle={styles.chips}>
-        <Chip
-          single
-          label={t('admin.members.all')}
-          count={active.length}
-          selected={role === null}
-          onPress={() => setRole(null)}
-        />
-        {Role.options.map(each => (
-          <Chip
-            key={each}
-            single
-            label={t(`admin.members.filters.${each}`)}
-            count={counts[each] ?? 0}
-            selected={role === each}
-            onPress={() => setRole(each)}
+      <View style={isDesk && styles.deskToolbar}>
+        <View style={isDesk ? styles.deskSearch : styles.search}>
+          <SearchBox
+            label={t('admin.members.search')}
+            value={search}
+            onChangeText={setSearch}
           />
-        ))}
-      </ChipRow>
-      <FlashList
-        data={shown}
-        keyExtractor={member => member.userId}
-        renderItem={({ item }) => <MemberCard member={item} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          loaded ? (
-            <EmptyState
-              icon="person-search"
-              title={t('admin.members.noMatch')}
-              body={t('admin.members.noMatchBody')}
+        </View>
+        <ChipRow
+          label={t('admin.role')}
+          wrap={isDesk}
+          contentStyle={isDesk ? styles.deskChips : styles.chips}
+        >
+          <Chip
+            single
+            label={t('admin.members.all')}
+            count={active.length}
+            selected={role === null}
+            onPress={() => setRole(null)}
+          />
+          {Role.options.map(each => (
+            <Chip
+              key={each}
+              single
+              label={t(`admin.members.filters.${each}`)}
+              count={counts[each] ?? 0}
+              selected={role === each}
+              onPress={() => setRole(each)}
             />
-          ) : (
-            <LoadingState />
-          )
-        }
-      />
+          ))}
+        </ChipRow>
+      </View>
+      {isDesk ? (
+        <MembersTable members={shown} empty={emptyState} onOpen={openMember} />
+      ) : (
+        <FlashList
+          data={shown}
+          keyExtractor={member => member.userId}
+          renderItem={({ item }) => (
+            <MemberCard member={item} onPress={() => openMember(item)} />
+          )}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={emptyState}
+        />
+      )}
     </Screen>
   );
 }
 
-function MemberCard({ member }: { member: Member }) {
+interface MemberCardProps {
+  member: Member;
+  onPress(): void;
+}
+
+function MemberCard({ member, onPress }: MemberCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { userId, callsign, agencyId, role } = member;
   const agency = useAgencies()[agencyId ?? ''];
   const onDuty = useDirectory(directory => directory?.duties[userId]?.onDuty);
@@ -148,7 +174,7 @@ function MemberCard({ member }: { member: Member }) {
           onDuty && t('admin.members.onDuty'),
         ]).join(' · ')}
         right={role !== 'member' && <RolePill role={role} />}
-        onPress={() => navigation.navigate('Member', { userId })}
+        onPress={onPress}
       />
     </Card>
   );
@@ -159,4 +185,13 @@ const styles = StyleSheet.create({
   chips: { paddingHorizontal: space.md, paddingVertical: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   card: { marginBottom: space.sm, borderRadius: radius.md },
+  deskToolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+  },
+  deskSearch: { width: 300 },
+  deskChips: { flex: 1 },
 });

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Alert } from '@turnout/contract';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { radius, space, themedStyles } from '../../theme';
+import { formatAgo } from '../../utils/time';
+import { alertLooks, wordsOf } from '../alerts/alertWords';
+import { useOpenAlerts } from '../alerts/OpenAlerts';
+import { AppText, Card, IconCircle, Pill, ProgressBar } from '../common';
+
+const tileHeight = 60;
+
+/** Every open alert with its live tally. Renders nothing when none is open. */
+export function AlertBar() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const alerts = useOpenAlerts();
+  if (alerts.length === 0) {
+    return null;
+  }
+
+  return (
+    <ScrollView
+      role="region"
+      aria-label={t('alerts.open')}
+      style={styles.bar}
+      contentContainerStyle={styles.tiles}
+    >
+      {alerts.map(alert => (
+        <AlertTile key={alert.id} alert={alert} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function AlertTile({ alert }: { alert: Alert }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { icon, tone } = alertLooks[alert.kind];
+
+  return (
+    <Card
+      flush
+      stripe={tone}
+      onPress={() =>
+        navigation.navigate('Roster', { alertId: alert.id }, { pop: true })
+      }
+      style={[styles.tile, alert.kind === 'mayday' && styles.mayday]}
+    >
+      <IconCircle square name={icon} tone={tone} size={36} />
+      <View style={styles.summary}>
+        <AppText
+          variant="badge"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {t(`alerts.kind.${alert.kind}`)} · {formatAgo(alert.createdAt, now)}
+        </AppText>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {wordsOf(alert)}
+        </AppText>
+      </View>
+      <Tally alert={alert} />
+    </Card>
+  );
+}
+
+function Tally({ alert: { kind, tally } }: { alert: Alert }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (!tally) {
+    return null;
+  }
+
+  const { acknowledged, recipients, needHelp } = tally;
+  const label = t(
+    `alerts.tally.${kind === 'roll_call' ? 'answered' : 'acknowledged'}`,
+    { acknowledged, recipients },
+  );
+  return (
+    <View style={styles.tally}>
+      <AppText variant="small" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      {needHelp > 0 ? (
+        <Pill
+          solid
+          tone="danger"
+          label={t('alerts.tally.needHelp', { count: needHelp })}
+        />
+      ) : (
+        <View aria-hidden>
+          <ProgressBar
+            label={label}
+            tone="success"
+            share={acknowledged / recipients}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    // Part of a third row stays visible, to show that the bar scrolls.
+    maxHeight: 2.5 * (tileHeight + space.sm),
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: space.sm,
+  },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 380,
+    minHeight: tileHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    borderRadius: radius.md,
+  },
+  mayday: {
+    borderColor: colors.danger.mark,
+    backgroundColor: colors.danger.tint,
+  },
+  summary: { flex: 1, gap: 2 },
+  tally: { gap: space.xs },
+}));

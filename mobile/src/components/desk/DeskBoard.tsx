@@ -1,0 +1,103 @@
+import { clamp } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { DeskMapContext } from '../../hooks/useDesk';
+import { useActiveOrgId, useSeesMap } from '../../hooks/useOrg';
+import type { Selection } from '../../hooks/useUnitBoard';
+import { themedStyles } from '../../theme';
+import { CommsPane } from './CommsPane';
+import { MapPane } from './MapPane';
+
+/**
+ * Where the navigator's focused screen goes. `page` covers the board, `panel` covers the
+ * conversation list, `conversation` shares a column with that list, and `none` has no content.
+ */
+export type ScreenPlacement = 'page' | 'panel' | 'conversation' | 'none';
+
+interface DeskBoardProps {
+  /** When false, `children` fill the parent. They keep their state when it changes. */
+  isEnabled: boolean;
+  placement: ScreenPlacement;
+  conversationId: string | undefined;
+  children: ReactNode;
+}
+
+/** Lays out the unit list, the map and the conversation list around the navigator in `children`. */
+export function DeskBoard({
+  isEnabled,
+  placement,
+  conversationId,
+  children,
+}: DeskBoardProps) {
+  const styles = useStyles();
+  const orgId = useActiveOrgId();
+  const seesMap = useSeesMap();
+  const commsWidth = clamp(
+    Math.round(useWindowDimensions().width * 0.28),
+    360,
+    480,
+  );
+  const [target, setTarget] = useState<Selection | null>(null);
+  const isVisible = isEnabled && placement !== 'page';
+  const showsMap = isVisible && seesMap;
+
+  // A remounted map must not select its predecessor's target.
+  const mapKey = isEnabled && seesMap ? orgId : null;
+  const [previousMapKey, setPreviousMapKey] = useState(mapKey);
+  if (mapKey !== previousMapKey) {
+    setPreviousMapKey(mapKey);
+    setTarget(null);
+  }
+
+  const listStyle = seesMap
+    ? {
+        page: styles.hidden,
+        panel: styles.hidden,
+        conversation: styles.listAbove,
+        none: styles.fill,
+      }[placement]
+    : [styles.listBeside, { width: commsWidth }, !isVisible && styles.hidden];
+
+  return (
+    <DeskMapContext value={showsMap ? setTarget : null}>
+      <View style={styles.row}>
+        {mapKey && (
+          <MapPane key={mapKey} isVisible={isVisible} target={target} />
+        )}
+        <View style={showsMap ? { width: commsWidth } : styles.row}>
+          {isEnabled && (
+            <CommsPane
+              key={orgId}
+              selectedId={conversationId}
+              style={listStyle}
+            />
+          )}
+          <View
+            style={[
+              styles.fill,
+              showsMap && placement === 'conversation' && styles.conversation,
+              showsMap && placement === 'none' && styles.hidden,
+            ]}
+          >
+            {children}
+          </View>
+        </View>
+      </View>
+    </DeskMapContext>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  hidden: { display: 'none' },
+  listAbove: {
+    height: '32%',
+    flexShrink: 1,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.border,
+  },
+  listBeside: { borderRightWidth: 1, borderRightColor: colors.border },
+  // The list shrinks first, such as under a tablet's keyboard.
+  conversation: { minHeight: 260 },
+}));
