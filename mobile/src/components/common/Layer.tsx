@@ -1,10 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsLayerShown } from './useIsLayerShown';
 
 interface LayerProps {
   /** The dialog's accessible name. */
   label: string;
+  /** For alerts. Other layers that mount meanwhile wait until it has unmounted. */
+  urgent?: boolean;
   /** Android's back button, the Escape key or VoiceOver's escape gesture. */
   onClose?(): void;
   children: ReactNode;
@@ -13,9 +16,19 @@ interface LayerProps {
 /**
  * Covers the window for as long as it is mounted, above every layer mounted before it.
  * iOS presents only one `Modal` or system picker at a time, which would let an open sheet keep
- * an alert off the screen, so there it is an overlay on the window.
+ * an alert off the screen, so there it is an overlay on the window. That overlay also covers
+ * iOS's pickers and share sheet: unmount the layer before opening one.
  */
-export function Layer({ label, onClose, children }: LayerProps) {
+export function Layer({
+  label,
+  urgent = false,
+  onClose,
+  children,
+}: LayerProps) {
+  const isShown = useIsLayerShown(urgent);
+  if (!isShown) {
+    return null;
+  }
   if (Platform.OS === 'ios') {
     return (
       <WindowLayer label={label} onClose={onClose}>
@@ -37,8 +50,9 @@ export function Layer({ label, onClose, children }: LayerProps) {
 }
 
 function WindowLayer({ label, onClose, children }: LayerProps) {
-  // The keyboard has a window of its own, which would cover the layer's buttons.
-  useEffect(() => Keyboard.dismiss(), []);
+  // The keyboard has a window of its own, which would cover the layer's buttons. A layout effect
+  // runs before an `autoFocus` input of the layer takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
       <View
