@@ -12,6 +12,10 @@ export default {
   unsendable: 'This message is empty or holds characters that cannot be sent.',
   conversation_gone: 'You are no longer in this conversation.',
   download_refused: 'This file is no longer available to you.',
+  file_unreadable:
+    'This file could not be read. Choose it again, or choose another.',
+  no_viewer: 'No app on this phone can open this kind of file.',
+  no_camera: 'This device has no camera that Turnout can use.',
   location_off: 'Location is off. Allow it in system settings and try again.',
   no_fix:
     'Your position could not be found. Try again with a clear view of the sky.',

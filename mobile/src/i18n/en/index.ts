@@ -10,6 +10,7 @@ import join from './join';
 import map from './map';
 import names from './names';
 import notifications from './notifications';
+import phone from './phone';
 import records from './records';
 import settings from './settings';
 
@@ -26,6 +27,7 @@ export const en = {
   map,
   names,
   notifications,
+  phone,
   records,
   settings,
 } as const;

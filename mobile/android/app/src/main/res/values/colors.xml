@@ -1,0 +1,4 @@
+<resources>
+    <color name="navy">#1E3A8A</color>
+    <color name="blue">#2563EB</color>
+</resources>

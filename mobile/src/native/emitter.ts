@@ -1,0 +1,15 @@
+import type { Unsubscribe } from '../device/unsubscribe';
+
+export function createEmitter<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener: (value: Value) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit(value: Value) {
+      [...listeners].forEach(listener => listener(value));
+    },
+    hasListeners: () => listeners.size > 0,
+  };
+}
