@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 /** Something that happened away from the screen, to be told once. */
 export type Notice =
   | { kind: 'signedOut' }
+  | { kind: 'joined' }
   | { kind: 'removed'; orgName: string }
   | { kind: 'refused'; error: ErrorReply };
 
