@@ -46,7 +46,7 @@ export const id = z.guid().toLowerCase();
 export const instant = z.iso
   .datetime({ offset: true })
   .refine(
-    value => value >= '1970' && value < '9999',
+    value => Date.parse(value) >= 0 && Date.parse(value) < Date.UTC(9999, 0),
     because('invalid_time', 'Must be between the years 1970 and 9998.'),
   );
 
