@@ -42,7 +42,7 @@ export function pathOf(route: Route, { params = {}, query = {} }: Parts) {
     encodeURIComponent(Buffer.from(String(params[name])).toString()),
   );
   const search = new URLSearchParams(
-    Object.entries(query).flatMap(([name, value]) =>
+    Object.entries(query).flatMap(([name, value]): [string, string][] =>
       value === undefined ? [] : [[name, String(value)]],
     ),
   );
