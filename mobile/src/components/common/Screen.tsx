@@ -16,6 +16,8 @@ interface ScreenProps {
   layout?: 'scroll' | 'column' | 'full';
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Set when `children` end in a card-coloured bar, whose colour then fills the bottom inset. */
+  hasBottomBar?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function Screen({
   header,
   layout = 'scroll',
   footer,
+  hasBottomBar,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -55,7 +58,13 @@ export function Screen({
           {children}
         </View>
       )}
-      <View style={[!!footer && styles.footer, { paddingBottom: bottom }]}>
+      <View
+        style={[
+          hasBottomBar && styles.bottomBar,
+          !!footer && styles.footer,
+          { paddingBottom: bottom },
+        ]}
+      >
         {!!footer && <View style={styles.footerContent}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -66,6 +75,7 @@ const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { ...readableColumn, flexGrow: 1, gap: space.lg, padding: space.lg },
+  bottomBar: { backgroundColor: colors.card },
   footer: {
     backgroundColor: colors.card,
     borderTopWidth: 1,
