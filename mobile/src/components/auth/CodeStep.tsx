@@ -2,14 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { limits } from '@turnout/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errors';
-import {
-  Button,
-  ButtonRow,
-  CodeInput,
-  ErrorBanner,
-  showToast,
-} from '../common';
+import { space } from '../../theme';
+import { AppText, Button, CodeInput, ErrorBanner, showToast } from '../common';
 
 const resendAfterSec = 20;
 
@@ -43,26 +39,29 @@ export function CodeStep({
     }
   }, [waitSec]);
 
-  const type = (typed: string) => {
-    setCode(typed);
+  const changeCode = (nextCode: string) => {
+    setCode(nextCode);
     setError(undefined);
   };
   const verifying = useMutation({
-    mutationFn: (typed: string) => verify(typed),
+    mutationFn: (completeCode: string) => verify(completeCode),
     onError: failure => setError(errorText(failure)),
   });
   const resending = useMutation({
     mutationFn: () => resend(),
     onSuccess() {
-      type('');
+      changeCode('');
       setWaitSec(resendAfterSec);
       showToast(t('auth.code.resent'));
     },
   });
-  const submit = () =>
-    code.length === limits.codeLength
-      ? verifying.mutate(code)
-      : setError(t('auth.code.incomplete'));
+  const submitCode = (enteredCode: string) => {
+    if (enteredCode.length < limits.codeLength) {
+      setError(t('auth.code.incomplete'));
+    } else if (!verifying.isPending) {
+      verifying.mutate(enteredCode);
+    }
+  };
 
   return (
     <>
@@ -72,31 +71,46 @@ export function CodeStep({
         label={label}
         value={code}
         error={error}
-        onChange={type}
-        onComplete={verifying.mutate}
+        onChange={changeCode}
+        onComplete={submitCode}
       />
       <ErrorBanner error={resending.error} />
-      <Button label={submitLabel} busy={verifying.isPending} onPress={submit} />
-      <ButtonRow>
+      <Button
+        label={submitLabel}
+        busy={verifying.isPending}
+        onPress={() => submitCode(code)}
+      />
+      <View style={styles.links}>
         <Button
           compact
           variant="text"
           label={changeLabel}
           onPress={onChangeAddress}
         />
-        <Button
-          compact
-          variant="text"
-          label={
-            waitSec > 0
-              ? t('auth.code.resendIn', { seconds: waitSec })
-              : t('auth.code.resend')
-          }
-          disabled={waitSec > 0}
-          busy={resending.isPending}
-          onPress={resending.mutate}
-        />
-      </ButtonRow>
+        {waitSec > 0 ? (
+          <AppText variant="label" tone="muted" style={styles.countdown}>
+            {t('auth.code.resendIn', { seconds: waitSec })}
+          </AppText>
+        ) : (
+          <Button
+            compact
+            variant="text"
+            label={t('auth.code.resend')}
+            busy={resending.isPending}
+            onPress={resending.mutate}
+          />
+        )}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  countdown: { paddingHorizontal: space.md, fontWeight: '400' },
+});

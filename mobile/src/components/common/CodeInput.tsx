@@ -1,20 +1,19 @@
-import { limits, readInviteCode } from '@turnout/contract';
+import { limits } from '@turnout/contract';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useTheme } from '../../theme';
+import { getNextCode, type CodeKind } from '../../utils/codeEntry';
 import { AppText } from './AppText';
 import { FieldNote } from './FieldNote';
 
-const kinds = {
-  oneTime: {
-    read: (typed: string) => typed.normalize('NFKC').replace(/\D/g, ''),
-    input: { inputMode: 'numeric', textContentType: 'oneTimeCode' },
-  },
-  invite: { read: readInviteCode, input: { autoComplete: 'off' } },
+const inputPropsByKind = {
+  oneTime: { inputMode: 'numeric', textContentType: 'oneTimeCode' },
+  invite: { autoComplete: 'off' },
 } as const;
 
 interface CodeInputProps {
-  kind: keyof typeof kinds;
+  kind: CodeKind;
   label: string;
   value: string;
   hint?: string;
@@ -36,25 +35,21 @@ export function CodeInput({
   onComplete,
 }: CodeInputProps) {
   const styles = useStyles();
-  const { read, input } = kinds[kind];
+  const { dark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = Math.min(value.length, limits.codeLength - 1);
 
-  const offer = (code: string) => {
+  const submitIfComplete = (code: string) => {
     if (code.length === limits.codeLength) {
       onComplete?.(code);
     }
   };
 
-  const change = (typed: string) => {
-    // Typing or pasting after a refused code starts a new one.
-    const startsOver =
-      !!error && value.length === limits.codeLength && typed.startsWith(value);
-    const code = read(startsOver ? typed.slice(value.length) : typed).slice(
-      0,
-      limits.codeLength,
-    );
+  const changeText = (text: string) => {
+    const code = getNextCode({ kind, code: value, hasError: !!error }, text);
     if (code !== value) {
       onChange(code);
-      offer(code);
+      submitIfComplete(code);
     }
   };
 
@@ -64,7 +59,7 @@ export function CodeInput({
         {label}
       </AppText>
       <CodeField
-        {...input}
+        {...inputPropsByKind[kind]}
         aria-label={label}
         aria-invalid={!!error}
         autoFocus={autoFocus}
@@ -72,17 +67,23 @@ export function CodeInput({
         cellCount={limits.codeLength}
         // A paste may hold spaces, or a whole link.
         maxLength={undefined}
-        onChangeText={change}
-        onSubmitEditing={() => offer(value)}
+        // Android offers no paste menu on an empty input whose caret is hidden.
+        caretHidden={false}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        onChangeText={changeText}
+        onSubmitEditing={() => submitIfComplete(value)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        textInputStyle={styles.input}
         rootStyle={styles.cells}
-        renderCell={({ index, symbol, isFocused }) => (
+        renderCell={({ index, symbol }) => (
           <View
             key={index}
             aria-hidden
             style={[
               styles.cell,
+              isFocused && index === activeIndex && styles.focused,
               !!error && styles.invalid,
-              isFocused && styles.focused,
             ]}
           >
             <AppText variant="title" maxFontSizeMultiplier={1.4}>
@@ -99,6 +100,8 @@ export function CodeInput({
 const useStyles = themedStyles(colors => ({
   field: { gap: 6 },
   cells: { gap: space.sm },
+  // The cells draw the characters.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     height: 58,
@@ -114,5 +117,5 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.primary.solid,
     backgroundColor: colors.selected,
   },
-  invalid: { borderColor: colors.danger.mark },
+  invalid: { borderColor: colors.danger.mark, backgroundColor: colors.card },
 }));
