@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   radius,
   shadow,
@@ -14,6 +15,7 @@ import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { FadeInView } from './FadeInView';
 import { IconCircle, type IconName } from './Icon';
 import { Layer } from './Layer';
 import { Scrim } from './Scrim';
@@ -49,6 +51,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const run = useMutation({
     mutationFn: async () => action?.(),
     onSuccess: () => onAnswer(true),
@@ -62,42 +65,49 @@ export function ConfirmDialog({
   return (
     <Layer label={title} onClose={cancel}>
       <Scrim onPress={cancel} />
-      <View style={styles.stage}>
-        <ScrollView style={styles.card} contentContainerStyle={styles.content}>
-          <View style={styles.icon}>
-            <IconCircle name={icon} tone={tone} />
-          </View>
-          <AppText role="heading" aria-level={2} variant="section" centred>
-            {title}
-          </AppText>
-          {!!body && (
-            <AppText tone="muted" centred>
-              {body}
+      <View
+        style={[
+          styles.stage,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
+        <FadeInView slide style={styles.card}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <View style={styles.icon}>
+              <IconCircle name={icon} tone={tone} />
+            </View>
+            <AppText role="heading" aria-level={2} variant="section" centred>
+              {title}
             </AppText>
-          )}
-          {detail}
-          <ErrorBanner error={run.error} />
-          <View style={styles.buttons}>
-            <ButtonRow>
-              {cancelLabel !== null && (
+            {!!body && (
+              <AppText tone="muted" centred>
+                {body}
+              </AppText>
+            )}
+            {detail}
+            <ErrorBanner error={run.error} />
+            <View style={styles.buttons}>
+              <ButtonRow>
+                {cancelLabel !== null && (
+                  <Button
+                    compact
+                    variant="outlined"
+                    tone="neutral"
+                    label={cancelLabel ?? t('common.cancel')}
+                    onPress={cancel}
+                  />
+                )}
                 <Button
                   compact
-                  variant="outlined"
-                  tone="neutral"
-                  label={cancelLabel ?? t('common.cancel')}
-                  onPress={cancel}
+                  tone={tone}
+                  label={confirmLabel}
+                  busy={run.isPending}
+                  onPress={run.mutate}
                 />
-              )}
-              <Button
-                compact
-                tone={tone}
-                label={confirmLabel}
-                busy={run.isPending}
-                onPress={run.mutate}
-              />
-            </ButtonRow>
-          </View>
-        </ScrollView>
+              </ButtonRow>
+            </View>
+          </ScrollView>
+        </FadeInView>
       </View>
     </Layer>
   );
@@ -108,13 +118,12 @@ const useStyles = themedStyles(colors => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xxxl,
+    padding: space.lg,
     pointerEvents: 'box-none',
   },
   card: {
     ...shadow.lg,
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: size.dialog,
     borderRadius: radius.lg,

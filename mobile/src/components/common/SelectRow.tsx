@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { IconName } from './Icon';
 import { ChoiceRow, LinkRow } from './Row';
 import { Sheet } from './Sheet';
@@ -37,17 +38,19 @@ export function SelectRow<Value extends string | number | null>({
         onPress={() => setOpen(true)}
       />
       <Sheet flush visible={open} title={title} onClose={() => setOpen(false)}>
-        {options.map(({ value: offered, ...row }) => (
-          <ChoiceRow
-            key={offered}
-            {...row}
-            selected={offered === value}
-            onPress={() => {
-              setOpen(false);
-              onChange(offered);
-            }}
-          />
-        ))}
+        <View role="radiogroup" aria-label={title}>
+          {options.map(({ value: optionValue, ...row }) => (
+            <ChoiceRow
+              key={optionValue}
+              {...row}
+              selected={optionValue === value}
+              onPress={() => {
+                setOpen(false);
+                onChange(optionValue);
+              }}
+            />
+          ))}
+        </View>
       </Sheet>
     </>
   );

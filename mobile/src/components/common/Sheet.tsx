@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
+import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { LinkRow } from './Row';
@@ -36,7 +38,10 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > size.readable;
-  if (!visible) {
+  const bottomInset = floating ? 0 : insets.bottom;
+  // A notification or link can open another screen, which the sheet must not cover.
+  const isScreenFocused = useIsFocused();
+  if (!visible || !isScreenFocused) {
     return null;
   }
 
@@ -45,17 +50,19 @@ export function Sheet({
       <Scrim onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
         style={[
           styles.stage,
           floating && styles.middle,
           { paddingTop: insets.top + space.xl },
         ]}
       >
-        <View
+        <FadeInView
+          slide
           style={[
             styles.sheet,
             floating && styles.floating,
-            { paddingBottom: insets.bottom },
+            { paddingBottom: bottomInset },
           ]}
         >
           <View style={styles.top}>
@@ -81,7 +88,7 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-        </View>
+        </FadeInView>
       </KeyboardAvoidingView>
     </Layer>
   );
