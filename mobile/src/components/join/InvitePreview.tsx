@@ -20,9 +20,12 @@ interface InvitePreviewProps {
 
 export function InvitePreview({ invite, onJoined }: InvitePreviewProps) {
   const { t } = useTranslation();
-  const { account } = useClient();
+  const { account, stores } = useClient();
   const { code, orgName, role, conversationTitle, alreadyMember } = invite;
-  const accept = useMutation({ mutationFn: () => account.acceptInvite(code) });
+  const accept = useMutation({
+    mutationFn: () => account.acceptInvite(code),
+    onSuccess: () => stores.session.setState({ notice: { kind: 'joined' } }),
+  });
 
   return (
     <>

@@ -1,24 +1,30 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { showError, useConfirm } from '../common';
+import { AgencyPrompt } from '../join/AgencyPrompt';
 
-/** Tells the user, once, of something that happened away from the screen. */
+/** Shows the session's pending notice once, when the app is in the foreground. */
 export function SessionNotices() {
   const { t } = useTranslation();
   const { stores } = useClient();
   const confirm = useConfirm();
   const notice = useStoreOf('session', state => state.notice);
-  const inFront = useStoreOf('connection', state => state.active);
+  const isForeground = useStoreOf('connection', state => state.active);
+  const clearNotice = useCallback(
+    () => stores.session.setState({ notice: null }),
+    [stores],
+  );
 
   useEffect(() => {
-    if (!notice || !inFront) {
+    if (!isForeground) {
       return;
     }
-    stores.session.setState({ notice: null });
-    if (notice.kind === 'refused') {
+    if (notice?.kind === 'refused') {
+      clearNotice();
       showError(notice.error);
-    } else if (notice.kind === 'removed') {
+    } else if (notice?.kind === 'removed') {
+      clearNotice();
       confirm({
         icon: 'person-off',
         tone: 'warning',
@@ -28,7 +34,7 @@ export function SessionNotices() {
         cancelLabel: null,
       });
     }
-  }, [confirm, inFront, notice, stores, t]);
+  }, [clearNotice, confirm, isForeground, notice, t]);
 
-  return null;
+  return notice?.kind === 'joined' && <AgencyPrompt onClose={clearNotice} />;
 }

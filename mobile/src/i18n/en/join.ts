@@ -18,8 +18,12 @@ export default {
     alreadyMember:
       'You already belong to this organization. An invite never lowers your role.',
   },
+  agency: {
+    title: 'Which agency are you with?',
+    body: 'It sets your colour on the map, and which broadcasts reach you. You can change it in your profile.',
+  },
   scanner: {
-    aim: 'Point the camera at the invite’s QR code',
+    aim: 'Point the camera at the QR code',
     notAnInvite: 'That QR code is not a Turnout invite',
     denied: 'Camera not allowed',
     deniedBody:
