@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import {
   radius,
   shadow,
@@ -18,6 +19,8 @@ import {
 import { AppText, IconButton, Logo } from '../common';
 import { HeroRings } from './HeroRings';
 import { LightStatusBar } from './LightStatusBar';
+
+const heroHeightRatio = 0.29;
 
 interface HeroPageProps {
   title: string;
@@ -42,6 +45,7 @@ export function HeroPage({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const wide = width > size.readable;
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -55,17 +59,35 @@ export function HeroPage({
           { paddingTop: insets.top },
         ]}
       >
-        <View style={[styles.hero, !wide && styles.growingHero]}>
-          <HeroRings>
-            <Logo size={height < 700 ? 56 : 88} />
-          </HeroRings>
-          <AppText variant="display" color={colors.onHero}>
-            {t('common.appName')}
-          </AppText>
-          <AppText color={colors.onHeroMuted} centred>
-            {t('auth.tagline')}
-          </AppText>
-        </View>
+        {isKeyboardVisible ? (
+          <View style={styles.compactHero}>
+            <Logo size={32} />
+            <AppText variant="section" color={colors.onHero}>
+              {t('common.appName')}
+            </AppText>
+          </View>
+        ) : (
+          <View
+            style={[
+              styles.hero,
+              !wide && { minHeight: height * heroHeightRatio },
+            ]}
+          >
+            <HeroRings>
+              <Logo size={height < 700 ? 56 : 88} />
+            </HeroRings>
+            <AppText
+              variant="display"
+              maxFontSizeMultiplier={1.3}
+              color={colors.onHero}
+            >
+              {t('common.appName')}
+            </AppText>
+            <AppText color={colors.onHeroMuted} centred>
+              {t('auth.tagline')}
+            </AppText>
+          </View>
+        )}
         <View
           style={[
             styles.sheet,
@@ -110,7 +132,13 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     padding: space.xl,
   },
-  growingHero: { flexGrow: 1, maxHeight: 300 },
+  compactHero: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
   sheet: {
     gap: space.lg,
     padding: space.xl,

@@ -11,6 +11,9 @@ import { IconButton } from './IconButton';
 /** True for a screen that the sidebar opens. Its header has no back button. */
 export const IsRootScreenContext = createContext(false);
 
+/** A title shares one line with the header's controls. */
+const maxFontScale = 1.4;
+
 interface HeaderProps {
   title?: string;
   subtitle?: string;
@@ -66,6 +69,7 @@ export function Header({
                 role="heading"
                 variant="section"
                 numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale}
                 centred={centred}
                 style={leading !== 'back' && styles.capitals}
               >
@@ -76,6 +80,7 @@ export function Header({
                   variant="small"
                   tone="muted"
                   numberOfLines={1}
+                  maxFontSizeMultiplier={maxFontScale}
                   centred={centred}
                 >
                   {subtitle}

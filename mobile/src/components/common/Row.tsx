@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { size, space, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconCircle, type IconName } from './Icon';
@@ -26,10 +27,13 @@ export function Row({
   left,
   right,
 }: RowProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       {left ??
-        (icon && <IconCircle square name={icon} size={38} tone={tone} />)}
+        (icon && !hasLargeText && (
+          <IconCircle square name={icon} size={38} tone={tone} />
+        ))}
       <View style={styles.words}>
         <AppText
           variant="cardTitle"
