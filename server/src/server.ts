@@ -12,6 +12,7 @@ import { trackConnections } from './http/connections';
 import { createExceptionFilter } from './http/errors';
 import { createTransport } from './http/transport';
 import { createLog, forNest, type Log } from './logging/log';
+import { ensureMediaDirectory } from './settings/media-directory';
 import type { Settings } from './settings/settings';
 import { serveWebApp } from './site/web-app';
 
@@ -22,15 +23,16 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const graceMs = 10_000;
+const drainTimeoutMs = 10_000;
 
 /** Migrates the database, then builds the server and starts it listening. */
 export async function createServer(
   settings: Settings,
   log: Log = createLog(settings),
 ): Promise<RunningServer> {
+  await ensureMediaDirectory(settings);
   const http = await createTransport(settings, log);
-  const connections = trackConnections(http.server);
+  const { drainConnections } = trackConnections(http.server);
   await serveWebApp(http, settings);
 
   const db = await connect(settings, log);
@@ -43,10 +45,7 @@ export async function createServer(
   app.useGlobalFilters(createExceptionFilter(log));
 
   const close = once(async () => {
-    connections.endUnused();
-    const deadline = setTimeout(connections.endAll, graceMs);
-    await app.close();
-    clearTimeout(deadline);
+    await drainConnections(app.close(), drainTimeoutMs);
     await db.$client.end();
   });
 

@@ -1,10 +1,13 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../logging/log';
-import { migrationsDir } from '../paths';
 import type { Settings } from '../settings/settings';
 import type { Database } from './database';
+import { isDatabaseOutage } from './errors';
+import { migrateDatabase } from './migrate';
+
+/** Without it, a query to a host that stopped responding holds its connection until TCP gives up. */
+const queryTimeoutMs = 30_000;
 
 export const connectionOptions = (settings: Settings): pg.ClientConfig => ({
   connectionString: settings.DATABASE_URL,
@@ -16,37 +19,27 @@ export const connectionOptions = (settings: Settings): pg.ClientConfig => ({
   idle_in_transaction_session_timeout: 20_000,
 });
 
-/** Instances that start together take turns. Closing the connection releases the lock. */
-async function migrateInTurn(client: pg.Client) {
-  await client.connect().catch((cause: unknown) => {
-    throw new Error('The database at DATABASE_URL cannot be reached.', {
-      cause,
-    });
-  });
-  try {
-    await client.query("select pg_advisory_lock(hashtext('turnout.migrate'))");
-    await migrate(drizzle(client), { migrationsFolder: migrationsDir });
-  } finally {
-    await client.end();
-  }
-}
-
 /**
- * Drizzle never returns a connection whose BEGIN failed, so each restart of
- * PostgreSQL would shrink the pool. Here the connection is lent to it instead.
+ * Drizzle leaks a pooled connection whose BEGIN failed, so each PostgreSQL restart would
+ * shrink the pool. `transaction` is overridden to acquire and release the connection here.
  */
-function onPool(pool: pg.Pool): Database {
+function createDatabase(pool: pg.Pool): Database {
   const options = { casing: 'snake_case' } as const;
-  const lent = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   const db = drizzle(pool, options);
-  db.transaction = async (work, config) => {
+  db.transaction = async (callback, config) => {
     const client = await pool.connect();
-    const onClient = lent.get(client) ?? drizzle(client, options);
-    lent.set(client, onClient);
+    const clientDb = databasesByClient.get(client) ?? drizzle(client, options);
+    databasesByClient.set(client, clientDb);
+    let shouldDestroy = false;
     try {
-      return await onClient.transaction(work, config);
+      return await clientDb.transaction(callback, config);
+    } catch (error) {
+      // After a timeout the connection may still be inside the transaction.
+      shouldDestroy = isDatabaseOutage(error);
+      throw error;
     } finally {
-      client.release();
+      client.release(shouldDestroy);
     }
   };
   return db;
@@ -54,15 +47,19 @@ function onPool(pool: pg.Pool): Database {
 
 export async function connect(settings: Settings, log: Log): Promise<Database> {
   const options = connectionOptions(settings);
-  const noteLoss = (err: Error) =>
+  const logConnectionError = (err: Error) =>
     log.warn({ err }, 'A database connection was lost');
 
-  await migrateInTurn(new pg.Client(options).on('error', noteLoss));
+  await migrateDatabase(new pg.Client(options).on('error', logConnectionError));
 
-  const pool = new pg.Pool({ ...options, max: settings.DATABASE_POOL_SIZE });
-  // An unheard error event ends the process. The pool listens only to idle
-  // connections, and repeats what the listener on each one has already logged.
-  pool.on('connect', client => client.on('error', noteLoss));
+  const pool = new pg.Pool({
+    ...options,
+    max: settings.DATABASE_POOL_SIZE,
+    query_timeout: queryTimeoutMs,
+  });
+  // An unhandled error event crashes the process. The pool listens only to idle
+  // connections, and re-emits errors that the per-connection listener has logged.
+  pool.on('connect', client => client.on('error', logConnectionError));
   pool.on('error', () => {});
-  return onPool(pool);
+  return createDatabase(pool);
 }

@@ -1,20 +1,43 @@
-import type { Server, Socket } from 'node:net';
+import type { Server } from 'node:http';
+import type { Socket } from 'node:net';
+
+const idleCheckIntervalMs = 100;
 
 /**
- * Closing a server ends the connections that are between requests. It waits for
- * the rest, even those that a browser or proxy opened and has not used.
+ * `server.close()` closes only the connections that are idle at that moment. It waits for
+ * those that become idle later, and for those that a browser or proxy opened but never used.
  */
 export function trackConnections(server: Server) {
-  const open = new Set<Socket>();
-  for (const opening of ['connection', 'secureConnection']) {
-    server.on(opening, (socket: Socket) => {
-      open.add(socket.once('close', () => open.delete(socket)));
+  const sockets = new Set<Socket>();
+  for (const eventName of ['connection', 'secureConnection']) {
+    server.on(eventName, (socket: Socket) => {
+      sockets.add(socket.once('close', () => sockets.delete(socket)));
     });
   }
-  const end = (sockets: Socket[]) =>
-    sockets.forEach(socket => socket.destroy());
+
+  function closeIdleConnections() {
+    server.closeIdleConnections();
+    for (const socket of sockets) {
+      if (socket.bytesRead === 0) {
+        socket.destroy();
+      }
+    }
+  }
+
   return {
-    endUnused: () => end([...open].filter(socket => socket.bytesRead === 0)),
-    endAll: () => end([...open]),
+    /** Until `closing` settles, closes each connection once it is idle, and all after `timeoutMs`. */
+    async drainConnections(closing: Promise<void>, timeoutMs: number) {
+      const idleCheck = setInterval(closeIdleConnections, idleCheckIntervalMs);
+      const timeout = setTimeout(
+        () => sockets.forEach(socket => socket.destroy()),
+        timeoutMs,
+      );
+      try {
+        await closing;
+      } finally {
+        clearInterval(idleCheck);
+        clearTimeout(timeout);
+      }
+    },
   };
 }
