@@ -142,6 +142,17 @@ describe('verifying a code', () => {
     expect((await verify(address, code)).status).toBe(200);
   });
 
+  it('does not reveal a recent sign-in in the response to a wrong code', async () => {
+    const address = newAddress();
+    const code = await codeFor(address);
+    await verify(address, code);
+
+    const forAccount = await verify(address, otherThan(code));
+    const forUnknownAddress = await verify(newAddress(), otherThan(code));
+
+    expect(forAccount.body).toEqual(forUnknownAddress.body);
+  });
+
   it('refuses a code after ten minutes', async () => {
     const address = newAddress();
     const code = await codeFor(address);

@@ -20,21 +20,27 @@ const messages = {
 export const codeRefusal = (reason: keyof typeof messages) =>
   new Refusal(401, reason, messages[reason]);
 
-function faultOf(code: SentCode, attemptId: string) {
-  if (code.isExpired || (code.usedBy && code.usedBy !== attemptId)) {
-    return 'code_expired';
-  }
-  return code.wrongTries >= triesPerCode ? 'code_locked' : undefined;
-}
+const isSpent = (code: SentCode, attemptId: string) =>
+  code.isExpired || (code.usedBy !== null && code.usedBy !== attemptId);
 
-/** The code that was typed, among those sent (newest first), or why there is none. */
+const isLocked = (code: SentCode) => code.wrongTries >= triesPerCode;
+
+/** Returns the code in `sentCodes` (newest first) that has `typedHash`, or the reason for refusing it. */
 export function matchCode<Code extends SentCode>(
-  sent: Code[],
+  sentCodes: Code[],
   typedHash: string,
   attemptId: string,
 ): Code | Refusal {
-  const match = sent.find(code => code.hash === typedHash);
-  const judged = match ?? sent[0];
-  const fault = judged && faultOf(judged, attemptId);
-  return match && !fault ? match : codeRefusal(fault ?? 'code_wrong');
+  const match = sentCodes.find(code => code.hash === typedHash);
+  if (!match) {
+    // Spent codes are ignored, or a wrong guess would reveal that this identifier signed in recently.
+    const newest = sentCodes.find(code => !isSpent(code, attemptId));
+    return codeRefusal(
+      newest && isLocked(newest) ? 'code_locked' : 'code_wrong',
+    );
+  }
+  if (isSpent(match, attemptId)) {
+    return codeRefusal('code_expired');
+  }
+  return isLocked(match) ? codeRefusal('code_locked') : match;
 }
