@@ -31,12 +31,21 @@ const bounded = (base: z.ZodString, min: number, max: number) =>
 export const prose = (max: number, min = 1) =>
   bounded(z.string().trim(), min, max);
 
+// Zero-width spaces and bidi overrides make two equal-looking names differ, or reorder their characters.
+const invisibleControls = /[\u200b\u202a-\u202e\u2066-\u2069]/g;
+
 /** A name or label: one line, with runs of white space folded. */
 export const line = (max: number, min = 1) =>
   bounded(
     z
       .string()
-      .overwrite(value => value.normalize().replace(/\s+/g, ' ').trim()),
+      .overwrite(value =>
+        value
+          .replace(invisibleControls, '')
+          .normalize()
+          .replace(/\s+/g, ' ')
+          .trim(),
+      ),
     min,
     max,
   );

@@ -17,6 +17,9 @@ test.each([
   'https://turnout.example.org/join/K7M4QX',
   'Join us: https://turnout.example.org/join/k7m4qx?from=mail.',
   'turnout://join/K7M4QX/',
+  '“K7M4QX”,',
+  '\u202aK7M4QX\u202c',
+  'https://filter.example.org/?url=https%3A%2F%2Fturnout.example.org%2Fjoin%2FK7M4QX&data=1',
 ])('%j is the invite code K7M4QX', typed => {
   expect(readInviteCode(typed)).toBe('K7M4QX');
 });
@@ -40,6 +43,10 @@ test('names are tidied, and a callsign is at most 12 characters', () => {
   expect(profile('x'.repeat(13)).error.issues).toMatchObject([
     { params: { reason: 'too_long', max: 12 } },
   ]);
+});
+
+test('zero-width spaces and bidi overrides are removed from a name', () => {
+  expect(Profile.shape.callsign.parse('E-\u202e21\u202c\u200b')).toBe('E-21');
 });
 
 test.each([

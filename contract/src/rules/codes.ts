@@ -6,17 +6,20 @@ export const inviteAlphabet = 'ACDEFGHJKMNPQRTWXY34679';
 
 export const invitePath = (code: string) => `/join/${code}`;
 
-/** A code as typed, less its spaces and dashes. */
-export const tidyCode = (typed: string): string =>
+/** Keeps only letters and digits, in upper case. */
+const normalizeCode = (typed: string): string =>
   typed
     .normalize('NFKC')
-    .replace(/[\s\u200b-\u200f\u2010-\u2015\u2212._-]/g, '')
+    .replace(/[^\p{L}\p{N}]/gu, '')
     .toUpperCase();
+
+// Mail gateways wrap a link in their own URL, which percent-encodes its slashes.
+const inviteLinkPattern = /(?:\/|%2F)join(?:\/|%2F)([a-z\d-]+)/i;
 
 /** The invite code in whatever was typed, pasted or scanned: a code, or a whole link. */
 export const readInviteCode = (typed: string): string =>
-  tidyCode(/\/join\/([a-z\d-]+)/i.exec(typed)?.[1] ?? typed);
+  normalizeCode(inviteLinkPattern.exec(typed)?.[1] ?? typed);
 
 export const inviteCode = prose(500).overwrite(readInviteCode);
 
-export const oneTimeCode = z.string().max(50).overwrite(tidyCode);
+export const oneTimeCode = z.string().max(50).overwrite(normalizeCode);

@@ -15,7 +15,10 @@ function readMailAddress(typed: string): string {
   const address = typed
     .toLowerCase()
     .replace(/^mailto:/, '')
-    .replace(/^[^<>]*<(.*)>$/, '$1')
+    // "Name <address>", unless another address and a separator precede it.
+    .replace(/^(?!.*@.*[,;])[^<>]*<(.*)>$/, '$1')
+    // Phone keyboards insert a space after punctuation or a completed word.
+    .replace(/ ?([@.]) ?/g, '$1')
     .replace(/(?<=@)[^@/?#\\%]+$/, domainToASCII);
   if (!z.regexes.html5Email.test(address) || !/\.[a-z][^.@]+$/.test(address)) {
     throw invalid(
@@ -28,7 +31,7 @@ function readMailAddress(typed: string): string {
 /** The number in E.164 form. */
 export function readPhoneNumber(typed: string, region: CountryCode): string {
   const phone = parsePhoneNumberFromString(
-    tidy(typed).replace(/^tel:|^\((?=\+)/i, ''),
+    normalizeInput(typed).replace(/^tel:|^[(']+(?=\+)/i, ''),
     {
       defaultCountry: region,
       extract: false,
@@ -45,21 +48,24 @@ export function readPhoneNumber(typed: string, region: CountryCode): string {
   return phone.number;
 }
 
-/** Text that is copied from a contact card carries invisible direction marks. */
-function tidy(typed: string): string {
+/** Removes what copying adds: invisible direction marks, a trailing list separator and enclosing quotes. */
+function normalizeInput(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .trim();
+    .replace(/[‘’]/g, "'")
+    .replace(/[\s,;.]+$/, '')
+    .trim()
+    .replace(/^["“'](.*)["”']$/, '$1');
 }
 
 /** The one spelling of an e-mail address or phone number, however it was typed. */
 export function readIdentifier(typed: string, region: CountryCode): string {
-  const text = tidy(typed);
+  const text = normalizeInput(typed);
   if (isMailAddress(text)) {
     return readMailAddress(text);
   }
-  if (!/\d{3}|^[\d+(]/.test(text)) {
+  if (!/\p{Nd}{3}|^[\d+(]/u.test(text)) {
     throw invalid('Enter a phone number or an e-mail address.');
   }
   return readPhoneNumber(text, region);

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { memberOf } from '../access/conversation-seat';
 import { conversationMembers } from '../conversations/conversations.tables';
 import type { Queryable } from '../database/database';
 import { Refusal } from '../http/refusal';
@@ -27,14 +28,12 @@ const hasUsed = async (db: Queryable, code: string, userId: string) =>
     and(eq(inviteUses.code, code), eq(inviteUses.userId, userId)),
   )) > 0;
 
-const isIn = async (db: Queryable, conversationId: string, userId: string) =>
-  (await db.$count(
-    conversationMembers,
-    and(
-      eq(conversationMembers.conversationId, conversationId),
-      eq(conversationMembers.userId, userId),
-    ),
-  )) > 0;
+const isConversationMember = async (
+  db: Queryable,
+  conversationId: string,
+  userId: string,
+) =>
+  (await db.$count(conversationMembers, memberOf(conversationId, userId))) > 0;
 
 /** What an invite would give this person. Refuses one that they cannot use, with the cause. */
 export async function readOffer(
@@ -54,7 +53,7 @@ export async function readOffer(
   const member = row?.status === 'active' ? row : null;
   const raisesRole = member?.role === 'guest' && invite.role === 'member';
   const groupId =
-    conversationId && !(await isIn(db, conversationId, userId))
+    conversationId && !(await isConversationMember(db, conversationId, userId))
       ? conversationId
       : null;
   const givesAnything = !member || raisesRole || groupId !== null;
