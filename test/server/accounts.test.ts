@@ -89,6 +89,19 @@ describe('deleting an account', () => {
     });
   });
 
+  it('erases the name and callsign from the user row', async () => {
+    const user = await signIn(server, { name: 'Pat Chief', callsign: 'C-1' });
+
+    await user.call('deleteMe');
+
+    expect(
+      await server.database.query(
+        'select display_name, callsign from users where id = $1',
+        [user.userId],
+      ),
+    ).toEqual([{ display_name: '', callsign: '' }]);
+  });
+
   it('is refused, with nothing changed, while others depend on its owner as admin', async () => {
     const host = await createOrg(server);
     const ann = await join(host.admin, await signIn(server));

@@ -40,8 +40,8 @@ export class DeletionService {
   ) {}
 
   /**
-   * Leaves every organization, erases the address and numbers, and ends every sign-in.
-   * What the person wrote stays with each organization, under their name.
+   * Leaves every organization, erases the profile, and ends every sign-in.
+   * Each organization keeps the user's messages, under the membership's `formerName`.
    */
   async delete(userId: string): Promise<void> {
     const held = await readOwnMemberships(this.db, userId);
@@ -65,7 +65,12 @@ export class DeletionService {
     return this.db.transaction(async tx => {
       await tx
         .update(users)
-        .set({ phoneOrEmail: null, alertPhone: null })
+        .set({
+          phoneOrEmail: null,
+          alertPhone: null,
+          displayName: '',
+          callsign: '',
+        })
         .where(eq(users.id, userId));
       if ((await readOwnMemberships(tx, userId)).length > 0) {
         throw new Refusal(
