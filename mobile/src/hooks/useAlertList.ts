@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { alertsOf, ownMaydayOf } from '../stores/views/alerts';
+import { alertsOf, getOwnMayday } from '../stores/views/alerts';
 import { useStoreOf } from './useClient';
 import { useOwnId } from './useOrg';
 
@@ -12,5 +12,5 @@ export function useAlertList() {
 
 export function useOwnMayday() {
   const outbox = useStoreOf('outbox', state => state.items);
-  return ownMaydayOf(useAlertList(), outbox, useOwnId());
+  return getOwnMayday(useAlertList(), outbox, useOwnId());
 }

@@ -11,7 +11,7 @@ import { v4 as uuid } from 'uuid';
 import { i18n } from '../i18n';
 import { withAlertEvents } from '../stores/alertsStore';
 import { itemsFor, type PayloadOf } from '../stores/outboxStore';
-import { alertsOf, ownMaydayOf } from '../stores/views/alerts';
+import { alertsOf, getOwnMayday } from '../stores/views/alerts';
 import type { Connection } from './connection/connection';
 import { activeOrgId, ownId, type Context, type Runner } from './context';
 import type { Duty } from './duty/duty';
@@ -58,7 +58,7 @@ export class Alerts implements Runner {
   }
 
   get ownMayday() {
-    return ownMaydayOf(this.all, this.outbox.items, ownId(this.context));
+    return getOwnMayday(this.all, this.outbox.items, ownId(this.context));
   }
 
   /** A roll call needs an answer, which may be changed later. */
@@ -78,11 +78,14 @@ export class Alerts implements Runner {
     });
   }
 
-  /** Does nothing while one is open or on its way. It never waits for a fix. */
+  /**
+   * Never waits for a fix. Sends even if a mayday appears to be open, because an admin may have
+   * cleared that one while this device was offline. The server merges it into an open one.
+   */
   raiseMayday() {
-    if (!this.ownMayday) {
+    if (this.ownMayday?.phase !== 'queued') {
       const orgId = this.duty.current.orgId ?? activeOrgId(this.context);
-      const pin = this.lastKnownPlace();
+      const pin = this.getLastKnownPin();
       this.outbox.add('raiseMayday', orgId, { clientId: uuid(), pin });
     }
   }
@@ -95,12 +98,13 @@ export class Alerts implements Runner {
       this.outbox.add('clearMayday', unsent.orgId, { clientId });
     } else if (unsent) {
       this.outbox.remove(unsent.clientId);
-    } else if (alert) {
+    }
+    if (alert) {
       this.end(alert);
     }
   }
 
-  private lastKnownPlace(): Pin | null {
+  private getLastKnownPin(): Pin | null {
     const { stores, clock } = this.context;
     const { fix } = stores.location.getState();
     const minutes = Math.floor((clock.now() - (fix?.at ?? 0)) / 60_000);

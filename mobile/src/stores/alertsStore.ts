@@ -14,6 +14,15 @@ export const createAlertsStore = () =>
 const newerTally = (held: Tally | null, next: Tally | null) =>
   held && next && next.revision > held.revision ? next : held;
 
+/** Combines an alert fetched over HTTP with the store's copy, either of which may be newer. */
+export function mergeAlerts(fetched: Alert, live: Alert | undefined): Alert {
+  return {
+    ...(live ?? fetched),
+    tally: newerTally(fetched.tally, live?.tally ?? null),
+    endedAt: fetched.endedAt ?? live?.endedAt ?? null,
+  };
+}
+
 export function withAlertEvents(
   held: Record<string, Alert>,
   events: OrgEvent[],

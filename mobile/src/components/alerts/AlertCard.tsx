@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { useOwnId } from '../../hooks/useOrg';
 import { space } from '../../theme';
 import {
   formatAgo,
@@ -10,68 +11,105 @@ import {
   formatTime,
   formatWhen,
 } from '../../utils/time';
-import { AppText, Card, Pill } from '../common';
+import { AppText, Card, Icon, Pill } from '../common';
 import { PinCard } from '../comms/PinCard';
 import { useGoTo } from '../comms/useGoTo';
 import { dotted } from '../comms/usePeople';
-import { alertLooks, senderOf, wordsOf } from './alertWords';
+import { alertLooks, getAlertPin, senderOf, wordsOf } from './alertWords';
+import { PersonActions } from './PersonActions';
 
 interface AlertCardProps {
   alert: Alert;
-  /** Shows all of a long text. */
-  whole?: boolean;
+  /** Shows the full text instead of its first three lines. */
+  expanded?: boolean;
   children?: ReactNode;
 }
 
-export function AlertCard({ alert, whole, children }: AlertCardProps) {
+export function AlertCard({ alert, expanded, children }: AlertCardProps) {
   const { t } = useTranslation();
   const goTo = useGoTo();
   const now = useNow();
-  const { kind, pin, createdAt, endedAt } = alert;
-  const tone = endedAt ? 'neutral' : alertLooks[kind].tone;
-  const label = t(`alerts.kind.${kind}`);
-  const byline = dotted(
-    kind !== 'mayday' && t('alerts.from', { sender: senderOf(alert) }),
-    endedAt && t('alerts.ended', { time: formatWhen(endedAt, now) }),
-  );
+  const { kind, senderId, senderName, createdAt, endedAt } = alert;
+  const isOwn = useOwnId() === senderId;
+  const isMayday = kind === 'mayday';
+  const pin = getAlertPin(alert);
+  const names = alert.tally?.acknowledgedBy.join(', ');
+  const byline = isMayday
+    ? names && t('alerts.mayday.phase.acknowledged', { names })
+    : t('alerts.from', { sender: senderOf(alert) });
 
   return (
-    <Card role="group" aria-label={label} stripe={tone}>
-      <View style={styles.top}>
-        <Pill
-          label={label}
-          tone={tone}
-          icon={alertLooks[kind].icon}
-          solid={kind === 'mayday' && !endedAt}
-        />
+    <Card
+      role="group"
+      aria-label={t(`alerts.kind.${kind}`)}
+      stripe={getAlertTone(alert)}
+    >
+      <View style={styles.header}>
+        <AlertKindPill alert={alert} />
         <AppText variant="caption" tone="muted">
           {endedAt
             ? formatDateTime(createdAt)
             : dotted(formatTime(createdAt), formatAgo(createdAt, now))}
         </AppText>
       </View>
-      <View>
-        <AppText variant="cardTitle" numberOfLines={whole ? undefined : 3}>
-          {wordsOf(alert)}
-        </AppText>
-        {!!byline && (
-          <AppText variant="small" tone="muted">
-            {byline}
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="cardTitle" numberOfLines={expanded ? undefined : 3}>
+            {wordsOf(alert)}
           </AppText>
+          {!!byline && (
+            <AppText variant="small" tone="muted">
+              {byline}
+            </AppText>
+          )}
+        </View>
+        {isMayday && !endedAt && !isOwn && (
+          <PersonActions userId={senderId} name={senderName} />
         )}
       </View>
       {pin && <PinCard pin={pin} onPress={() => goTo.pin(pin)} />}
+      {!!endedAt && (
+        <View style={[styles.row, styles.ended]}>
+          <Icon name="notifications-off" size={18} tone="muted" />
+          <AppText variant="label" tone="muted" style={styles.fill}>
+            {t('alerts.ended', {
+              time: formatWhen(endedAt, now),
+              context: kind,
+            })}
+          </AppText>
+        </View>
+      )}
       {children}
     </Card>
   );
 }
 
+export function AlertKindPill({ alert }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const { kind, endedAt } = alert;
+  return (
+    <Pill
+      label={t(`alerts.kind.${kind}`)}
+      tone={getAlertTone(alert)}
+      icon={alertLooks[kind].icon}
+      solid={kind === 'mayday' && !endedAt}
+    />
+  );
+}
+
+function getAlertTone({ kind, endedAt }: Alert) {
+  return endedAt ? 'neutral' : alertLooks[kind].tone;
+}
+
 const styles = StyleSheet.create({
-  top: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ended: { gap: space.sm },
+  fill: { flex: 1 },
 });

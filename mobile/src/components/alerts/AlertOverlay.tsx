@@ -1,86 +1,155 @@
-import {
-  awaitsAnswer,
-  type Alert,
-  type RollCallAnswer,
-} from '@turnout/contract';
+import { awaitsAnswer, isTracked, type Alert } from '@turnout/contract';
 import { compact } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlertList } from '../../hooks/useAlertList';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useNow } from '../../hooks/useNow';
+import { useDirectory } from '../../hooks/useOrg';
 import { formatAgo, formatTime } from '../../utils/time';
-import { AppText, type Action } from '../common';
+import { AppText } from '../common';
 import { PinCard } from '../comms/PinCard';
 import { useGoTo } from '../comms/useGoTo';
 import { dotted } from '../comms/usePeople';
 import { isLate } from '../conversation/timeline';
-import { senderOf, wordsOf } from './alertWords';
-import { Takeover } from './Takeover';
+import { getAlertPin, senderOf, wordsOf } from './alertWords';
+import { FullScreenAlert } from './FullScreenAlert';
+import type { AlertAction } from './FullScreenAlertButton';
 import { useRelay } from './useRelay';
 
-interface WaitingAlertProps {
-  alert: Alert;
-  /** How many wait, this one among them. */
-  count: number;
-  onShowPlace(): void;
+/** Shows each unanswered alert over everything else: maydays first, then the oldest. */
+export function AlertOverlay() {
+  const showOnMap = useShowOnMap();
+  const isTesting = useStoreOf('alerts', state => state.testing);
+  const pending = useAlertList().filter(awaitsAnswer);
+  const alert = pending.find(({ kind }) => kind === 'mayday') ?? pending[0];
+
+  if (!alert) {
+    return isTesting ? <TestAlert /> : null;
+  }
+  return (
+    <PendingAlert
+      key={alert.id}
+      alert={alert}
+      queuedCount={pending.length - 1}
+      onShowOnMap={() => showOnMap(alert)}
+    />
+  );
 }
 
-function WaitingAlert({ alert, count, onShowPlace }: WaitingAlertProps) {
+/** Returns a function that opens the map on a mayday's unit if it is tracked, otherwise on the alert's pin. */
+function useShowOnMap() {
+  const { account } = useClient();
+  const goTo = useGoTo();
+  const [target, setTarget] = useState<Alert | null>(null);
+  const isSenderTracked = useDirectory(directory => {
+    const duty = target && directory?.duties[target.senderId];
+    return !!directory && !!duty && isTracked(duty, directory.org.policy);
+  });
+
+  // Switching organization resets the navigator, so navigation must wait for the next render.
+  const navigate = useEffectEvent((alert: Alert) => {
+    const pin = getAlertPin(alert);
+    if (alert.kind === 'mayday' && isSenderTracked) {
+      goTo.unit(alert.senderId);
+    } else if (pin) {
+      goTo.pin(pin);
+    }
+  });
+  useEffect(() => {
+    if (target) {
+      navigate(target);
+    }
+  }, [target]);
+
+  return (alert: Alert) => {
+    account.switchOrg(alert.orgId);
+    setTarget(alert);
+  };
+}
+
+function useAlertActions(alert: Alert, onShowOnMap: () => void): AlertAction[] {
   const { t } = useTranslation();
   const { alerts } = useClient();
-  const now = useNow(5000);
   const relay = useRelay(alert);
-  const { kind, pin, createdAt, orgId } = alert;
+
+  if (alert.kind === 'roll_call') {
+    return [
+      {
+        variant: 'danger',
+        icon: 'sos',
+        label: t('alerts.answer.need_help'),
+        onPress: () => alerts.acknowledge(alert, 'need_help'),
+      },
+      {
+        variant: 'success',
+        icon: 'check',
+        label: t('alerts.answer.ok'),
+        onPress: () => alerts.acknowledge(alert, 'ok'),
+      },
+    ];
+  }
+
+  const acknowledgeThen = (callback: () => void) => () => {
+    alerts.acknowledge(alert);
+    callback();
+  };
+  return compact<AlertAction | null>([
+    relay && {
+      variant: 'secondary',
+      icon: 'campaign',
+      label: t('alerts.mayday.acknowledgeAndRelay'),
+      onPress: acknowledgeThen(relay),
+    },
+    alert.pin && {
+      variant: 'secondary',
+      icon: 'place',
+      label: t('alerts.acknowledgeAndShow'),
+      onPress: acknowledgeThen(onShowOnMap),
+    },
+    {
+      variant: 'primary',
+      icon: 'check',
+      label: t('alerts.acknowledge'),
+      onPress: () => alerts.acknowledge(alert),
+    },
+  ]);
+}
+
+interface PendingAlertProps {
+  alert: Alert;
+  /** The number of unanswered alerts behind this one. */
+  queuedCount: number;
+  onShowOnMap(): void;
+}
+
+function PendingAlert({ alert, queuedCount, onShowOnMap }: PendingAlertProps) {
+  const { t } = useTranslation();
+  const now = useNow(5000);
+  const actions = useAlertActions(alert, onShowOnMap);
+  const { kind, createdAt, orgId } = alert;
+  const pin = getAlertPin(alert);
   const orgName = useStoreOf(
     'session',
     ({ memberships }) =>
       memberships.length > 1 &&
-      memberships.find(each => each.orgId === orgId)?.orgName,
+      memberships.find(membership => membership.orgId === orgId)?.orgName,
   );
 
-  const answering = (answer: RollCallAnswer): Action => ({
-    icon: answer === 'ok' ? 'check' : 'sos',
-    label: t(`alerts.answer.${answer}`),
-    onPress: () => alerts.acknowledge(alert, answer),
-  });
-  const acknowledging = (
-    action: Omit<Action, 'onPress'> & Partial<Action>,
-  ): Action => ({
-    ...action,
-    onPress() {
-      alerts.acknowledge(alert);
-      action.onPress?.();
-    },
-  });
-
   return (
-    <Takeover
+    <FullScreenAlert
       kind={kind}
-      context={dotted(
+      subtitle={dotted(
         orgName,
-        count > 1 && t('alerts.more', { count: count - 1 }),
+        queuedCount > 0 && t('alerts.more', { count: queuedCount }),
       )}
       warning={
         isLate(Date.parse(createdAt), now)
-          ? t('alerts.late', { ago: formatAgo(createdAt, now) })
+          ? t('alerts.late', { ago: formatAgo(createdAt, now), context: kind })
           : undefined
       }
-      words={wordsOf(alert)}
-      answers={
-        kind === 'roll_call'
-          ? [answering('need_help'), answering('ok')]
-          : [acknowledging({ icon: 'check', label: t('alerts.acknowledge') })]
-      }
-      shortcuts={compact([
-        relay && acknowledging(relay),
-        pin &&
-          acknowledging({
-            icon: 'place',
-            label: t('alerts.acknowledgeAndShow'),
-            onPress: onShowPlace,
-          }),
-      ])}
+      text={wordsOf(alert)}
+      actions={actions}
     >
       {pin && <PinCard pin={pin} />}
       {!pin && kind === 'mayday' && (
@@ -92,7 +161,7 @@ function WaitingAlert({ alert, count, onShowPlace }: WaitingAlertProps) {
           formatTime(createdAt),
         )}
       </AppText>
-    </Takeover>
+    </FullScreenAlert>
   );
 }
 
@@ -100,11 +169,12 @@ function TestAlert() {
   const { t } = useTranslation();
   const { ringer } = useClient();
   return (
-    <Takeover
+    <FullScreenAlert
       kind="test"
-      words={t('alerts.test.words')}
-      answers={[
+      text={t('alerts.test.words')}
+      actions={[
         {
+          variant: 'primary',
           icon: 'check',
           label: t('alerts.acknowledge'),
           onPress: () => ringer.test(false),
@@ -112,37 +182,6 @@ function TestAlert() {
       ]}
     >
       <AppText tone="muted">{t('alerts.test.note')}</AppText>
-    </Takeover>
-  );
-}
-
-/** Shows, over everything, each alert that waits for an answer: maydays first, then the oldest. */
-export function AlertOverlay() {
-  const { account } = useClient();
-  const goTo = useGoTo();
-  const testing = useStoreOf('alerts', state => state.testing);
-  const waiting = useAlertList().filter(awaitsAnswer);
-  const alert = waiting.find(({ kind }) => kind === 'mayday') ?? waiting[0];
-
-  // A change of organization closes every screen, so the map is opened only after that is drawn.
-  const [wanted, setWanted] = useState<Alert | null>(null);
-  const showPlace = useEffectEvent(() => wanted?.pin && goTo.pin(wanted.pin));
-  useEffect(() => {
-    showPlace();
-  }, [wanted]);
-
-  if (!alert) {
-    return testing ? <TestAlert /> : null;
-  }
-  return (
-    <WaitingAlert
-      key={alert.id}
-      alert={alert}
-      count={waiting.length}
-      onShowPlace={() => {
-        account.switchOrg(alert.orgId);
-        setWanted(alert);
-      }}
-    />
+    </FullScreenAlert>
   );
 }

@@ -14,9 +14,8 @@ export function AudiencePicker({
 }) {
   const { t } = useTranslation();
   const agencies = useAgencyList();
-  const { group, agencyIds, setAgencyIds, onDutyOnly, reach, refusal } =
-    audience;
-  const counted = onDutyOnly
+  const { group, agencyIds, setAgencyIds, onDutyOnly, reach, error } = audience;
+  const countKey = onDutyOnly
     ? 'alerts.audience.onDuty'
     : 'alerts.audience.recipients';
 
@@ -50,8 +49,8 @@ export function AudiencePicker({
       )}
       {reach && (
         <FieldNote
-          error={refusal}
-          hint={t(counted, { count: reach.recipients })}
+          error={error}
+          hint={t(countKey, { count: reach.recipients })}
         />
       )}
     </View>

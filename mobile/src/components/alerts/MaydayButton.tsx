@@ -1,74 +1,87 @@
 import { noop } from 'es-toolkit';
-import { useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Vibration, View } from 'react-native';
+import { useOwnMayday } from '../../hooks/useAlertList';
 import { useClient } from '../../hooks/useClient';
 import { useOwnDuty } from '../../hooks/useOwnDuty';
 import { radius, shadow, size, space, themedStyles, white } from '../../theme';
-import {
-  AppText,
-  Icon,
-  ProgressBar,
-  showToast,
-  Touchable,
-  useConfirm,
-} from '../common';
+import { AppText, Icon, ProgressBar, Touchable, useConfirm } from '../common';
 import { useHold } from './useHold';
 
 const diameter = 64;
-const holdMs = 2000;
+const holdDurationMs = 2000;
+const hintDurationMs = 6000;
+
+/** Raises a mayday when held for two seconds. Renders nothing off duty. Its popover extends to its left. */
+export function MaydayButton() {
+  return useOwnDuty().onDuty ? <HoldButton /> : null;
+}
 
 function HoldButton() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { alerts } = useClient();
   const confirm = useConfirm();
-  const touched = useRef(false);
+  const hasOpenMayday = useOwnMayday() !== null;
+  const [isHintVisible, setHintVisible] = useState(false);
+  const hold = useHold(holdDurationMs, raiseMayday);
   const label = t('alerts.kind.mayday');
 
-  function raise() {
+  useEffect(() => {
+    if (isHintVisible) {
+      const timeout = setTimeout(() => setHintVisible(false), hintDurationMs);
+      return () => clearTimeout(timeout);
+    }
+  }, [isHintVisible]);
+
+  function raiseMayday() {
     alerts.raiseMayday();
     Vibration.vibrate();
   }
-  const { share, start, release } = useHold(holdMs, raise);
 
-  // A screen reader or a switch presses without holding, so it is asked instead.
-  const ask = () =>
-    confirm({
+  /** Replaces the hold for screen readers, switch controls and anyone else who cannot hold. */
+  function confirmMayday() {
+    setHintVisible(false);
+    void confirm({
       icon: 'sos',
       tone: 'danger',
       title: t('alerts.mayday.confirmTitle'),
       body: t('alerts.mayday.confirmBody'),
       confirmLabel: t('alerts.mayday.send'),
-      action: raise,
+      action: raiseMayday,
     });
+  }
+
+  function startHold() {
+    setHintVisible(false);
+    hold.start();
+  }
+
+  function cancelHold() {
+    setHintVisible(!hasOpenMayday);
+    hold.cancel();
+  }
 
   return (
     <View style={styles.anchor}>
       <Touchable
         aria-label={label}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={ask}
+        accessibilityHint={t('alerts.mayday.confirmBody')}
+        // VoiceOver reports an activation as a tap, and TalkBack as an action.
+        onAccessibilityTap={confirmMayday}
+        accessibilityActions={[
+          { name: 'activate', label: t('alerts.mayday.send') },
+        ]}
+        onAccessibilityAction={confirmMayday}
         pressRetentionOffset={size.touch}
-        onPressIn={() => {
-          touched.current = true;
-          start();
-        }}
-        onPressOut={() => {
-          if (!alerts.ownMayday) {
-            showToast(t('alerts.mayday.hint'), 'neutral');
-          }
-          release();
-        }}
-        onBlur={release}
-        // Without it, a touch browser's context menu would end the hold.
+        onPressIn={startHold}
+        onPressOut={cancelHold}
+        // A browser's screen reader can press without a press-out.
+        onPress={cancelHold}
+        onBlur={hold.cancel}
+        // A long-press handler suppresses a touch browser's context menu, which would cancel the hold.
         onLongPress={noop}
-        onPress={() => {
-          if (!touched.current) {
-            ask();
-          }
-          touched.current = false;
-        }}
         style={styles.button}
       >
         <Icon name="sos" size={26} color={white} />
@@ -82,26 +95,41 @@ function HoldButton() {
           {label}
         </AppText>
       </Touchable>
-      {/* Beside the button, where the thumb does not hide it. */}
-      {share !== null && (
-        <View style={styles.progress}>
-          <AppText variant="label" tone="danger" maxFontSizeMultiplier={1.3}>
-            {t('alerts.mayday.holding')}
-          </AppText>
-          <ProgressBar
-            label={t('alerts.mayday.holding')}
-            tone="danger"
-            share={share}
-          />
-        </View>
-      )}
+      {hold.progress !== null && <HoldProgress progress={hold.progress} />}
+      {isHintVisible && <HoldHint onPress={confirmMayday} />}
     </View>
   );
 }
 
-/** Calls for help when held for two seconds. It draws to its left meanwhile, and nothing off duty. */
-export function MaydayButton() {
-  return useOwnDuty().onDuty ? <HoldButton /> : null;
+function HoldProgress({ progress }: { progress: number }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = t('alerts.mayday.holding');
+  return (
+    <View style={[styles.popover, styles.progress]}>
+      <AppText variant="label" tone="danger" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      <ProgressBar label={label} tone="danger" share={progress} />
+    </View>
+  );
+}
+
+function HoldHint({ onPress }: { onPress(): void }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress} style={styles.popover}>
+      <View role="alert">
+        <AppText variant="label" tone="danger" maxFontSizeMultiplier={1.3}>
+          {t('alerts.mayday.hint')}
+        </AppText>
+        <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+          {t('alerts.mayday.hintAlternative')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
 }
 
 const useStyles = themedStyles(colors => ({
@@ -123,18 +151,20 @@ const useStyles = themedStyles(colors => ({
     fontSize: 10,
     letterSpacing: 0,
   },
-  progress: {
+  // Beside the button, where the thumb does not cover it.
+  popover: {
     ...shadow.lg,
     position: 'absolute',
     right: diameter + space.sm,
-    width: 220,
-    height: diameter,
+    width: 228,
+    minHeight: diameter,
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 2,
     borderRadius: radius.lg,
     borderColor: colors.danger.mark,
     backgroundColor: colors.card,
   },
+  progress: { gap: 6 },
 }));

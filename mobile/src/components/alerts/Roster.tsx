@@ -3,33 +3,66 @@ import type { Alert, RosterEntry } from '@turnout/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { errorText } from '../../api/errors';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
-import { Banner, Counts, QueryState } from '../common';
+import { Banner, Counts, ErrorState, LoadingState } from '../common';
 import { RuledRow } from '../comms/RuledRow';
 import { AlertCard } from './AlertCard';
 import { AlertCommands } from './AlertCommands';
-import { rosterGroups } from './rosterGroups';
+import { OwnAnswer } from './OwnAnswer';
+import { getRosterGroups } from './rosterGroups';
 import { RosterRow } from './RosterRow';
 import { useRoster } from './useRoster';
 
-interface RosterListProps {
-  alert: Alert;
-  roster: RosterEntry[];
-  notice: ReactNode;
+const noEntries: RosterEntry[] = [];
+
+/** An alert with its recipients by name. Its counts and commands also work offline. Fills its parent. */
+export function Roster({ alertId }: { alertId: string }) {
+  const { t } = useTranslation();
+  const { query, alert } = useRoster(alertId);
+  const { data, error, refetch } = query;
+  if (!alert) {
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  return (
+    <RosterList alert={alert} entries={data?.roster ?? noEntries}>
+      {error && (
+        <Banner
+          tone="warning"
+          title={t(data ? 'alerts.roster.stale' : 'alerts.roster.loadFailed')}
+          body={errorText(error)}
+          action={{ label: t('common.retry'), onPress: refetch }}
+        />
+      )}
+      {!error && !data && <LoadingState />}
+    </RosterList>
+  );
 }
 
-function RosterList({ alert, roster, notice }: RosterListProps) {
+interface RosterListProps {
+  alert: Alert;
+  entries: RosterEntry[];
+  /** Rendered between the counts and the entries. */
+  children: ReactNode;
+}
+
+function RosterList({ alert, entries, children }: RosterListProps) {
   const { t } = useTranslation();
   const now = useNow(5000);
-  const groups = useMemo(
-    () => rosterGroups(alert.kind, roster),
-    [alert.kind, roster],
-  );
+  const { kind, tally, endedAt } = alert;
+  const groups = getRosterGroups(kind);
   const rows = useMemo(
     () =>
-      groups.flatMap(group => group.entries.map(entry => ({ group, entry }))),
-    [groups],
+      groups.flatMap(group =>
+        entries.filter(group.includes).map(entry => ({ group, entry })),
+      ),
+    [groups, entries],
   );
 
   return (
@@ -40,54 +73,38 @@ function RosterList({ alert, roster, notice }: RosterListProps) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.summary}>
-          {notice}
-          <AlertCard whole alert={alert}>
-            {!alert.endedAt && <AlertCommands alert={alert} />}
+          <AlertCard expanded alert={alert}>
+            {kind === 'roll_call' && <OwnAnswer alert={alert} />}
+            {!endedAt && <AlertCommands alert={alert} />}
           </AlertCard>
-          <Counts
-            items={groups.map(({ name, tone, entries }) => ({
-              label: t(`alerts.roster.group.${name}`),
-              value: entries.length,
-              tone: entries.length ? tone : 'neutral',
-            }))}
-          />
+          {tally && (
+            <Counts
+              items={groups.map(({ name, tone, getCount }) => ({
+                label: t(`alerts.roster.count.${name}`),
+                value: getCount(tally),
+                tone: getCount(tally) > 0 ? tone : 'neutral',
+              }))}
+            />
+          )}
+          {children}
         </View>
       }
-      renderItem={({ item: { group, entry } }) => (
+      renderItem={({ item: { group, entry }, index }) => (
         <RuledRow
           heading={t(`alerts.roster.group.${group.name}`)}
-          first={entry === group.entries[0]}
-          last={entry === group.entries.at(-1)}
+          first={rows[index - 1]?.group !== group}
+          last={rows[index + 1]?.group !== group}
         >
           <RosterRow
             entry={entry}
             tone={group.tone}
-            withPosition={alert.kind === 'roll_call' && !alert.endedAt}
+            isAlertOpen={!endedAt}
+            isRollCall={kind === 'roll_call'}
             now={now}
           />
         </RuledRow>
       )}
     />
-  );
-}
-
-/** An alert with everyone it went to, by name. It fills its parent. */
-export function Roster({ alertId }: { alertId: string }) {
-  const { t } = useTranslation();
-  const { query, held } = useRoster(alertId);
-  const notice = query.isError && (
-    <Banner
-      tone="warning"
-      title={t('alerts.roster.stale')}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
-    />
-  );
-  return (
-    <QueryState query={query}>
-      {({ alert, roster }) => (
-        <RosterList alert={held ?? alert} roster={roster} notice={notice} />
-      )}
-    </QueryState>
   );
 }
 

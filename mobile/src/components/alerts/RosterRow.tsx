@@ -1,79 +1,70 @@
 import type { RosterEntry } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOwnId } from '../../hooks/useOrg';
+import { useOrgLoaded } from '../../hooks/useOrg';
 import { useCoordinateText } from '../../hooks/usePlaceText';
 import { space, type Tone } from '../../theme';
-import { formatAgo, formatTime } from '../../utils/time';
-import { AppText, IconButton } from '../common';
+import { formatAgo } from '../../utils/time';
+import { AppText } from '../common';
 import { PersonAvatar } from '../comms/Avatars';
-import { useGoTo } from '../comms/useGoTo';
 import { dotted, useIsOnDuty, useMember } from '../comms/usePeople';
+import { formatExactTime } from '../records/exactTime';
+import { PersonActions } from './PersonActions';
 
 interface RosterRowProps {
   entry: RosterEntry;
   tone: Tone;
-  withPosition: boolean;
+  /** An ended alert's roster is a record, so it omits current duty states and positions. */
+  isAlertOpen: boolean;
+  isRollCall: boolean;
   now: number;
 }
 
-export function RosterRow({ entry, tone, withPosition, now }: RosterRowProps) {
+export function RosterRow({
+  entry,
+  tone,
+  isAlertOpen,
+  isRollCall,
+  now,
+}: RosterRowProps) {
   const { t } = useTranslation();
-  const goTo = useGoTo();
-  const coordinateText = useCoordinateText();
-  const {
-    userId,
-    displayName: name,
-    callsign,
-    answer,
-    state,
-    textedAt,
-    fix,
-  } = entry;
+  const formatCoordinates = useCoordinateText();
+  const { userId, displayName, callsign, answer, state, textedAt, fix } = entry;
   const member = useMember(userId);
-  const onDuty = useIsOnDuty(userId);
-  const reachable = useOwnId() !== userId && member?.status === 'active';
-  const at = entry.ackAt ?? entry.reachedAt;
+  const isOnDuty = useIsOnDuty(userId);
+  const isOffDuty = useOrgLoaded() && !isOnDuty;
+  const stateTime = entry.ackAt ?? entry.reachedAt;
+  const notes = dotted(
+    isAlertOpen && isOffDuty && t('alerts.roster.offDuty'),
+    textedAt && t('alerts.roster.texted', { time: formatExactTime(textedAt) }),
+  );
 
   return (
-    <View role="group" aria-label={name} style={styles.row}>
+    <View role="group" aria-label={displayName} style={styles.row}>
       <PersonAvatar member={member} size={36} />
-      <View style={styles.words}>
-        <AppText variant="label">{dotted(name, callsign)}</AppText>
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={2}>
+          {dotted(callsign, displayName)}
+        </AppText>
         <AppText variant="small" tone={tone}>
           {t(`alerts.roster.state.${answer ?? state}`, {
-            time: at ? formatTime(at) : '',
+            time: stateTime ? formatExactTime(stateTime) : '',
           })}
         </AppText>
-        {!!textedAt && (
+        {!!notes && (
           <AppText variant="caption" tone="muted">
-            {t('alerts.roster.texted', { time: formatTime(textedAt) })}
+            {notes}
           </AppText>
         )}
-        {withPosition && (
+        {isAlertOpen && isRollCall && (
           <AppText variant="caption" tone="muted">
             {fix
-              ? dotted(coordinateText(fix), formatAgo(fix.recordedAt, now))
+              ? dotted(formatCoordinates(fix), formatAgo(fix.recordedAt, now))
               : t('alerts.roster.noPosition')}
           </AppText>
         )}
       </View>
-      {onDuty && (
-        <IconButton
-          icon="place"
-          tone="primary"
-          label={t('alerts.roster.locate', { name })}
-          onPress={() => goTo.unit(userId)}
-        />
-      )}
-      {reachable && (
-        <IconButton
-          icon="chat"
-          tone="primary"
-          label={t('alerts.roster.message', { name })}
-          onPress={() => goTo.direct(userId)}
-        />
-      )}
+      <PersonActions userId={userId} name={displayName} />
     </View>
   );
 }
@@ -85,5 +76,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingRight: space.xs,
   },
-  words: { flex: 1, marginLeft: space.md },
+  text: { flex: 1, marginLeft: space.md },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '../../theme';
 import { AppText, Icon, Pill, ProgressBar, Touchable } from '../common';
+import { formatTally } from './alertWords';
 
 interface TallyLinkProps {
   alertId: string;
@@ -17,13 +18,7 @@ export function TallyLink({ alertId, alert }: TallyLinkProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tally = alert?.tally;
-  const counted = alert?.kind === 'roll_call' ? 'answered' : 'acknowledged';
-  const label = tally
-    ? t(`alerts.tally.${counted}`, {
-        acknowledged: tally.acknowledged,
-        recipients: tally.recipients,
-      })
-    : t('alerts.tally.who');
+  const label = (alert && formatTally(alert)) ?? t('alerts.tally.who');
 
   return (
     <Touchable
@@ -31,7 +26,7 @@ export function TallyLink({ alertId, alert }: TallyLinkProps) {
       style={styles.link}
     >
       <View style={styles.count}>
-        <View style={styles.words}>
+        <View style={styles.labels}>
           <AppText variant="label">{label}</AppText>
           {!!tally?.needHelp && (
             <Pill
@@ -68,7 +63,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.inset,
   },
   count: { flexGrow: 1, flexShrink: 1, gap: space.sm },
-  words: {
+  labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { Alert } from '@turnout/contract';
+import type { Alert, Pin } from '@turnout/contract';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
 import type { IconName } from '../common';
@@ -24,4 +24,25 @@ export function wordsOf(alert: Alert): string {
     roll_call: i18n.t('alerts.rollCall.words'),
   };
   return alert.text || standard[alert.kind];
+}
+
+/** The alert's pin. A mayday's pin gets a default label. */
+export function getAlertPin(alert: Alert): Pin | null {
+  const { kind, pin } = alert;
+  if (kind !== 'mayday' || !pin || pin.label) {
+    return pin;
+  }
+  return { ...pin, label: i18n.t('alerts.mayday.pinLabel') };
+}
+
+/** "37 of 40 acknowledged". Null if the user does not follow the alert. */
+export function formatTally({ kind, tally }: Alert): string | null {
+  const verb = kind === 'roll_call' ? 'answered' : 'acknowledged';
+  return (
+    tally &&
+    i18n.t(`alerts.tally.${verb}`, {
+      acknowledged: tally.acknowledged,
+      recipients: tally.recipients,
+    })
+  );
 }

@@ -1,26 +1,56 @@
-import type { Alert, RosterEntry } from '@turnout/contract';
+import type { Alert, RosterEntry, Tally } from '@turnout/contract';
+import type alerts from '../../i18n/en/alerts';
+import type { Tone } from '../../theme';
 
-const alertGroups = [
-  { name: 'not_reached', tone: 'danger' },
-  { name: 'reached', tone: 'warning' },
-  { name: 'acknowledged', tone: 'success' },
-] as const;
+interface RosterGroup {
+  name: keyof typeof alerts.roster.group;
+  tone: Tone;
+  includes(entry: RosterEntry): boolean;
+  getCount(tally: Tally): number;
+}
 
-const rollCallGroups = [
-  { name: 'need_help', tone: 'danger' },
-  { name: 'silent', tone: 'warning' },
-  { name: 'ok', tone: 'success' },
-] as const;
+const alertGroups: RosterGroup[] = [
+  {
+    name: 'not_reached',
+    tone: 'danger',
+    includes: ({ state }) => state === 'not_reached',
+    getCount: ({ recipients, reached }) => recipients - reached,
+  },
+  {
+    name: 'reached',
+    tone: 'warning',
+    includes: ({ state }) => state === 'reached',
+    getCount: ({ reached, acknowledged }) => reached - acknowledged,
+  },
+  {
+    name: 'acknowledged',
+    tone: 'success',
+    includes: ({ state }) => state === 'acknowledged',
+    getCount: ({ acknowledged }) => acknowledged,
+  },
+];
 
-const answerOf = ({ answer, ackAt }: RosterEntry) =>
-  answer ?? (ackAt ? 'ok' : 'silent');
+const rollCallGroups: RosterGroup[] = [
+  {
+    name: 'need_help',
+    tone: 'danger',
+    includes: ({ answer }) => answer === 'need_help',
+    getCount: ({ needHelp }) => needHelp,
+  },
+  {
+    name: 'unanswered',
+    tone: 'warning',
+    includes: ({ answer }) => answer === null,
+    getCount: ({ recipients, acknowledged }) => recipients - acknowledged,
+  },
+  {
+    name: 'ok',
+    tone: 'success',
+    includes: ({ answer }) => answer === 'ok',
+    getCount: ({ acknowledged, needHelp }) => acknowledged - needHelp,
+  },
+];
 
-/** A roster in three parts, with those whom a commander must chase first. */
-export const rosterGroups = (kind: Alert['kind'], roster: RosterEntry[]) =>
-  (kind === 'roll_call' ? rollCallGroups : alertGroups).map(group => ({
-    ...group,
-    entries: roster.filter(
-      entry =>
-        (kind === 'roll_call' ? answerOf(entry) : entry.state) === group.name,
-    ),
-  }));
+/** The groups that partition a roster, most urgent first. */
+export const getRosterGroups = (kind: Alert['kind']): RosterGroup[] =>
+  kind === 'roll_call' ? rollCallGroups : alertGroups;

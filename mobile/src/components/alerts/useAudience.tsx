@@ -8,15 +8,24 @@ import {
   useOrgLoaded,
   useOwnId,
 } from '../../hooks/useOrg';
-import { showToast, useConfirm, type Question } from '../common';
+import { Banner, showToast, useConfirm, type Question } from '../common';
+import { alertLooks } from './alertWords';
 import { Quote } from './Quote';
 import { reachOf } from './reach';
 
-type Sending = Pick<Question, 'icon' | 'tone' | 'action'> & { text: string };
+interface Draft extends Pick<Question, 'action'> {
+  kind: 'broadcast' | 'critical' | 'roll_call';
+  text: string;
+}
 
-/** The audience of a broadcast, alert or roll call, starting from the conversation that it was begun in. */
+export const draftStyles = {
+  ...alertLooks,
+  broadcast: { icon: 'campaign', tone: 'primary' },
+} as const;
+
+/** The audience of a broadcast, alert or roll call. It defaults to that of `conversation`. */
 export function useAudience(
-  from: ConversationInfo | undefined,
+  conversation: ConversationInfo | undefined,
   onDutyOnly: boolean,
 ) {
   const { t } = useTranslation();
@@ -25,48 +34,55 @@ export function useAudience(
   const members = useMembers();
   const duties = useDuties();
   const agencies = useAgencies();
-  const loaded = useOrgLoaded();
-  const [agencyIds, setAgencyIds] = useState(from?.agencyIds ?? []);
-  const group = from?.type === 'group' ? from : undefined;
+  const isOrgLoaded = useOrgLoaded();
+  const [agencyIds, setAgencyIds] = useState(conversation?.agencyIds ?? []);
+  const group = conversation?.type === 'group' ? conversation : undefined;
 
-  // A count from part of the directory would be untrue, and an alert must not wait for the rest.
+  // A count from a partial directory would be wrong, and an alert must not wait for the rest.
   const reach = useMemo(
     () =>
-      loaded
+      isOrgLoaded
         ? reachOf({ members, duties }, ownId, { group, agencyIds, onDutyOnly })
         : null,
-    [loaded, members, duties, ownId, group, agencyIds, onDutyOnly],
+    [isOrgLoaded, members, duties, ownId, group, agencyIds, onDutyOnly],
   );
-  const refusal =
-    reach?.recipients === 0
-      ? t(
-          onDutyOnly
-            ? 'alerts.audience.nobodyOnDuty'
-            : 'alerts.audience.nobody',
-        )
-      : undefined;
+  const emptyAudienceError = t(
+    onDutyOnly ? 'alerts.audience.nobodyOnDuty' : 'alerts.audience.nobody',
+  );
+  const error = reach?.recipients === 0 ? emptyAudienceError : undefined;
 
-  function confirmSending({ text, ...question }: Sending) {
-    if (refusal) {
-      return showToast(refusal, 'danger');
+  /** Runs `action` once the user has confirmed the draft and its recipient count. */
+  function confirmDraft({ kind, text, action }: Draft) {
+    if (error) {
+      showToast(error, 'danger');
+      return;
     }
-    const name =
-      group?.title ??
-      (agencyIds.flatMap(id => agencies[id]?.name ?? []).join(', ') ||
-        t('alerts.audience.everyone'));
-    confirm({
-      ...question,
+    const agencyNames = agencyIds.flatMap(id => agencies[id]?.name ?? []);
+    void confirm({
+      ...draftStyles[kind],
       title: reach
-        ? t('alerts.audience.confirm', { count: reach.recipients })
-        : t('alerts.audience.confirmUncounted'),
-      body: reach?.guestsLeftOut
-        ? t('alerts.audience.guestsLeftOut', {
-            name,
-            count: reach.guestsLeftOut,
-          })
-        : name,
-      detail: <Quote text={text} />,
-      confirmLabel: t('alerts.compose.confirm'),
+        ? t(`alerts.confirm.${kind}`, { count: reach.recipients })
+        : t(`alerts.confirm.uncounted.${kind}`),
+      body:
+        group?.title ??
+        (agencyNames.join(', ') || t('alerts.audience.everyone')),
+      detail: (
+        <>
+          <Quote text={text} />
+          {!!reach?.guestsLeftOut && (
+            <Banner
+              tone="warning"
+              icon="person-off"
+              title={t('alerts.audience.guestsLeftOut', {
+                count: reach.guestsLeftOut,
+              })}
+              body={t('alerts.audience.guestsHint')}
+            />
+          )}
+        </>
+      ),
+      confirmLabel: t('alerts.confirm.send'),
+      action,
     });
   }
 
@@ -76,7 +92,7 @@ export function useAudience(
     setAgencyIds,
     onDutyOnly,
     reach,
-    refusal,
-    confirmSending,
+    error,
+    confirmDraft,
   };
 }

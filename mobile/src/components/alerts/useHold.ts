@@ -1,33 +1,40 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-const stepMs = 40;
+const progressIntervalMs = 40;
 
-/** Runs `onHeld` once something has been held for this long. `share` is null while nothing holds it. */
-export function useHold(holdMs: number, onHeld: () => void) {
-  const [share, setShare] = useState<number | null>(null);
-  const holding = share !== null;
-  const complete = useEffectEvent(onHeld);
+/**
+ * Calls `onComplete` once `durationMs` has passed between `start` and `cancel`.
+ * `progress` runs from 0 to 1 meanwhile, and is otherwise null.
+ */
+export function useHold(durationMs: number, onComplete: () => void) {
+  const [progress, setProgress] = useState<number | null>(null);
+  const isHolding = progress !== null;
+  const complete = useEffectEvent(onComplete);
 
   useEffect(() => {
-    if (!holding) {
+    if (!isHolding) {
       return;
     }
-    const progress = setInterval(
-      () =>
-        setShare(was =>
-          was === null ? null : Math.min(1, was + stepMs / holdMs),
-        ),
-      stepMs,
-    );
-    const end = setTimeout(() => {
-      setShare(null);
+    const startedAt = Date.now();
+    const interval = setInterval(() => {
+      const elapsedMs = Date.now() - startedAt;
+      setProgress(current =>
+        current === null ? null : elapsedMs / durationMs,
+      );
+    }, progressIntervalMs);
+    const timeout = setTimeout(() => {
+      setProgress(null);
       complete();
-    }, holdMs);
+    }, durationMs);
     return () => {
-      clearInterval(progress);
-      clearTimeout(end);
+      clearInterval(interval);
+      clearTimeout(timeout);
     };
-  }, [holding, holdMs]);
+  }, [isHolding, durationMs]);
 
-  return { share, start: () => setShare(0), release: () => setShare(null) };
+  return {
+    progress,
+    start: () => setProgress(0),
+    cancel: () => setProgress(null),
+  };
 }

@@ -3,38 +3,37 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { itemsFor } from '../../stores/outboxStore';
-import { showError, type Action } from '../common';
-import { senderOf } from './alertWords';
+import { showError, showToast } from '../common';
+import { getAlertPin, senderOf } from './alertWords';
 
-/** Passes a mayday on to its whole organization as a critical alert. Null once any admin has done so. */
-export function useRelay(mayday: Alert): Action | null {
+/**
+ * Returns a function that relays a mayday to its whole organization as a critical alert.
+ * Returns null for other kinds of alert, and once any admin has relayed it.
+ */
+export function useRelay(mayday: Alert): (() => void) | null {
   const { t } = useTranslation();
   const { conversations, messages } = useClient();
-  const { orgId, pin, sentAt } = mayday;
   const text = t('alerts.mayday.relayText', { sender: senderOf(mayday) });
-  const queued = useStoreOf('outbox', ({ items }) =>
+  const isQueued = useStoreOf('outbox', ({ items }) =>
     itemsFor(items, 'sendMessage').some(({ payload }) => payload.text === text),
   );
-  const sent = useStoreOf('alerts', ({ byId }) =>
+  const isSent = useStoreOf('alerts', ({ byId }) =>
     Object.values(byId).some(
-      alert => alert.text === text && alert.sentAt >= sentAt,
+      alert => alert.text === text && alert.sentAt >= mayday.sentAt,
     ),
   );
   const relay = useMutation({
     mutationFn() {
-      const everyone = conversations.broadcast([], orgId);
+      const conversationId = conversations.broadcast([], mayday.orgId);
+      const pin = getAlertPin(mayday);
       return pin
-        ? messages.sendPinnedAlert(everyone, text, pin)
-        : messages.sendAlert(everyone, text);
+        ? messages.sendPinnedAlert(conversationId, text, pin)
+        : messages.sendAlert(conversationId, text);
     },
+    onSuccess: () => showToast(t('alerts.mayday.relaying')),
     onError: showError,
   });
 
-  return mayday.kind !== 'mayday' || queued || sent || relay.isPending
-    ? null
-    : {
-        icon: 'campaign',
-        label: t('alerts.mayday.relay'),
-        onPress: () => relay.mutate(),
-      };
+  const isRelayed = isQueued || isSent || relay.isPending;
+  return mayday.kind === 'mayday' && !isRelayed ? () => relay.mutate() : null;
 }

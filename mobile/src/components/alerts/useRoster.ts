@@ -1,31 +1,43 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Alert } from '@turnout/contract';
 import { useAlertList } from '../../hooks/useAlertList';
 import { useClient } from '../../hooks/useClient';
 import { useLowBandwidth } from '../../hooks/useLink';
+import { mergeAlerts } from '../../stores/alertsStore';
 
-/** How soon the names follow a count that has changed. Answers come in bursts. */
-const catchUpMs = { good: 1000, lowBandwidth: 15_000 };
+/** The delay between a tally change and the refetch, which coalesces a burst of answers. */
+const refetchDelayMs = { normal: 1000, lowBandwidth: 15_000 };
 
-/** Positions and escalations change without a new count. */
-const refreshMs = 15_000;
+/** Positions and escalation times change without a tally change. */
+const pollIntervalMs = 15_000;
 
-/** An alert's roster, kept up with its live count. */
+const getRevision = ({ tally }: Alert) => tally?.revision ?? 0;
+
+/** The query for an alert's roster, refetched as its tally changes, and the newest known state of the alert. */
 export function useRoster(alertId: string) {
   const { api } = useClient();
-  const lowBandwidth = useLowBandwidth();
-  const held = useAlertList().find(({ id }) => id === alertId);
+  const isLowBandwidth = useLowBandwidth();
+  const liveAlert = useAlertList().find(
+    ({ id, tally }) => id === alertId && tally,
+  );
   const query = useQuery({
     queryKey: ['roster', alertId],
     queryFn: () => api.getRoster({ params: { id: alertId } }),
     refetchInterval({ state: { data, error } }) {
-      if (!held || !data || error) {
+      if (!liveAlert) {
         return false;
       }
-      if ((held.tally?.revision ?? 0) > (data.alert.tally?.revision ?? 0)) {
-        return catchUpMs[lowBandwidth ? 'lowBandwidth' : 'good'];
+      if (!data || error) {
+        return pollIntervalMs;
       }
-      return !held.endedAt && !lowBandwidth && refreshMs;
+      if (getRevision(liveAlert) > getRevision(data.alert)) {
+        return refetchDelayMs[isLowBandwidth ? 'lowBandwidth' : 'normal'];
+      }
+      return !liveAlert.endedAt && !isLowBandwidth && pollIntervalMs;
     },
   });
-  return { query, held };
+  const alert = query.data
+    ? mergeAlerts(query.data.alert, liveAlert)
+    : liveAlert;
+  return { query, alert };
 }

@@ -4,14 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../hooks/useClient';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useNow } from '../../hooks/useNow';
 import { nameOf } from '../../stores/views/names';
 import { space } from '../../theme';
 import { formatDay } from '../../utils/time';
-import { Chip, ChipRow, EmptyState, IconButton } from '../common';
+import { Button, Chip, ChipRow, EmptyState, IconButton } from '../common';
 import { RuledRow } from '../comms/RuledRow';
 import { useMember } from '../comms/usePeople';
-import { AuditRow } from './AuditRow';
+import { AuditRow, useAuditColumns } from './AuditRow';
 import { PagedList } from './PagedList';
 import { presetPeriod } from './period';
 import { PeriodSheet } from './PeriodSheet';
@@ -29,7 +30,7 @@ const categories = [
   'export',
 ] as const;
 
-const onOtherDays = (entry: AuditEntry, neighbour: AuditEntry | undefined) =>
+const isDayBoundary = (entry: AuditEntry, neighbour: AuditEntry | undefined) =>
   !neighbour || !isSameDay(entry.at, neighbour.at);
 
 export function AuditTrail({ job }: { job: ExportJob }) {
@@ -41,8 +42,10 @@ export function AuditTrail({ job }: { job: ExportJob }) {
   const [period, setPeriod] = useState(() => presetPeriod('all', now));
   const [sheet, setSheet] = useState<'period' | 'person' | null>(null);
   const person = useMember(userId);
+  const columns = useAuditColumns();
+  const ExportButton = useIsDesk() ? Button : IconButton;
   const query = { ...period.span, category, userId };
-  const close = () => setSheet(null);
+  const closeSheet = () => setSheet(null);
 
   async function fetchPage(before: number | undefined) {
     const { entries, hasMore } = await api.listAudit({
@@ -68,7 +71,7 @@ export function AuditTrail({ job }: { job: ExportJob }) {
             />
           </ChipRow>
         </View>
-        <IconButton
+        <ExportButton
           icon="file-download"
           variant="tinted"
           label={t('records.export.csv')}
@@ -102,22 +105,30 @@ export function AuditTrail({ job }: { job: ExportJob }) {
             body={t('records.trail.emptyBody')}
           />
         }
-      >
-        {(entry, before, after) => (
+        table={{ label: t('records.tabs.trail'), columns }}
+        renderItem={(entry, previous, next) => (
           <RuledRow
             heading={formatDay(entry.at, now)}
-            first={onOtherDays(entry, before)}
-            last={onOtherDays(entry, after)}
+            first={isDayBoundary(entry, previous)}
+            last={isDayBoundary(entry, next)}
           >
             <AuditRow entry={entry} />
           </RuledRow>
         )}
-      </PagedList>
+      />
       {sheet === 'period' && (
-        <PeriodSheet period={period} onChange={setPeriod} onClose={close} />
+        <PeriodSheet
+          period={period}
+          onChange={setPeriod}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'person' && (
-        <PersonSheet userId={userId} onChange={setUserId} onClose={close} />
+        <PersonSheet
+          userId={userId}
+          onChange={setUserId}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -2,32 +2,43 @@ import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsDesk } from '../../hooks/useDesk';
 import { space } from '../../theme';
-import { Button, QueryState } from '../common';
+import { Button, ErrorBanner, QueryState } from '../common';
+import { Table, type TableColumn } from '../desk/Table';
 
 interface PagedListProps<Item extends { id: string | number }> {
   queryKey: QueryKey;
-  /** The newest page, or the one before an item. */
+  /** Fetches the page older than the item `before`, or the newest page. */
   fetchPage(
     before: Item['id'] | undefined,
   ): Promise<{ items: Item[]; hasMore: boolean }>;
   empty: ReactElement;
-  children(
+  /** The layout on the desk. */
+  table: {
+    label: string;
+    columns: TableColumn<Item>[];
+    onRowPress?(item: Item): void;
+  };
+  /** The layout on a phone. */
+  renderItem(
     item: Item,
-    before: Item | undefined,
-    after: Item | undefined,
+    previous: Item | undefined,
+    next: Item | undefined,
   ): ReactElement;
 }
 
-/** A record, newest first, that fetches more as it is scrolled. */
+/** A list, newest first, that fetches the next page as it is scrolled. */
 export function PagedList<Item extends { id: string | number }>({
   queryKey,
   fetchPage,
   empty,
-  children,
+  table,
+  renderItem,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam.before),
@@ -37,41 +48,62 @@ export function PagedList<Item extends { id: string | number }>({
     select: ({ pages }) => pages.flatMap(page => page.items),
     gcTime: 0,
   });
-  const more = () =>
+  const fetchNextPage = () =>
     query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const getKey = ({ id }: Item) => String(id);
+  const scrollProps = {
+    refreshing: query.isRefetching,
+    onRefresh: query.refetch,
+    onEndReached: () => query.isError || fetchNextPage(),
+  };
+  const footer = query.hasNextPage ? (
+    <View style={styles.footer}>
+      <ErrorBanner error={query.error} />
+      <Button
+        variant="text"
+        label={t('records.more')}
+        busy={query.isFetchingNextPage}
+        onPress={fetchNextPage}
+      />
+    </View>
+  ) : null;
 
   return (
     <QueryState query={query}>
-      {items => (
-        <FlashList
-          data={items}
-          tabIndex={0}
-          keyExtractor={({ id }) => String(id)}
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshing={query.isRefetching}
-          onRefresh={query.refetch}
-          onEndReached={() => query.isError || more()}
-          contentContainerStyle={styles.content}
-          ListEmptyComponent={empty}
-          ListFooterComponent={
-            query.hasNextPage ? (
-              <Button
-                variant="text"
-                label={t('records.more')}
-                busy={query.isFetchingNextPage}
-                onPress={more}
-              />
-            ) : null
-          }
-          renderItem={({ item, index }) =>
-            children(item, items[index - 1], items[index + 1])
-          }
-        />
-      )}
+      {items =>
+        isDesk ? (
+          <View style={styles.table}>
+            <Table
+              {...table}
+              {...scrollProps}
+              rows={items}
+              getRowKey={getKey}
+              empty={empty}
+              footer={footer}
+            />
+          </View>
+        ) : (
+          <FlashList
+            {...scrollProps}
+            data={items}
+            tabIndex={0}
+            keyExtractor={getKey}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={empty}
+            ListFooterComponent={footer}
+            renderItem={({ item, index }) =>
+              renderItem(item, items[index - 1], items[index + 1])
+            }
+          />
+        )
+      }
     </QueryState>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  table: { flex: 1, padding: space.lg, paddingTop: space.md },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: space.sm },
 });

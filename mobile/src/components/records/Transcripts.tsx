@@ -1,9 +1,9 @@
 import type { ConversationInfo } from '@turnout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../hooks/useClient';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { AppText, Button, LinkRow, Section, Sheet, SwitchRow } from '../common';
 import { ConversationList } from '../comms/ConversationList';
 import { useTitle } from '../comms/usePeople';
@@ -78,28 +78,29 @@ function TranscriptSheet({ conversation, job, onClose }: TranscriptSheetProps) {
 /** Exports a conversation that the admin is in. */
 export function Transcripts({ job }: { job: ExportJob }) {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState<ConversationInfo | null>(null);
+  const [selected, setSelected] = useState<ConversationInfo | null>(null);
   return (
-    <>
+    <View style={styles.column}>
       <ConversationList
         pinned={
           <AppText variant="small" tone="muted" style={styles.note}>
             {t('records.conversations.note')}
           </AppText>
         }
-        onOpen={setChosen}
+        onOpen={setSelected}
       />
-      {chosen && (
+      {selected && (
         <TranscriptSheet
-          conversation={chosen}
+          conversation={selected}
           job={job}
-          onClose={() => setChosen(null)}
+          onClose={() => setSelected(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, maxWidth: size.readable },
   note: { paddingBottom: space.md, paddingHorizontal: space.xs },
 });

@@ -17,6 +17,11 @@ export default {
       body: 'This is how a critical alert sounds. Nobody else gets this one.',
     },
   },
+  needHelp: {
+    title_one: 'Roll call: {{count}} needs help',
+    title_other: 'Roll call: {{count}} need help',
+    body: 'Open to see who, and where they are.',
+  },
   status: {
     sharing: { title: 'On duty', body: 'Your location is shared.' },
     hidden: { title: 'On duty', body: 'Your location is not shared.' },

@@ -26,9 +26,26 @@ export default {
     empty: 'No entries',
     emptyBody: 'Nothing was recorded that fits these filters.',
     system: 'Turnout',
-    actedOn: '{{actor}} → {{subject}}',
+    actedOn: '{{subject}}, by {{actor}}',
     fact: '{{name}}: {{value}}',
-    values: { true: 'yes', false: 'no', null: 'none' },
+    values: {
+      true: 'yes',
+      false: 'no',
+      null: 'none',
+      audit: 'Audit trail',
+      roster: 'Roster',
+      conversation: 'Conversation',
+      csv: 'CSV',
+      zip: 'ZIP',
+    },
+  },
+  columns: {
+    time: 'Time',
+    event: 'Event',
+    actor: 'By',
+    subject: 'About',
+    detail: 'Details',
+    answers: 'Answers',
   },
   category: {
     title: 'Kind',
@@ -95,6 +112,8 @@ export default {
     textAlertContent: 'Words in SMS or e-mail',
   },
   alerts: {
+    open: 'Open',
+    ended: 'Ended',
     empty: 'No alerts yet',
     emptyBody:
       'Every critical alert, mayday and roll call is kept here with its roster.',

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { AudiencePicker } from '../../components/alerts/AudiencePicker';
-import { useAudience } from '../../components/alerts/useAudience';
+import { draftStyles, useAudience } from '../../components/alerts/useAudience';
 import {
   Button,
   Card,
@@ -27,33 +27,31 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { StackParams } from '../../types/navigation';
 
-const Words = z.object({ text: prose(limits.textChars) });
+const BroadcastDraft = z.object({ text: prose(limits.textChars) });
 
 const templates = ['evacuate', 'staging', 'radio', 'allClear'] as const;
 
-function BroadcastForm({ from }: { from?: ConversationInfo }) {
+function BroadcastForm({ conversation }: { conversation?: ConversationInfo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { conversations, messages } = useClient();
-  const audience = useAudience(from, false);
+  const audience = useAudience(conversation, false);
   const { group, agencyIds } = audience;
   const [critical, setCritical] = useState(group !== undefined);
-  const form = useZodForm(Words, { text: '' });
-  const release = useDiscardGuard(form.formState.isDirty);
-  const look = critical
-    ? ({ icon: 'warning', tone: 'danger' } as const)
-    : ({ icon: 'campaign' } as const);
+  const form = useZodForm(BroadcastDraft, { text: '' });
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const kind = critical ? 'critical' : 'broadcast';
 
-  const send = form.handleSubmit(({ text }) =>
-    audience.confirmSending({
-      ...look,
+  const submit = form.handleSubmit(({ text }) =>
+    audience.confirmDraft({
+      kind,
       text,
       async action() {
         const conversationId = group?.id ?? conversations.broadcast(agencyIds);
         await (critical
           ? messages.sendAlert(conversationId, text)
           : messages.sendText(conversationId, text));
-        release();
+        disableGuard();
         navigation.dispatch(
           StackActions.popTo('Conversation', { conversationId }),
         );
@@ -61,8 +59,8 @@ function BroadcastForm({ from }: { from?: ConversationInfo }) {
     }),
   );
 
-  const append = (words: string) =>
-    form.setValue('text', `${form.getValues('text').trim()} ${words}`.trim(), {
+  const appendText = (text: string) =>
+    form.setValue('text', `${form.getValues('text').trim()} ${text}`.trim(), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -72,16 +70,16 @@ function BroadcastForm({ from }: { from?: ConversationInfo }) {
       header={
         <Header
           leading="cancel"
-          title={t(group ? 'alerts.kind.critical' : 'alerts.compose.title')}
+          title={t(critical ? 'alerts.kind.critical' : 'alerts.compose.title')}
         />
       }
       footer={
         <Button
-          {...look}
+          {...draftStyles[kind]}
           label={t(
             critical ? 'alerts.compose.sendCritical' : 'alerts.compose.send',
           )}
-          onPress={send}
+          onPress={submit}
         />
       }
     >
@@ -105,7 +103,7 @@ function BroadcastForm({ from }: { from?: ConversationInfo }) {
         label={t('alerts.compose.message')}
         placeholder={t('alerts.compose.placeholder')}
         maxChars={limits.textChars}
-        style={styles.words}
+        style={styles.input}
       />
       <ChipRow wrap label={t('alerts.compose.templates')}>
         {templates.map(name => (
@@ -113,7 +111,7 @@ function BroadcastForm({ from }: { from?: ConversationInfo }) {
             key={name}
             icon="add"
             label={t(`alerts.templates.${name}.name`)}
-            onPress={() => append(t(`alerts.templates.${name}.text`))}
+            onPress={() => appendText(t(`alerts.templates.${name}.text`))}
           />
         ))}
       </ChipRow>
@@ -126,7 +124,7 @@ export function BroadcastScreen() {
     useRoute<RouteProp<StackParams, 'Broadcast'>>().params?.conversationId;
   return conversationId ? (
     <ConversationGate conversationId={conversationId}>
-      {from => <BroadcastForm from={from} />}
+      {conversation => <BroadcastForm conversation={conversation} />}
     </ConversationGate>
   ) : (
     <BroadcastForm />
@@ -134,5 +132,5 @@ export function BroadcastScreen() {
 }
 
 const styles = StyleSheet.create({
-  words: { minHeight: 180 },
+  input: { minHeight: 180 },
 });

@@ -20,19 +20,19 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { StackParams } from '../../types/navigation';
 
-const Question = routes.startRollCall.body.pick({ text: true });
+const RollCallDraft = routes.startRollCall.body.pick({ text: true });
 
-function RollCallForm({ from }: { from?: ConversationInfo }) {
+function RollCallForm({ conversation }: { conversation?: ConversationInfo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { alerts } = useClient();
-  const audience = useAudience(from, true);
-  const form = useZodForm(Question, { text: '' });
-  const release = useDiscardGuard(form.formState.isDirty);
+  const audience = useAudience(conversation, true);
+  const form = useZodForm(RollCallDraft, { text: '' });
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  const start = form.handleSubmit(({ text }) =>
-    audience.confirmSending({
-      icon: 'fact-check',
+  const submit = form.handleSubmit(({ text }) =>
+    audience.confirmDraft({
+      kind: 'roll_call',
       text: text || t('alerts.rollCall.words'),
       action() {
         alerts.startRollCall({
@@ -40,7 +40,7 @@ function RollCallForm({ from }: { from?: ConversationInfo }) {
           conversationId: audience.group?.id,
           agencyIds: audience.agencyIds,
         });
-        release();
+        disableGuard();
         navigation.navigate('Tabs', { screen: 'Comms' }, { pop: true });
       },
     }),
@@ -53,7 +53,7 @@ function RollCallForm({ from }: { from?: ConversationInfo }) {
         <Button
           icon="fact-check"
           label={t('alerts.rollCall.start')}
-          onPress={start}
+          onPress={submit}
         />
       }
     >
@@ -76,7 +76,7 @@ export function RollCallScreen() {
     useRoute<RouteProp<StackParams, 'RollCall'>>().params?.conversationId;
   return conversationId ? (
     <ConversationGate conversationId={conversationId}>
-      {from => <RollCallForm from={from} />}
+      {conversation => <RollCallForm conversation={conversation} />}
     </ConversationGate>
   ) : (
     <RollCallForm />

@@ -7,6 +7,7 @@ import { ExportProgress } from '../../components/records/ExportProgress';
 import { PastAlerts } from '../../components/records/PastAlerts';
 import { Transcripts } from '../../components/records/Transcripts';
 import { useExport } from '../../components/records/useExport';
+import { useIsDesk } from '../../hooks/useDesk';
 import { size, themedStyles } from '../../theme';
 
 const tabs = ['trail', 'alerts', 'conversations'] as const;
@@ -15,11 +16,12 @@ export function RecordsScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof tabs)[number]>('trail');
+  const isDesk = useIsDesk();
   const job = useExport();
 
   return (
     <Screen
-      layout="column"
+      layout={isDesk ? 'full' : 'column'}
       header={<Header title={t('records.title')} />}
       footer={job.running && <ExportProgress job={job} />}
     >
@@ -30,7 +32,7 @@ export function RecordsScreen() {
             role="tab"
             aria-selected={each === tab}
             onPress={() => setTab(each)}
-            style={[styles.tab, each === tab && styles.chosen]}
+            style={[styles.tab, each === tab && styles.selected]}
           >
             <AppText
               variant="label"
@@ -57,10 +59,11 @@ const useStyles = themedStyles(colors => ({
   },
   tab: {
     flex: 1,
+    maxWidth: 240,
     minHeight: size.touch,
     justifyContent: 'center',
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
-  chosen: { borderBottomColor: colors.primary.solid },
+  selected: { borderBottomColor: colors.primary.solid },
 }));

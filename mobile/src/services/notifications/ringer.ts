@@ -71,7 +71,7 @@ export class Ringer implements Runner {
         id: 'test',
         title: i18n.t('notifications.alert.test.title'),
         body: i18n.t('notifications.alert.test.body'),
-        target: { orgId: activeOrgId(this.context), alertId: 'test' },
+        target: { orgId: activeOrgId(this.context) },
       });
     }
     const before = this.shown;

@@ -30,26 +30,29 @@ export function alertsOf(
 export interface OwnMayday {
   /** `sent` is with the server, and `delivered` on an admin's device. */
   phase: 'queued' | 'sent' | 'delivered' | 'acknowledged';
-  /** Null while it is queued. */
+  /** Null until the server has accepted a request for it. */
   alert: Alert | null;
 }
 
-export function ownMaydayOf(
+export function getOwnMayday(
   alerts: Alert[],
   outbox: OutboxItem[],
   userId: string | undefined,
 ): OwnMayday | null {
-  const lastWord = outbox
+  const lastRequest = outbox
     .filter(({ route }) => route === 'raiseMayday' || route === 'clearMayday')
     .at(-1);
-  if (lastWord?.route === 'clearMayday') {
+  if (lastRequest?.route === 'clearMayday') {
     return null;
   }
   const alert = alerts.find(
     a => a.kind === 'mayday' && a.senderId === userId && a.endedAt === null,
   );
   if (!alert) {
-    return lastWord ? { phase: 'queued', alert: null } : null;
+    return lastRequest ? { phase: 'queued', alert: null } : null;
+  }
+  if (lastRequest && lastRequest.writtenAt > Date.parse(alert.sentAt)) {
+    return { phase: 'queued', alert };
   }
   if (alert.tally?.acknowledged) {
     return { phase: 'acknowledged', alert };
