@@ -14,9 +14,9 @@ import {
 } from './alerts.tables';
 import { isRecipientOf } from './audience';
 
-const iso = (time: Date | null) => time?.toISOString() ?? null;
+const formatIso = (time: Date | null) => time?.toISOString() ?? null;
 
-/** Every recipient: those who need help, then the unreached, the silent and the rest. */
+/** Every recipient, in the order: needs help, not reached, no answer, answered. Within each, on duty comes first. */
 export async function readRoster(
   db: Queryable,
   alert: AlertRow,
@@ -41,23 +41,21 @@ export async function readRoster(
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(alertResponses, ofRecipient(alertResponses, alert.id, users.id))
     .leftJoin(alertTexts, ofRecipient(alertTexts, alert.id, users.id))
-    .leftJoin(
-      duties,
-      alert.kind === 'roll_call' ? dutyOfMembership : sql`false`,
-    )
+    .leftJoin(duties, dutyOfMembership)
     .where(isRecipientOf(alert))
     .orderBy(
       sql`${answer} is distinct from 'need_help'`,
       isNotNull(ackAt),
       isNotNull(reachedAt),
+      sql`${duties.onDuty} is not true`,
       memberColumns.displayName,
       users.id,
     );
   return rows.map(({ duty, ...row }) => ({
     ...row,
-    reachedAt: iso(row.reachedAt),
-    ackAt: iso(row.ackAt),
-    textedAt: iso(row.textedAt),
-    fix: locationFixOf(duty),
+    reachedAt: formatIso(row.reachedAt),
+    ackAt: formatIso(row.ackAt),
+    textedAt: formatIso(row.textedAt),
+    fix: alert.kind === 'roll_call' ? locationFixOf(duty) : null,
   }));
 }

@@ -22,7 +22,7 @@ import { zipStream, type ZipEntry } from './zip';
 
 const mimes = { csv: 'text/csv; charset=utf-8', zip: 'application/zip' };
 
-const file = (
+const createDownload = (
   subject: string,
   format: keyof typeof mimes,
   body: Readable,
@@ -32,7 +32,7 @@ const file = (
   body,
 });
 
-/** Each export is on the audit trail before its first byte leaves. */
+/** Each export is recorded in the audit trail before its first byte is sent. */
 @Injectable()
 export class ExportsService {
   constructor(
@@ -40,8 +40,8 @@ export class ExportsService {
     private readonly files: MediaFiles,
   ) {}
 
-  async trail(admin: OrgActor, filter: TrailFilter): Promise<Download> {
-    await this.note(admin, { what: 'audit', ...filter });
+  async exportTrail(admin: OrgActor, filter: TrailFilter): Promise<Download> {
+    await this.recordExport(admin, { what: 'audit', ...filter });
     const pages = pagesOf<AuditEntry>((last, limit) =>
       readTrail(this.db, admin.orgId, filter, {
         order: 'oldest_first',
@@ -49,66 +49,83 @@ export class ExportsService {
         limit,
       }),
     );
-    return file('audit', 'csv', csvStream(trailColumns, pages));
+    return createDownload('audit', 'csv', csvStream(trailColumns, pages));
   }
 
-  async roster(admin: OrgActor, alertId: string): Promise<Download> {
+  async exportRoster(admin: OrgActor, alertId: string): Promise<Download> {
     const { row, view } = await requireFollowedAlert(this.db, admin, alertId);
-    await this.note(admin, { what: 'roster', alertId });
+    await this.recordExport(admin, { what: 'roster', alertId });
     const pages = chunk(await readRoster(this.db, row), 100);
-    return file('roster', 'csv', csvStream(rosterColumns(view), pages));
+    return createDownload(
+      'roster',
+      'csv',
+      csvStream(rosterColumns(view), pages),
+    );
   }
 
-  async conversation(
+  async exportConversation(
     admin: OrgActor,
     conversationId: string,
     query: InputOf<Routes['exportConversation']>['query'],
   ): Promise<Download> {
     const { visible } = await requireSeat(this.db, admin, conversationId);
-    await this.note(admin, { what: 'conversation', conversationId, ...query });
-    const which = and(
+    await this.recordExport(admin, {
+      what: 'conversation',
+      conversationId,
+      ...query,
+    });
+    const condition = and(
       visible,
       within(messages.sentAt, query),
-      // What arrives during the download is in neither the table nor the attachments.
+      // Excludes messages that arrive during the download, so that the CSV and the attachments agree.
       lte(messages.sentAt, new Date()),
     );
     const body =
       query.format === 'zip'
-        ? zipStream(this.archive(which))
-        : this.table(which);
-    return file('conversation', query.format, body);
+        ? zipStream(this.generateZipEntries(condition))
+        : this.streamTranscript(condition);
+    return createDownload('conversation', query.format, body);
   }
 
-  private table(which: SQL | undefined) {
-    return csvStream(transcriptColumns, readTranscript(this.db, which));
+  private streamTranscript(condition: SQL | undefined) {
+    return csvStream(transcriptColumns, readTranscript(this.db, condition));
   }
 
-  private async *archive(which: SQL | undefined): AsyncGenerator<ZipEntry> {
-    yield { path: 'messages.csv', body: this.table(which), compress: true };
+  private async *generateZipEntries(
+    condition: SQL | undefined,
+  ): AsyncGenerator<ZipEntry> {
+    yield {
+      path: 'messages.csv',
+      body: this.streamTranscript(condition),
+      compress: true,
+    };
 
-    const missing: string[] = [];
-    const withFiles = and(which, isNotNull(messages.mediaId));
+    const missingPaths: string[] = [];
+    const withFiles = and(condition, isNotNull(messages.mediaId));
     for await (const lines of readTranscript(this.db, withFiles)) {
       for (const { seq, mediaId, attachment } of lines) {
-        const path = archivePath(seq, attachment!.name);
-        const body = await this.files.read(mediaId!);
+        if (!mediaId || !attachment) {
+          continue;
+        }
+        const path = archivePath(seq, attachment.name);
+        const body = await this.files.read(mediaId);
         if (body) {
           yield { path, body, compress: false };
         } else {
-          missing.push(`${path}\r\n`);
+          missingPaths.push(`${path}\r\n`);
         }
       }
     }
-    if (missing.length > 0) {
+    if (missingPaths.length > 0) {
       yield {
         path: 'missing-attachments.txt',
-        body: Readable.from(missing),
+        body: Readable.from(missingPaths),
         compress: true,
       };
     }
   }
 
-  private note({ orgId, userId }: OrgActor, detail: Deed['detail']) {
+  private recordExport({ orgId, userId }: OrgActor, detail: Deed['detail']) {
     return recordAudit(this.db, {
       orgId,
       action: 'exported',

@@ -38,7 +38,7 @@ export class RecordsController {
     @Input() { query }: InputOf<Routes['exportAudit']>,
     @Res() reply: FastifyReply,
   ) {
-    await sendDownload(reply, await this.exports.trail(actor, query));
+    await sendDownload(reply, await this.exports.exportTrail(actor, query));
   }
 
   @Serve(routes.exportRoster)
@@ -47,7 +47,10 @@ export class RecordsController {
     @Input() { params }: InputOf<Routes['exportRoster']>,
     @Res() reply: FastifyReply,
   ) {
-    await sendDownload(reply, await this.exports.roster(actor, params.id));
+    await sendDownload(
+      reply,
+      await this.exports.exportRoster(actor, params.id),
+    );
   }
 
   @Serve(routes.exportConversation)
@@ -56,7 +59,7 @@ export class RecordsController {
     @Input() { params, query }: InputOf<Routes['exportConversation']>,
     @Res() reply: FastifyReply,
   ) {
-    const file = await this.exports.conversation(actor, params.id, query);
+    const file = await this.exports.exportConversation(actor, params.id, query);
     await sendDownload(reply, file);
   }
 }
