@@ -1,5 +1,6 @@
 import type { OrgPolicy } from '@turnout/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { advanceEscalation } from '../support/alerts';
 import { createOrg, type Person } from '../support/api';
 import {
   acknowledge,
@@ -18,51 +19,42 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Moves every alert's steps closer, as if this much time had gone by. */
-const skip = (seconds: number) =>
-  server.database.query(
-    `update alerts set ${[
-      'repeat_at',
-      'text_unreached_at',
-      'text_silent_at',
-      'next_step_at',
-    ].map(time => `${time} = ${time} - $1::interval`)}`,
-    [`${seconds} seconds`],
-  );
-
-const dueWork = () =>
+const listDueJobs = () =>
   server.database.query(`
     select 1 from alerts where next_step_at <= now()
     union all select 1 from alert_texts where due_at is not null`);
 
-const settle = () => expect.poll(dueWork).toEqual([]);
+const waitForDueJobs = () => expect.poll(listDueJobs).toEqual([]);
 
-const noticesTo = (to: string) =>
+const listNoticesTo = (to: string) =>
   server.inbox.letters.filter(letter => letter.to === to && !letter.code);
 
-const repeatsOf = ({ id }: { id: string }) =>
+const listRepeats = ({ id }: { id: string }) =>
   server.database.query(
     "select 1 from events where event->>'type' = 'alert_repeated' and event->>'alertId' = $1",
     [id],
   );
 
-async function orgWith(members: number, policy: Partial<OrgPolicy> = {}) {
+async function createOrgWithPolicy(
+  members: number,
+  policy: Partial<OrgPolicy> = {},
+) {
   const org = await createOrg(server, { members });
   await org.admin.call('updatePolicy', { body: policy });
   return [org.admin, ...org.members] as [Person, Person, Person];
 }
 
 test("a silent recipient's mail arrives over SMTP, once, with a server restart in between", async () => {
-  const [admin, silent, prompt] = await orgWith(2);
+  const [admin, silent, acknowledger] = await createOrgWithPolicy(2);
   const alert = await sendAlert(admin, 'Evacuate the north stairwell');
   await confirmReached(silent, alert);
-  await acknowledge(prompt, alert);
-  await server.restart(() => skip(120));
-  await settle();
-  await server.restart(() => skip(3600));
-  await settle();
+  await acknowledge(acknowledger, alert);
+  await server.restart(() => advanceEscalation(server, 120));
+  await waitForDueJobs();
+  await server.restart(() => advanceEscalation(server, 3600));
+  await waitForDueJobs();
 
-  const [mail, ...more] = noticesTo(silent.identifier);
+  const [mail, ...more] = listNoticesTo(silent.identifier);
   expect(more).toEqual([]);
   expect(mail).toMatchObject({
     channel: 'mail',
@@ -70,32 +62,32 @@ test("a silent recipient's mail arrives over SMTP, once, with a server restart i
   });
   expect(mail?.text).toContain(server.url);
   expect(mail?.text).not.toMatch(/stairwell|Admin/);
-  expect(noticesTo(prompt.identifier)).toEqual([]);
+  expect(listNoticesTo(acknowledger.identifier)).toEqual([]);
   expect((await rosterOf(admin, alert)).roster[0]?.textedAt).not.toBeNull();
 });
 
 test("two instances repeat and text once, at the policy's times and with the content that it allows", async () => {
   const second = await startServer({}, { beside: server });
-  const [admin, ...members] = await orgWith(3, {
+  const [admin, ...members] = await createOrgWithPolicy(3, {
     realertAfterSec: 1,
     textAfterSec: 1,
     textAlertContent: true,
   });
   const alert = await sendAlert(admin, 'Bridge closed');
-  await expect.poll(() => repeatsOf(alert)).not.toEqual([]);
-  await settle();
+  await expect.poll(() => listRepeats(alert)).not.toEqual([]);
+  await waitForDueJobs();
   await second.stop();
 
-  expect(await repeatsOf(alert)).toHaveLength(1);
+  expect(await listRepeats(alert)).toHaveLength(1);
   for (const { identifier } of members) {
-    expect(noticesTo(identifier)).toMatchObject([
+    expect(listNoticesTo(identifier)).toMatchObject([
       { text: expect.stringContaining('from CMD Admin: Bridge closed') },
     ]);
   }
 });
 
 test('someone whom it has not reached is texted after 15 seconds, on their number, and not again', async () => {
-  const [admin, away, reached] = await orgWith(2);
+  const [admin, away, reached] = await createOrgWithPolicy(2);
   const phone = '+13125550142';
   await away.call('requestPhoneCode', { body: { phone } });
   await away.call('setPhone', {
@@ -103,27 +95,27 @@ test('someone whom it has not reached is texted after 15 seconds, on their numbe
   });
   const alert = await sendAlert(admin, 'Tornado');
   await confirmReached(reached, alert);
-  const counts = () =>
+  const countNotices = () =>
     [phone, away.identifier, reached.identifier].map(
-      to => noticesTo(to).length,
+      to => listNoticesTo(to).length,
     );
 
-  await skip(15);
-  await settle();
-  expect(counts()).toEqual([1, 0, 0]);
-  expect(await repeatsOf(alert)).toEqual([]);
+  await advanceEscalation(server, 15);
+  await waitForDueJobs();
+  expect(countNotices()).toEqual([1, 0, 0]);
+  expect(await listRepeats(alert)).toEqual([]);
 
-  await skip(105);
-  await settle();
-  expect(counts()).toEqual([1, 0, 1]);
+  await advanceEscalation(server, 105);
+  await waitForDueJobs();
+  expect(countNotices()).toEqual([1, 0, 1]);
 });
 
 test('a mayday is texted when the gateway is back, and an alert that ended meanwhile is not', async () => {
-  const [admin, member] = await orgWith(1);
+  const [admin, member] = await createOrgWithPolicy(1);
   const alert = await sendAlert(admin, 'Stand by');
   await raiseMayday(member);
   server.inbox.refuse(true);
-  await skip(15);
+  await advanceEscalation(server, 15);
   const awaitingRetry = () =>
     server.database.query(
       "select 1 from alert_texts where attempts > 0 and due_at < now() + interval '1 minute'",
@@ -132,7 +124,7 @@ test('a mayday is texted when the gateway is back, and an alert that ended meanw
   await endAlert(admin, alert);
   server.inbox.refuse(false);
 
-  await settle();
-  expect(noticesTo(admin.identifier)).toHaveLength(1);
-  expect(noticesTo(member.identifier)).toEqual([]);
+  await waitForDueJobs();
+  expect(listNoticesTo(admin.identifier)).toHaveLength(1);
+  expect(listNoticesTo(member.identifier)).toEqual([]);
 });

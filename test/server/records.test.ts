@@ -1,19 +1,21 @@
 import { AuditEntry, type RequestOf, type Routes } from '@turnout/contract';
-import { parse } from 'csv-parse/sync';
 import { strFromU8, unzipSync } from 'fflate';
 import { rm } from 'node:fs/promises';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { parseCsv, startRollCall } from '../support/alerts';
 import { createOrg, type Person } from '../support/api';
 import {
   acknowledge,
   endAlert,
   openGroup,
   raiseMayday,
+  removeMember,
   send,
   sendAlert,
   upload,
 } from '../support/comms';
 import { startServer, type TestServer } from '../support/server';
+import { setDuty } from '../support/units';
 
 let server: TestServer;
 let admin: Person, ann: Person;
@@ -28,18 +30,16 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const trail = async (query: RequestOf<Routes['listAudit']>['query'] = {}) =>
-  (await admin.call('listAudit', { query })).entries;
+const fetchTrail = async (
+  query: RequestOf<Routes['listAudit']>['query'] = {},
+) => (await admin.call('listAudit', { query })).entries;
 
-const download = async (path: string) =>
+const downloadExport = async (path: string) =>
   Buffer.from(await (await admin.fetch(`/exports/${path}`)).arrayBuffer());
-
-const rowsOf = (csv: Uint8Array) =>
-  parse<Record<string, string>>(Buffer.from(csv), { bom: true, columns: true });
 
 describe('the audit trail', () => {
   test('holds alerts and maydays, with names as they were', async () => {
-    const entries = AuditEntry.array().parse(await trail({ limit: 5 }));
+    const entries = AuditEntry.array().parse(await fetchTrail({ limit: 5 }));
     expect(entries.reverse()).toMatchObject([
       {
         action: 'alert_sent',
@@ -53,22 +53,51 @@ describe('the audit trail', () => {
     ]);
   });
 
+  test('holds invites, joins, duty, roll calls, policy, roles and removals in order', async () => {
+    const { admin: owner, members } = await createOrg(server, { members: 1 });
+    const member = members[0]!;
+    await setDuty(member, true);
+    await acknowledge(member, await startRollCall(owner), 'ok');
+    await owner.call('updatePolicy', { body: { guestsSeeMap: true } });
+    await owner.call('updateMember', {
+      params: { userId: member.userId },
+      body: { role: 'admin' },
+    });
+    await removeMember(owner, member);
+
+    const { entries } = await owner.call('listAudit');
+    expect(entries.map(({ action }) => action).reverse()).toEqual([
+      'org_created',
+      'invite_created',
+      'member_joined',
+      'duty_started',
+      'roll_call_started',
+      'roll_call_answered',
+      'policy_changed',
+      'role_changed',
+      'duty_ended',
+      'member_removed',
+    ]);
+  });
+
   test('is filtered by category, person and time, and paged', async () => {
-    const all = await trail();
+    const all = await fetchTrail();
     const { userId } = ann;
     const ofAnn = all.filter(({ actorId, subjectId }) =>
       [actorId, subjectId].includes(userId),
     );
     const { at } = all[3]!;
-    expect(await trail({ category: 'mayday' })).toEqual(all.slice(0, 2));
-    expect(await trail({ userId })).toEqual(ofAnn);
-    expect(await trail({ userId, before: ofAnn[0]!.id, limit: 2 })).toEqual(
-      ofAnn.slice(1, 3),
-    );
-    expect(await trail({ from: at })).toEqual(
+    expect(await fetchTrail({ category: 'mayday' })).toEqual(all.slice(0, 2));
+    expect(await fetchTrail({ userId })).toEqual(ofAnn);
+    expect(
+      await fetchTrail({ userId, before: ofAnn[0]!.id, limit: 2 }),
+    ).toEqual(ofAnn.slice(1, 3));
+    expect(await fetchTrail({ from: at })).toEqual(
       all.filter(entry => entry.at >= at),
     );
-    expect(await trail({ to: at })).toEqual(all.filter(entry => entry.at < at));
+    expect(await fetchTrail({ to: at })).toEqual(
+      all.filter(entry => entry.at < at),
+    );
   });
 
   test.each([
@@ -84,8 +113,8 @@ describe('the audit trail', () => {
 
 describe('an export', () => {
   test('of the trail holds all of it, oldest first, ending with itself', async () => {
-    const rows = rowsOf(await download('audit'));
-    const entries = (await trail()).reverse();
+    const rows = parseCsv(await downloadExport('audit'));
+    const entries = (await fetchTrail()).reverse();
     expect(rows.map(row => Number(row.Entry))).toEqual(
       entries.map(({ id }) => id),
     );
@@ -95,7 +124,7 @@ describe('an export', () => {
   test('of a roster says who acknowledged, and when', async () => {
     const alert = await sendAlert(admin, 'Shelter');
     const { ackAt } = await acknowledge(ann, alert);
-    expect(rowsOf(await download(`alerts/${alert.id}`))).toMatchObject([
+    expect(parseCsv(await downloadExport(`alerts/${alert.id}`))).toMatchObject([
       {
         Name: "'=José",
         State: 'acknowledged',
@@ -103,7 +132,7 @@ describe('an export', () => {
         Alert: 'Shelter',
       },
     ]);
-    expect((await trail())[0]?.detail).toEqual({
+    expect((await fetchTrail())[0]?.detail).toEqual({
       what: 'roster',
       alertId: alert.id,
     });
@@ -120,8 +149,8 @@ describe('an export', () => {
       kind: 'pin',
       pin: { lat: 41.9, lng: -87.6 },
     });
-    const csv = await download(`conversations/${group.id}`);
-    const rows = rowsOf(csv);
+    const csv = await downloadExport(`conversations/${group.id}`);
+    const rows = parseCsv(csv);
 
     expect(csv.toString('hex', 0, 3)).toBe('efbbbf');
     expect(rows.map(row => row.Text)).toEqual([
@@ -144,8 +173,8 @@ describe('an export', () => {
     const [from, to] = [101, 1301].map(second =>
       new Date(second * 1000).toISOString(),
     );
-    const rows = rowsOf(
-      await download(`conversations/${group.id}?from=${from}&to=${to}`),
+    const rows = parseCsv(
+      await downloadExport(`conversations/${group.id}?from=${from}&to=${to}`),
     );
     expect(rows.map(row => Number(row.Text))).toEqual(
       Array.from({ length: 1200 }, (_, index) => 101 + index),
@@ -174,9 +203,11 @@ describe('an export', () => {
     await rm(`${server.env.MEDIA_DIR}/${lostId.slice(0, 2)}/${lostId}`);
 
     const zip = unzipSync(
-      await download(`conversations/${group.id}?format=zip`),
+      await downloadExport(`conversations/${group.id}?format=zip`),
     );
-    const paths = rowsOf(zip['messages.csv']!).map(row => row['File in ZIP']!);
+    const paths = parseCsv(zip['messages.csv']!).map(
+      row => row['File in ZIP']!,
+    );
     expect(strFromU8(zip['missing-attachments.txt']!).trim()).toBe(paths.pop());
     expect(paths.map(path => strFromU8(zip[path]!))).toEqual(
       names.map((_, index) => `file ${index}`),
