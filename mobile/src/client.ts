@@ -10,6 +10,7 @@ import { Location } from './services/duty/location';
 import { Tracking } from './services/duty/tracking';
 import { Media } from './services/media';
 import { Messages } from './services/messages';
+import { HelpNotifier } from './services/notifications/helpNotifier';
 import { MessageNotifier } from './services/notifications/messageNotifier';
 import { ReadinessMonitor } from './services/notifications/readiness';
 import { Ringer } from './services/notifications/ringer';
@@ -65,6 +66,7 @@ export function createClient(device: Device) {
     dispatcher,
     new Tracking(context, connection, location, duty),
     new MessageNotifier(context, connection),
+    new HelpNotifier(context),
     ...Object.values(services),
   ]);
 
