@@ -33,6 +33,8 @@ const keptMessages = 50;
 const closedAlertKeptMs = 24 * 3600_000;
 const waitMs = { drafts: 300, cache: 2000, positions: 10_000 };
 
+const countKeys = (table: object) => Object.keys(table).length;
+
 /** Keeps the stores on the device, so that the app opens with no network. The outbox stores itself. */
 export class Persistence implements Runner {
   private readonly timers = {
@@ -83,6 +85,8 @@ export class Persistence implements Runner {
         this.timers[part].set(waitMs[part], () => this.save(part));
       }
     };
+    const saveCacheNow = () =>
+      this.timers.cache.set(0, () => this.save('cache'));
     return [
       stores.session.subscribe(session => {
         vault.write('session', pick(session, sessionFields)).catch(noop);
@@ -96,11 +100,17 @@ export class Persistence implements Runner {
       stores.conversations.subscribe(later('cache')),
       stores.threads.subscribe(later('cache')),
       stores.alerts.subscribe(later('cache')),
-      stores.connection.subscribe((now, before) => {
-        if (before.active && !now.active) {
-          this.flush();
-        }
-      }),
+      // Saved without the debounce: an offline relaunch cannot fetch them again.
+      stores.conversations.subscribe(
+        (now, before) => now.unopened !== before.unopened && saveCacheNow(),
+      ),
+      stores.alerts.subscribe(
+        (now, before) =>
+          countKeys(now.byId) > countKeys(before.byId) && saveCacheNow(),
+      ),
+      stores.connection.subscribe(
+        (now, before) => before.active && !now.active && this.flush(),
+      ),
       () => Object.values(this.timers).forEach(timer => timer.clear()),
     ];
   }
