@@ -1,5 +1,3 @@
-// Polyfills crypto.getRandomValues, which uuid needs and Hermes lacks.
-import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from '../../app.json';
 import { App } from '../App';
