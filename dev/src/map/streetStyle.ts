@@ -1,3 +1,4 @@
+import { mapFont } from '@turnout/web/src/map/font';
 import {
   CenteredTextSymbolizer,
   exp,
@@ -19,7 +20,7 @@ const day = {
   street: '#FFFFFF',
   avenue: '#FFFFFF',
   highway: '#C9D2DF',
-  label: '#64748B',
+  label: '#7C8AA0',
 };
 
 const night: typeof day = {
@@ -30,7 +31,7 @@ const night: typeof day = {
   street: '#232F45',
   avenue: '#2D3B54',
   highway: '#40516E',
-  label: '#8C9BB3',
+  label: '#7686A0',
 };
 
 const streets = ['street', 'street_limited', 'link'];
@@ -73,7 +74,7 @@ export function streetStyle(dark: boolean) {
     filter: ofClass(classes),
     symbolizer: new LineLabelSymbolizer({
       ...lettering,
-      font: '11px system-ui, sans-serif',
+      font: `11px ${mapFont}`,
     }),
   });
 
@@ -95,7 +96,8 @@ export function streetStyle(dark: boolean) {
       filter: (zoom, { props }) => zoom > 13 || props.localrank === 1,
       symbolizer: new CenteredTextSymbolizer({
         ...lettering,
-        font: '600 10px system-ui, sans-serif',
+        font: `500 10px ${mapFont}`,
+        lineHeight: 1.5,
         textTransform: 'uppercase',
       }),
     },

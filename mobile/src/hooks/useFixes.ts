@@ -2,9 +2,16 @@ import { freshnessOf, isTracked, type Fix } from '@turnout/contract';
 import { useMutation } from '@tanstack/react-query';
 import { startTransition, useEffect, useState } from 'react';
 import { showError } from '../components/common';
-import { sightingOf, type MapUnit } from '../utils/units';
+import { getSighting, type MapUnit } from '../utils/units';
 import { useClient, useStoreOf } from './useClient';
+import { useNow } from './useNow';
 import { useDirectory, useOwnId, usePolicy } from './useOrg';
+
+/** The server's time, for the ages of fixes. Ticks rarely while the map is mounted but hidden. */
+export function useMapNow(): number {
+  const isMapShown = useStoreOf('positions', state => state.isMapShown);
+  return useNow(isMapShown ? 2000 : 60_000);
+}
 
 /** Every unit's fix. The more there are, the less often it changes, down to once a second. */
 export function useFixes() {
@@ -31,7 +38,7 @@ export function useFixes() {
 /** Follows one unit's fix, and no other's. */
 export function useSighting({ member, duty }: MapUnit, now: number) {
   const fix = useStoreOf('positions', state => state.fixes.get(member.slot));
-  return sightingOf(duty, fix, usePolicy(), now);
+  return getSighting(duty, fix, usePolicy(), now);
 }
 
 /** Where the user is, by this device or the one that reports for them, unless that is stale. */

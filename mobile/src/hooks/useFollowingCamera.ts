@@ -1,55 +1,79 @@
 import type { Point } from '@turnout/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { boundsAround } from '../utils/bounds';
-import type { PlacedUnit } from '../utils/units';
+import type { PlacedUnit, UnitFilter } from '../utils/units';
 import { useMapCamera } from './useMapCamera';
 import type { Selection } from './useUnitBoard';
 
-interface Scene {
+interface FollowOptions {
   placed: PlacedUnit[];
+  filter: UnitFilter;
   selection: Selection | null;
-  /** Where the selection is, if that is known. */
-  spot: Point | undefined;
-  coveredPx: number;
+  selectionPoint: Point | undefined;
+  /** The size of the map's uncovered area. */
+  visibleWidth: number;
+  visibleHeight: number;
 }
 
-/** Keeps all units in view, or the selection centred, until the user moves the map. */
-export function useFollowingCamera(scene: Scene) {
-  const { placed, selection, spot, coveredPx } = scene;
+export type FollowingCamera = ReturnType<typeof useFollowingCamera>;
+
+/** Fits all units, or keeps the selection centred, until the user moves the map. */
+export function useFollowingCamera({
+  placed,
+  filter,
+  selection,
+  selectionPoint,
+  visibleWidth,
+  visibleHeight,
+}: FollowOptions) {
   const camera = useMapCamera();
-  const subject = useRef<Selection | 'all' | null>(null);
-  const ready = camera.viewport !== null;
+  const mode = useRef<'all' | 'selection' | 'manual'>('all');
+  const isReady = camera.viewport !== null;
 
   function fitAll() {
-    subject.current = 'all';
-    camera.follow(map => map.fit(boundsAround(placed.map(({ fix }) => fix))));
+    mode.current = 'all';
+    camera.ref.current?.fit(boundsAround(placed.map(({ fix }) => fix)));
   }
 
-  const frameSelection = useEffectEvent(() => {
-    if (spot && (subject.current !== selection || camera.isFollowing())) {
-      subject.current = selection;
-      camera.follow(map => map.moveTo(spot, camera.closeZoom));
+  function stopFollowing() {
+    mode.current = 'manual';
+  }
+
+  function moveTo(point: Point, zoom = camera.closeZoom) {
+    stopFollowing();
+    camera.ref.current?.moveTo(point, zoom);
+  }
+
+  const followSelection = useEffectEvent(() => {
+    if (isReady && mode.current === 'selection' && selectionPoint) {
+      camera.ref.current?.moveTo(selectionPoint, camera.closeZoom);
     }
   });
-  const frameUnits = useEffectEvent(() => {
-    const wanted =
-      subject.current === null ||
-      (subject.current === 'all' && camera.isFollowing());
-    if (wanted && placed.length > 0) {
+  const followAll = useEffectEvent(() => {
+    if (isReady && mode.current === 'all' && placed.length > 0) {
       fitAll();
     }
   });
 
   useEffect(() => {
-    if (ready) {
-      frameSelection();
+    if (selection) {
+      mode.current = 'selection';
     }
-  }, [ready, selection, spot?.lat, spot?.lng, coveredPx]);
-  useEffect(() => {
-    if (ready) {
-      frameUnits();
-    }
-  }, [ready, placed.length]);
+  }, [selection]);
+  useEffect(
+    () => followSelection(),
+    [
+      isReady,
+      selection,
+      selectionPoint?.lat,
+      selectionPoint?.lng,
+      visibleHeight,
+    ],
+  );
+  useEffect(
+    () => followAll(),
+    [isReady, placed.length, filter, visibleWidth, visibleHeight],
+  );
 
-  return { ...camera, fitAll };
+  return { ...camera, fitAll, moveTo, stopFollowing };
 }

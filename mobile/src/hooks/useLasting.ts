@@ -1,18 +1,16 @@
 import { useEffect, useState } from 'react';
 
-const briefMs = 1000;
-
-/** True once a condition has held for a moment, so that a quick round trip flashes no warning. */
-export function useLasting(condition: boolean): boolean {
+/** True once `condition` has held for `delayMs`, so that a quick round trip flashes no warning. */
+export function useLasting(condition: boolean, delayMs = 1000): boolean {
   const [lasted, setLasted] = useState(false);
   useEffect(() => {
     const timer = condition
-      ? setTimeout(() => setLasted(true), briefMs)
+      ? setTimeout(() => setLasted(true), delayMs)
       : undefined;
     return () => {
       clearTimeout(timer);
       setLasted(false);
     };
-  }, [condition]);
+  }, [condition, delayMs]);
   return condition && lasted;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { metresBetween } from '../utils/distance';
-import { nearestFirst, placeUnits, type MapUnit } from '../utils/units';
+import { placeUnits, sortByDistance, type MapUnit } from '../utils/units';
 import { useClient, useStoreOf } from './useClient';
 import { useOwnFix } from './useFixes';
 import { useNow } from './useNow';
@@ -33,7 +33,7 @@ export function useNearestFirst(shown: MapUnit[], all: MapUnit[]): MapUnit[] {
   useEffect(() => measure(), [located, round, fixCount]);
 
   return useMemo(
-    () => (metresTo ? nearestFirst(shown, metresTo) : shown),
+    () => (metresTo ? sortByDistance(shown, metresTo) : shown),
     [shown, metresTo],
   );
 }

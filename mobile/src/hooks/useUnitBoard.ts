@@ -1,15 +1,17 @@
 import type { Pin } from '@turnout/contract';
-import {
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common';
-import { filterUnits, noFilter, unitsOf } from '../utils/units';
+import { sortByName } from '../utils/search';
+import {
+  buildUnits,
+  getCallsign,
+  noFilter,
+  searchUnits,
+  type UnitFilter,
+} from '../utils/units';
 import { useStoreOf } from './useClient';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useAgencies, useDuties, useMembers, useOrgLoaded } from './useOrg';
 
 /** What the map is centred on. Each new object centres it again. */
@@ -26,47 +28,65 @@ export function useUnitBoard() {
   const agencies = useAgencies();
   const loaded = useOrgLoaded();
   const live = useStoreOf('connection', state => state.phase === 'live');
-  const [chosenFilter, setFilter] = useState(noFilter);
+  const [filter, setFilter] = useState(noFilter);
   const [selection, select] = useState<Selection | null>(null);
 
+  const sortedMembers = useMemo(
+    () => sortByName(Object.values(members), getCallsign),
+    [members],
+  );
   const units = useMemo(
-    () => unitsOf(duties, members, agencies),
-    [duties, members, agencies],
+    () => buildUnits(sortedMembers, duties, agencies),
+    [sortedMembers, duties, agencies],
   );
   // A deleted agency has no chip left to turn off.
-  const filter = useMemo(
-    () => ({
-      ...chosenFilter,
-      agencyIds: chosenFilter.agencyIds.filter(id => id in agencies),
-    }),
-    [chosenFilter, agencies],
+  const agencyIds = useMemo(
+    () => filter.agencyIds.filter(id => id in agencies),
+    [filter.agencyIds, agencies],
   );
-  const applied = useDeferredValue(filter);
-  const shown = useMemo(() => filterUnits(units, applied), [units, applied]);
+  const debouncedQuery = useDebouncedValue(filter.query);
+  const query = filter.query === '' ? '' : debouncedQuery;
+  const appliedFilter = useMemo(
+    () => ({ query, agencyIds, statuses: filter.statuses }),
+    [query, agencyIds, filter.statuses],
+  );
+  const { shown, typedPoint } = useMemo(
+    () => searchUnits(units, appliedFilter),
+    [units, appliedFilter],
+  );
   const selected = units.find(unit => unit.id === selection?.userId);
 
-  const gone = loaded && live && !!selection?.userId && !selected;
-  const explainGone = useEffectEvent(() => {
+  const isSelectionMissing = loaded && live && !!selection?.userId && !selected;
+  const clearMissingSelection = useEffectEvent(() => {
     const member = members[selection?.userId ?? ''];
-    const callsign = member?.callsign || member?.displayName;
     showToast(
-      callsign ? t('map.card.left', { callsign }) : t('map.card.notOnDuty'),
+      member
+        ? t('map.card.left', { callsign: getCallsign(member) })
+        : t('map.card.notOnDuty'),
       'neutral',
     );
     select(null);
   });
   useEffect(() => {
-    if (gone) {
-      explainGone();
+    if (isSelectionMissing) {
+      clearMissingSelection();
     }
-  }, [gone]);
+  }, [isSelectionMissing]);
 
   return {
     loaded,
     units,
     shown,
-    filter,
-    setFilter,
+    typedPoint,
+    filter: { ...filter, agencyIds },
+    /** The filter that `shown` reflects. It lags `filter` while the user types. */
+    appliedFilter,
+    hasChipFilter: agencyIds.length + filter.statuses.length > 0,
+    /** Also clears the selection, whose card would cover the results. */
+    updateFilter(changes: Partial<UnitFilter>) {
+      select(null);
+      setFilter(current => ({ ...current, ...changes }));
+    },
     selection,
     selected,
     select,

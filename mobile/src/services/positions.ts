@@ -27,7 +27,7 @@ const coarse = ({ south, west, north, east }: Bounds): Bounds => ({
 
 /** Other units' fixes, which arrive only while a map is in front of the user. */
 export class Positions implements Runner {
-  private maps = 0;
+  private mapCount = 0;
   private watchId = 0;
   private watched: Watch | null = null;
   private focused: Focus = { selectedSlot: null, bounds: null };
@@ -56,10 +56,10 @@ export class Positions implements Runner {
 
   /** Says that a map of the active organization is on screen. Returns what undoes that. */
   show() {
-    this.maps++;
+    this.mapCount++;
     this.update();
     return () => {
-      this.maps--;
+      this.mapCount--;
       this.update();
     };
   }
@@ -77,7 +77,7 @@ export class Positions implements Runner {
     return directory.getState().byOrg[session.getState().activeOrgId ?? ''];
   }
 
-  private update(afresh = false) {
+  private update(restartWatch = false) {
     const { positions, connection } = this.context.stores;
     const { directory } = this;
     const me = directory?.members[ownId(this.context)];
@@ -87,12 +87,17 @@ export class Positions implements Runner {
       positions.setState({ orgId, fixes: new Map() });
     }
 
-    const wanted = this.maps > 0 && connection.getState().active && orgId;
-    if (wanted && (afresh || wanted !== this.watched?.orgId)) {
+    const isMapShown = this.mapCount > 0;
+    if (positions.getState().isMapShown !== isMapShown) {
+      positions.setState({ isMapShown });
+    }
+
+    const watchOrgId = isMapShown && connection.getState().active && orgId;
+    if (watchOrgId && (restartWatch || watchOrgId !== this.watched?.orgId)) {
       this.watchId = (this.watchId + 1) % 128;
     }
-    const watch = wanted
-      ? { ...this.focused, orgId: wanted, watchId: this.watchId }
+    const watch = watchOrgId
+      ? { ...this.focused, orgId: watchOrgId, watchId: this.watchId }
       : null;
     if (!isEqual(watch, this.watched)) {
       this.watched = watch;

@@ -1,5 +1,5 @@
 import { isWithin, type Bounds, type Point } from '@turnout/contract';
-import { clamp, partition } from 'es-toolkit';
+import { clamp, meanBy, partition } from 'es-toolkit';
 import Supercluster from 'supercluster';
 import { withMargin } from './bounds';
 import { metresBetween } from './distance';
@@ -13,91 +13,100 @@ export interface Cluster extends Point {
 /** Phones turn each marker into a bitmap, and slow down past about this many. */
 export const markerBudget = 200;
 
-const radiusPx = 52;
+const radiusPx = 56;
+const clusterDiameterPx = 42;
 const overlapPx = 20;
 const spreadPx = 110;
-const deepestZoom = 18;
+const maxZoom = 18;
 
 export const metresPerPx = ({ lat }: Point, zoom: number) =>
   (156_543 * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
 
-function gather(
-  units: PlacedUnit[],
+const createCluster = (members: PlacedUnit[]): Cluster => ({
+  lat: meanBy(members, ({ fix }) => fix.lat),
+  lng: meanBy(members, ({ fix }) => fix.lng),
+  members,
+});
+
+/** Merges clusters that are within `radius` pixels at `zoom`, and returns those in the bounds. */
+function mergeClusters(
+  clusters: Cluster[],
   { west, south, east, north }: Bounds,
   zoom: number,
   radius: number,
 ): Cluster[] {
   // Units move all the time, so an index of only the zoom on screen is the cheapest.
   const level = Math.round(zoom);
-  const index = new Supercluster<PlacedUnit>({
+  const index = new Supercluster<Cluster>({
     minZoom: level,
     maxZoom: level,
     extent: 256 * 2 ** (zoom - level),
     radius,
   }).load(
-    units.map(unit => ({
+    clusters.map(cluster => ({
       type: 'Feature',
-      properties: unit,
-      geometry: { type: 'Point', coordinates: [unit.fix.lng, unit.fix.lat] },
+      properties: cluster,
+      geometry: { type: 'Point', coordinates: [cluster.lng, cluster.lat] },
     })),
   );
   return index
     .getClusters([west, south, east, north], level)
-    .map(({ properties, geometry }) => {
+    .map(({ properties }) => {
       if (!('cluster' in properties)) {
-        return alone(properties);
+        return properties;
       }
-      const [lng = 0, lat = 0] = geometry.coordinates;
       const leaves = index.getLeaves(properties.cluster_id, Infinity);
-      return { lat, lng, members: leaves.map(leaf => leaf.properties) };
+      return createCluster(leaves.flatMap(leaf => leaf.properties.members));
     });
 }
 
-const alone = (unit: PlacedUnit): Cluster => ({
-  lat: unit.fix.lat,
-  lng: unit.fix.lng,
-  members: [unit],
-});
-
-/** The markers in and around a view. A mayday and the selected unit always have their own. */
+/** The markers in and around a viewport. Maydays and the units in `unclusteredIds` always have their own. */
 export function clusterUnits(
   units: PlacedUnit[],
-  view: { bounds: Bounds; zoom: number },
-  selectedId?: string,
+  { bounds, zoom }: { bounds: Bounds; zoom: number },
+  unclusteredIds: (string | undefined)[] = [],
 ): Cluster[] {
-  const area = withMargin(view.bounds, 0.2);
-  const [singled, others] = partition(
+  const area = withMargin(bounds, 0.2);
+  const [unclustered, others] = partition(
     units,
-    ({ unit }) => unit.id === selectedId || unit.duty.maydayId !== null,
+    ({ unit }) =>
+      unit.duty.maydayId !== null || unclusteredIds.includes(unit.id),
   );
-  const own = singled
-    .filter(({ unit, fix }) => unit.id === selectedId || isWithin(fix, area))
-    .map(alone);
-  const room = Math.max(markerBudget - own.length, markerBudget / 2);
-  for (let radius = radiusPx; ; radius *= 1.5) {
-    const clusters = gather(others, area, view.zoom, radius);
-    if (clusters.length <= room) {
-      return [...clusters, ...own];
-    }
-  }
+  const standalone = unclustered
+    .filter(({ fix }) => isWithin(fix, area))
+    .map(unit => createCluster([unit]));
+  const budget = Math.max(markerBudget - standalone.length, markerBudget / 2);
+
+  const singles = others.map(unit => createCluster([unit]));
+  let clusters = mergeClusters(singles, area, zoom, radiusPx);
+  // A merge moves markers to their centroids, where they can overlap again.
+  let radius = clusterDiameterPx;
+  do {
+    clusters = mergeClusters(clusters, area, zoom, radius);
+    radius *= 1.25;
+  } while (clusters.length > budget);
+  return [...clusters, ...standalone];
 }
 
-/** The zoom at which a cluster comes apart, or null if its units are at one spot. */
-export function zoomToPart(cluster: Cluster, zoom: number): number | null {
-  const reachM = cluster.members.reduce(
-    (most, { fix }) => Math.max(most, metresBetween(cluster, fix)),
+/** The zoom at which a cluster splits, or null if its units are too close to split. */
+export function getExpansionZoom(
+  cluster: Cluster,
+  zoom: number,
+): number | null {
+  const radiusM = cluster.members.reduce(
+    (max, { fix }) => Math.max(max, metresBetween(cluster, fix)),
     0,
   );
-  const atOneSpot = 2 * reachM <= radiusPx * metresPerPx(cluster, deepestZoom);
-  if (atOneSpot || zoom >= deepestZoom) {
+  const isInseparable = 2 * radiusM <= radiusPx * metresPerPx(cluster, maxZoom);
+  if (isInseparable || zoom >= maxZoom) {
     return null;
   }
-  const fitting = Math.log2((spreadPx * metresPerPx(cluster, 0)) / reachM);
-  return clamp(Math.floor(fitting), Math.floor(zoom) + 1, deepestZoom);
+  const fitZoom = Math.log2((spreadPx * metresPerPx(cluster, 0)) / radiusM);
+  return clamp(Math.floor(fitZoom), Math.floor(zoom) + 1, maxZoom);
 }
 
 /** The units whose markers would lie on top of one at this point. */
-export function unitsAt(units: PlacedUnit[], point: Point, zoom: number) {
-  const reachM = overlapPx * metresPerPx(point, zoom);
-  return units.filter(({ fix }) => metresBetween(point, fix) <= reachM);
+export function findUnitsAt(units: PlacedUnit[], point: Point, zoom: number) {
+  const radiusM = overlapPx * metresPerPx(point, zoom);
+  return units.filter(({ fix }) => metresBetween(point, fix) <= radiusM);
 }

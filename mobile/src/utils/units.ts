@@ -9,8 +9,10 @@ import {
   type OrgPolicy,
   type UnitStatus,
 } from '@turnout/contract';
+import { partition } from 'es-toolkit';
 import { i18n } from '../i18n';
 import { searchMatcher } from './search';
+import { readCoordinates, type TypedPoint } from './typedCoordinates';
 
 /** Someone on duty, or with an open mayday. */
 export interface MapUnit {
@@ -44,32 +46,32 @@ export interface UnitFilter {
 
 export const noFilter: UnitFilter = { query: '', agencyIds: [], statuses: [] };
 
-const collator = new Intl.Collator(undefined, { numeric: true });
-
-const byMayday = (a: MapUnit, b: MapUnit) =>
+const compareByMayday = (a: MapUnit, b: MapUnit) =>
   Number(!a.duty.maydayId) - Number(!b.duty.maydayId);
 
-/** Maydays first, then by callsign. */
-export function unitsOf(
+export const getCallsign = (member: Member): string =>
+  member.callsign || member.displayName || i18n.t('names.unnamed');
+
+/** Maydays first, then in the order of `members`. */
+export function buildUnits(
+  members: Member[],
   duties: Record<string, DutyState>,
-  members: Record<string, Member>,
   agencies: Record<string, Agency>,
 ): MapUnit[] {
-  return Object.values(duties)
-    .flatMap(duty => {
-      const member = members[duty.userId];
-      if (member?.status !== 'active' || !(duty.onDuty || duty.maydayId)) {
+  return members
+    .flatMap(member => {
+      const duty = duties[member.userId];
+      if (member.status !== 'active' || !(duty?.onDuty || duty?.maydayId)) {
         return [];
       }
-      const callsign =
-        member.callsign || member.displayName || i18n.t('names.unnamed');
+      const callsign = getCallsign(member);
       const agency = agencies[member.agencyId ?? ''];
-      return { id: duty.userId, callsign, member, duty, agency };
+      return { id: member.userId, callsign, member, duty, agency };
     })
-    .sort((a, b) => byMayday(a, b) || collator.compare(a.callsign, b.callsign));
+    .sort(compareByMayday);
 }
 
-export function sightingOf(
+export function getSighting(
   duty: DutyState,
   fix: Fix | undefined,
   policy: OrgPolicy,
@@ -90,7 +92,7 @@ export function placeUnits(
 ): PlacedUnit[] {
   const placed: PlacedUnit[] = [];
   for (const unit of units) {
-    const seen = sightingOf(
+    const seen = getSighting(
       unit.duty,
       fixes.get(unit.member.slot),
       policy,
@@ -104,28 +106,49 @@ export function placeUnits(
   return placed;
 }
 
-/** No filter hides a mayday. */
-export function filterUnits(
-  units: MapUnit[],
-  { query, agencyIds, statuses }: UnitFilter,
-): MapUnit[] {
+/** The units whose callsign or name matches `query`. */
+export function matchUnits(units: MapUnit[], query: string): MapUnit[] {
   const matches = searchMatcher(query);
-  return units.filter(
-    ({ member, duty }) =>
-      duty.maydayId ||
-      ((agencyIds.length === 0 || agencyIds.includes(member.agencyId ?? '')) &&
-        (statuses.length === 0 || statuses.includes(duty.status)) &&
-        matches(member.callsign, member.displayName)),
+  return units.filter(({ member }) =>
+    matches(member.callsign, member.displayName),
   );
 }
 
+/** No filter hides a mayday. */
+function filterUnits(
+  units: MapUnit[],
+  { query, agencyIds, statuses }: UnitFilter,
+): MapUnit[] {
+  const [maydays, others] = partition(units, ({ duty }) => !!duty.maydayId);
+  const candidates = others.filter(
+    ({ member, duty }) =>
+      (agencyIds.length === 0 || agencyIds.includes(member.agencyId ?? '')) &&
+      (statuses.length === 0 || statuses.includes(duty.status)),
+  );
+  return [...maydays, ...matchUnits(candidates, query)];
+}
+
+/**
+ * Applies `filter`. A query that parses as coordinates yields `typedPoint` and hides no unit,
+ * unless it also matches one: a callsign such as "1ADM12" parses as a grid reference.
+ */
+export function searchUnits(
+  units: MapUnit[],
+  filter: UnitFilter,
+): { shown: MapUnit[]; typedPoint: TypedPoint | null } {
+  const typedPoint = readCoordinates(filter.query);
+  return typedPoint && matchUnits(units, filter.query).length === 0
+    ? { shown: filterUnits(units, { ...filter, query: '' }), typedPoint }
+    : { shown: filterUnits(units, filter), typedPoint: null };
+}
+
 /** Maydays stay first. Units with no distance come last, in the order given. */
-export function nearestFirst(
+export function sortByDistance(
   units: MapUnit[],
   metresTo: ReadonlyMap<string, number>,
 ): MapUnit[] {
   return units
     .map(unit => ({ unit, metres: metresTo.get(unit.id) ?? Number.MAX_VALUE }))
-    .sort((a, b) => byMayday(a.unit, b.unit) || a.metres - b.metres)
+    .sort((a, b) => compareByMayday(a.unit, b.unit) || a.metres - b.metres)
     .map(({ unit }) => unit);
 }

@@ -1,6 +1,7 @@
 import { useTheme, type Palette } from '@turnout/mobile/src/theme';
 import { range, round } from 'es-toolkit';
 import { CRS, GridLayer, latLng, point, type Coords } from 'leaflet';
+import { mapFont } from './font';
 import { useLayer } from './useLayer';
 
 const tilePx = 256;
@@ -20,7 +21,7 @@ function drawGrid(pen: CanvasRenderingContext2D, tile: Coords, look: Palette) {
   const first = CRS.EPSG3857.pointToLatLng(corner, tile.z);
   const last = CRS.EPSG3857.pointToLatLng(corner.add([tilePx, tilePx]), tile.z);
 
-  pen.font = '10px system-ui, sans-serif';
+  pen.font = `10px ${mapFont}`;
   for (const lat of linesBetween(last.lat, first.lat)) {
     for (const lng of linesBetween(first.lng, last.lng)) {
       const { x, y } = CRS.EPSG3857.latLngToPoint(latLng(lat, lng), tile.z)

@@ -6,6 +6,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useRef,
   useState,
   type CSSProperties,
   type PropsWithChildren,
@@ -18,7 +19,8 @@ import {
   useMap,
 } from 'react-leaflet';
 import type { LeafletMouseEvent } from 'leaflet';
-import { fit, moveTo, nearestCopy, viewportOf } from './camera';
+import { fit, moveTo, nearestCopy, syncSize, viewportOf } from './camera';
+import { mapFont } from './font';
 import './map.css';
 import { Marker } from './Marker';
 
@@ -35,6 +37,7 @@ export function LeafletMap({
     '--covered-top': `${props.padding.top}px`,
     '--covered-bottom': `${props.padding.bottom}px`,
     '--ground': props.dark ? colors.page : colors.inset,
+    '--font': mapFont,
     '--card': colors.card,
     '--muted': colors.muted,
   } as CSSProperties;
@@ -51,6 +54,7 @@ export function LeafletMap({
         zoom={1}
         minZoom={1}
         maxZoom={maxZoom}
+        zoomSnap={0.25}
         zoomControl={false}
         attributionControl={false}
         trackResize={false}
@@ -60,6 +64,7 @@ export function LeafletMap({
         <AttributionControl prefix={false} position="bottomleft" />
         <ScaleControl
           key={unit}
+          maxWidth={80}
           metric={unit === 'metric'}
           imperial={unit === 'imperial'}
         />
@@ -75,40 +80,54 @@ function Contents({
   circle,
   padding,
   onViewport,
+  onUserMove,
   onMarkerPress,
   onPress,
 }: MapViewProps) {
   const map = useMap();
   const [centreLng, setCentreLng] = useState(0);
 
+  // Leaflet fires `movestart` synchronously for programmatic moves too.
+  const isProgrammaticMove = useRef(false);
+  function runMove(move: () => void) {
+    isProgrammaticMove.current = true;
+    syncSize(map);
+    move();
+    isProgrammaticMove.current = false;
+  }
+
   useImperativeHandle(ref, () => ({
-    moveTo: (point, zoom) => moveTo(map, padding, point, zoom),
-    fit: bounds => fit(map, padding, bounds),
+    moveTo: (point, zoom) => runMove(() => moveTo(map, padding, point, zoom)),
+    fit: bounds => runMove(() => fit(map, padding, bounds)),
   }));
 
-  const start = useEffectEvent(() => fit(map, padding, initialBounds, false));
-  const moved = useEffectEvent(() => {
+  const fitInitialBounds = useEffectEvent(() =>
+    runMove(() => fit(map, padding, initialBounds, false)),
+  );
+  const handleMoveStart = useEffectEvent(() => {
+    if (!isProgrammaticMove.current) {
+      onUserMove?.();
+    }
+  });
+  const handleMoveEnd = useEffectEvent(() => {
     setCentreLng(map.getCenter().lng);
     onViewport(viewportOf(map, padding));
   });
-  const pressed = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
+  const handleClick = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
     const { lat, lng } = latlng.wrap();
     onPress?.({ lat, lng });
   });
 
   useEffect(() => {
     const handlers = {
-      moveend: () => moved(),
-      click: (event: LeafletMouseEvent) => pressed(event),
+      movestart: () => handleMoveStart(),
+      moveend: () => handleMoveEnd(),
+      click: (event: LeafletMouseEvent) => handleClick(event),
     };
-    const container = map.getContainer();
-    // A map in a hidden tab has no size, and keeps its view for when it returns.
-    const observer = new ResizeObserver(
-      () => container.clientHeight > 0 && map.invalidateSize(),
-    );
-    observer.observe(container);
+    const observer = new ResizeObserver(() => syncSize(map));
+    observer.observe(map.getContainer());
     map.on(handlers);
-    start();
+    fitInitialBounds();
     return () => {
       observer.disconnect();
       map.off(handlers);

@@ -9,6 +9,8 @@ import { latLngBounds, point as pixels, type LatLng, type Map } from 'leaflet';
 type Padding = MapViewProps['padding'];
 
 const fitMargin = 40;
+/** Leaves room for a marker's tag above the credit line. */
+const verticalFitMargin = 56;
 const flightSec = 0.5;
 
 /** Leaflet repeats the world sideways, but draws a marker in only one copy of it. */
@@ -17,6 +19,13 @@ export const nearestCopy = (lng: number, toLng: number) =>
 
 /** From the middle of the map to the middle of its uncovered part. */
 const offsetOf = ({ top, bottom }: Padding) => pixels(0, (top - bottom) / 2);
+
+/** Updates Leaflet's cached size. A hidden map has no size, and keeps the last one. */
+export function syncSize(map: Map) {
+  if (map.getContainer().clientHeight > 0) {
+    map.invalidateSize();
+  }
+}
 
 export function viewportOf(map: Map, padding: Padding): MapViewport {
   const seen = map.getBounds();
@@ -67,7 +76,7 @@ export function fit(
     [bounds.south, bounds.west],
     [bounds.north, bounds.west + widthOf(bounds)],
   );
-  const covered = padding.top + padding.bottom + 2 * fitMargin;
+  const covered = padding.top + padding.bottom + 2 * verticalFitMargin;
   const zoom = map.getBoundsZoom(
     area,
     false,

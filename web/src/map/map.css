@@ -7,7 +7,7 @@
 
 .map .leaflet-container {
   background: var(--ground);
-  font-family: system-ui, sans-serif;
+  font-family: var(--font);
   outline-offset: -2px;
 }
 
@@ -18,23 +18,39 @@
 .map-marker {
   position: absolute;
   display: flex;
+  /* Its transparent corners must not take clicks from the markers beneath. */
+  pointer-events: none;
+}
+
+.map-marker > * {
+  pointer-events: auto;
+}
+
+/* Leaflet raises every svg in its panes. */
+.map .map-marker svg {
+  z-index: auto;
 }
 
 .map .leaflet-bottom {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-end;
+  gap: 2px 6px;
+  right: 76px;
   bottom: calc(var(--covered-bottom) + 6px);
   left: 12px;
 }
 
 .map .leaflet-bottom .leaflet-control {
-  margin: 2px 0 0;
+  margin: 0;
 }
 
 .map .leaflet-container .leaflet-control-attribution,
 .map .leaflet-control-scale-line,
 .map-hint {
-  background: var(--card);
+  background: color-mix(in srgb, var(--card) 85%, transparent);
   color: var(--muted);
-  font-size: 11px;
+  font-size: 10px;
   text-shadow: none;
 }
 
@@ -45,6 +61,7 @@
 .map .leaflet-control-scale-line {
   border-color: var(--muted);
   border-width: 0 1px 1px;
+  padding: 1px 4px;
 }
 
 .map-hint {

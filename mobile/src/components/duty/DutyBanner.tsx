@@ -4,6 +4,7 @@ import { useDutyControls } from '../../hooks/useDutyControls';
 import { canLocate } from '../../stores/locationStore';
 import { Banner } from '../common';
 import { DutySheet } from './DutySheet';
+import { NoSignalBanner } from './NoSignalBanner';
 import { UnconfirmedBanner } from './UnconfirmedBanner';
 
 /** Says so whenever the team does not see what the duty switch suggests. */
@@ -25,6 +26,9 @@ export function DutyBanner() {
         />
       ) : (
         duty.unconfirmed && <UnconfirmedBanner flush onDuty={duty.onDuty} />
+      )}
+      {duty.reportsHere && duty.sharing && (
+        <NoSignalBanner policy={duty.policy} />
       )}
       {sheetOpen && <DutySheet onClose={() => setSheetOpen(false)} />}
     </>

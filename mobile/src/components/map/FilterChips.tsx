@@ -1,41 +1,48 @@
-import { UnitStatus } from '@turnout/contract';
-import { countBy, xor } from 'es-toolkit';
+import { countBy, without, xor } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAgencyList } from '../../hooks/useAgencyList';
+import { useIsDesk } from '../../hooks/useDesk';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import { space } from '../../theme';
-import type { UnitFilter } from '../../utils/units';
 import { Chip, ChipRow } from '../common';
-import { statusLooks } from '../duty/statusLooks';
 
+/** A chip for each agency, and one for each status that is being filtered on. */
 export function FilterChips({ board }: { board: UnitBoard }) {
-  const { units, filter } = board;
-  const { agencyIds, statuses } = filter;
+  const { units, updateFilter } = board;
+  const { agencyIds, statuses } = board.filter;
   const { t } = useTranslation();
   const agencies = useAgencyList();
-  const counts = useMemo<Record<string, number>>(
-    () => ({
-      ...countBy(units, unit => unit.agency?.id ?? ''),
-      ...countBy(units, unit => unit.duty.status),
-    }),
+  // A mouse wheel cannot scroll a row sideways.
+  const shouldWrap = useIsDesk();
+  const counts = useMemo(
+    () => countBy(units, unit => unit.agency?.id ?? ''),
     [units],
   );
-  function change(part: Partial<UnitFilter>) {
-    if (board.selected) {
-      board.select(null);
-    }
-    board.setFilter({ ...filter, ...part });
+  if (units.length === 0 || agencies.length + statuses.length === 0) {
+    return null;
   }
 
   return (
-    <ChipRow label={t('map.filters')} contentStyle={styles.chips}>
+    <ChipRow
+      label={t('map.filters')}
+      wrap={shouldWrap}
+      contentStyle={styles.chips}
+    >
       <Chip
         label={t('map.all')}
-        selected={agencyIds.length + statuses.length === 0}
-        onPress={() => change({ agencyIds: [], statuses: [] })}
+        selected={!board.hasChipFilter}
+        onPress={() => updateFilter({ agencyIds: [], statuses: [] })}
       />
+      {statuses.map(status => (
+        <Chip
+          key={status}
+          selected
+          label={t(`duty.status.${status}`)}
+          onPress={() => updateFilter({ statuses: without(statuses, status) })}
+        />
+      ))}
       {agencies.map(({ id, name, color }) => (
         <Chip
           key={id}
@@ -43,17 +50,7 @@ export function FilterChips({ board }: { board: UnitBoard }) {
           dot={color}
           count={counts[id] ?? 0}
           selected={agencyIds.includes(id)}
-          onPress={() => change({ agencyIds: xor(agencyIds, [id]) })}
-        />
-      ))}
-      {UnitStatus.options.map(status => (
-        <Chip
-          key={status}
-          label={t(`duty.status.${status}`)}
-          icon={statusLooks[status].icon}
-          count={counts[status] ?? 0}
-          selected={statuses.includes(status)}
-          onPress={() => change({ statuses: xor(statuses, [status]) })}
+          onPress={() => updateFilter({ agencyIds: xor(agencyIds, [id]) })}
         />
       ))}
     </ChipRow>
@@ -61,5 +58,9 @@ export function FilterChips({ board }: { board: UnitBoard }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: space.sm },
+  chips: {
+    marginHorizontal: 0,
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
 });

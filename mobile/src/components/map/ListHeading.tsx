@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import { size, space } from '../../theme';
 import { AppText, IconButton } from '../common';
+import { StatusFilterButton } from './StatusFilterButton';
 
 interface ListHeadingProps {
   board: UnitBoard;
@@ -45,12 +46,12 @@ export function ListHeading({ board, children }: ListHeadingProps) {
       {shown > 1 && !located && (
         <IconButton
           icon="near-me"
-          tone="primary"
           label={t('map.list.sortNearest')}
           disabled={locating}
           onPress={locate}
         />
       )}
+      {total > 0 && <StatusFilterButton board={board} />}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ComponentType } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import type { MapViewProps } from '../../device/mapView';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenDevice } from '../../hooks/useClient';
@@ -9,21 +9,20 @@ import {
   type Selection,
   type UnitBoard,
 } from '../../hooks/useUnitBoard';
-import { size, themedStyles } from '../../theme';
+import { size, space, themedStyles } from '../../theme';
 import { StatusPicker } from '../duty/StatusPicker';
 import { CardDock } from './cards/CardDock';
 import { SelectionCard } from './cards/SelectionCard';
+import { DrawerLayout } from './DrawerLayout';
+import { FilterChips } from './FilterChips';
 import { ListHeading } from './ListHeading';
 import { MaydayBanner } from './MaydayBanner';
 import { NoMapBanner } from './NoMapBanner';
-import { handleHeight, UnitDrawer } from './UnitDrawer';
 import { UnitList } from './UnitList';
-import { UnitMap } from './UnitMap';
-import { rowHeight } from './UnitRow';
+import { UnitMap, type MapLayoutProps } from './UnitMap';
 import { UnitSearch } from './UnitSearch';
 
 const panelWidth = 340;
-const roomForButtons = 130;
 
 /** The map, the list and the card, laid out for the room that its parent gives. */
 export function MapBoard({ target }: { target: Selection | null }) {
@@ -38,7 +37,7 @@ export function MapBoard({ target }: { target: Selection | null }) {
     }
   }, [select, target]);
   useBackButton(board.selection ? () => select(null) : undefined);
-  const Layout = width >= size.readable ? SideBySide : Stacked;
+  const Layout = width >= size.readable ? SideBySideLayout : DrawerLayout;
 
   return (
     <View style={styles.fill} onLayout={onLayout}>
@@ -46,70 +45,15 @@ export function MapBoard({ target }: { target: Selection | null }) {
       {MapView ? (
         width > 0 && <Layout MapView={MapView} board={board} />
       ) : (
-        <ListAlone board={board} />
+        <ListOnlyLayout board={board} />
       )}
     </View>
   );
 }
 
-interface LayoutProps {
-  MapView: ComponentType<MapViewProps>;
-  board: UnitBoard;
-}
-
-function Stacked({ MapView, board }: LayoutProps) {
+function SideBySideLayout({ MapView, board }: MapLayoutProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const [{ height }, onLayout] = useMeasured();
-  const [{ height: top }, onTopLayout] = useMeasured();
-  const [card, onCardLayout] = useMeasured();
-  const [stop, setStop] = useState(1);
-
-  const low = handleHeight * Math.max(1, fontScale * 0.8);
-  const high = Math.max(low, height - top);
-  const middle = Math.min(low + 2.4 * rowHeight, high);
-  const carded = !!(board.selected ?? board.selection?.pin);
-  const drawerCovers = stop === 0 ? low : middle;
-  const bottom = carded ? card.height : drawerCovers;
-  const cramped =
-    height - top - bottom < roomForButtons || (stop === 2 && !carded);
-
-  return (
-    <>
-      <StatusPicker />
-      <View style={styles.fill} onLayout={onLayout}>
-        {height > 0 && (
-          <UnitMap
-            MapView={MapView}
-            board={board}
-            padding={{ top, bottom }}
-            buttons={cramped ? 'none' : 'usual'}
-            buttonsAbove={bottom}
-          />
-        )}
-        <View style={styles.overMap} onLayout={onTopLayout}>
-          <UnitSearch board={board} />
-        </View>
-        <View style={[styles.foot, carded && styles.hidden]}>
-          {height > 0 && (
-            <UnitDrawer
-              board={board}
-              stops={[low, middle, high]}
-              stop={stop}
-              onStop={setStop}
-            />
-          )}
-        </View>
-        <CardDock onLayout={onCardLayout}>
-          <SelectionCard board={board} />
-        </CardDock>
-      </View>
-    </>
-  );
-}
-
-function SideBySide({ MapView, board }: LayoutProps) {
-  const styles = useStyles();
+  const [chips, onChipsLayout] = useMeasured();
   const [card, onCardLayout] = useMeasured();
   return (
     <View style={[styles.fill, styles.row]}>
@@ -120,11 +64,13 @@ function SideBySide({ MapView, board }: LayoutProps) {
         <UnitMap
           MapView={MapView}
           board={board}
-          padding={{ top: 0, bottom: card.height }}
-          buttons="full"
-          buttonsAbove={0}
+          padding={{ top: chips.height, bottom: card.height }}
+          buttonInset={0}
         />
-        <CardDock onLayout={onCardLayout}>
+        <View style={styles.chips} onLayout={onChipsLayout}>
+          <FilterChips board={board} />
+        </View>
+        <CardDock style={styles.besideButtons} onLayout={onCardLayout}>
           <SelectionCard board={board} />
         </CardDock>
       </View>
@@ -132,12 +78,14 @@ function SideBySide({ MapView, board }: LayoutProps) {
   );
 }
 
-function ListAlone({ board }: { board: UnitBoard }) {
+function ListOnlyLayout({ board }: { board: UnitBoard }) {
   const styles = useStyles();
   return (
     <View style={[styles.fill, styles.surface]}>
       <NoMapBanner />
-      <Panel board={board} />
+      <Panel board={board}>
+        <FilterChips board={board} />
+      </Panel>
       <CardDock>
         <SelectionCard board={board} />
       </CardDock>
@@ -145,12 +93,17 @@ function ListAlone({ board }: { board: UnitBoard }) {
   );
 }
 
-function Panel({ board }: { board: UnitBoard }) {
+/** `children` go under the search box. */
+function Panel({ board, children }: PropsWithChildren<{ board: UnitBoard }>) {
+  const styles = useStyles();
   return (
     <>
       <StatusPicker />
-      <UnitSearch board={board} />
-      <ListHeading board={board} />
+      <View style={styles.panelHead}>
+        <UnitSearch board={board} />
+        {children}
+        <ListHeading board={board} />
+      </View>
       <UnitList board={board} />
     </>
   );
@@ -160,7 +113,9 @@ const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   surface: { backgroundColor: colors.card },
-  overMap: { pointerEvents: 'box-none' },
+  chips: { paddingTop: space.md, pointerEvents: 'box-none' },
+  besideButtons: { alignItems: 'flex-start', paddingRight: 80 },
+  panelHead: { gap: space.xs, paddingVertical: space.xs },
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   hidden: { display: 'none' },
   panel: {

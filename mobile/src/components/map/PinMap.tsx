@@ -38,9 +38,7 @@ export function PinMap({ pin }: { pin: Pin }) {
           />
           <MapButtons above={card.height}>
             <RecentreButton
-              onFound={fix =>
-                camera.steer(map => map.fit(boundsAround([pin, fix])))
-              }
+              onFound={fix => camera.ref.current?.fit(boundsAround([pin, fix]))}
             />
           </MapButtons>
         </>

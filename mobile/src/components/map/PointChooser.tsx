@@ -47,7 +47,7 @@ export function PointChooser({
     setQuery('');
     exact.current = { lat, lng };
     onChange(zoom >= leastZoom ? exact.current : null);
-    camera.steer(map => map.moveTo({ lat, lng }, zoom));
+    camera.ref.current?.moveTo({ lat, lng }, zoom);
   }
 
   function moved(viewport: MapViewport) {

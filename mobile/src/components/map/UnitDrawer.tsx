@@ -17,71 +17,83 @@ import { UnitList } from './UnitList';
 
 export const handleHeight = 60;
 
-/** A flick carries on for this long before the nearest stop is chosen. */
-const coastSec = 0.15;
+/** A release is projected this far ahead at its velocity to choose the snap point. */
+const projectionSec = 0.15;
 
 interface UnitDrawerProps {
   board: UnitBoard;
-  /** The heights that it rests at, lowest first. */
-  stops: number[];
-  stop: number;
-  onStop(stop: number): void;
+  /** Heights in ascending order. */
+  snapPoints: number[];
+  snapIndex: number;
+  isHidden: boolean;
+  onSnap(snapIndex: number): void;
 }
 
-export function UnitDrawer({ board, stops, stop, onStop }: UnitDrawerProps) {
+export function UnitDrawer({
+  board,
+  snapPoints,
+  snapIndex,
+  isHidden,
+  onSnap,
+}: UnitDrawerProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const resting = stops[stop] ?? handleHeight;
-  const height = useSharedValue(resting);
-  const sized = useAnimatedStyle(() => ({ height: height.get() }));
-  useEffect(() => height.set(withTiming(resting)), [height, resting]);
+  const snapHeight = snapPoints[snapIndex] ?? handleHeight;
+  const isExpanded = snapIndex === snapPoints.length - 1;
+  const height = useSharedValue(snapHeight);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  useEffect(() => height.set(withTiming(snapHeight)), [height, snapHeight]);
 
   const drag = usePanGesture({
     activeOffsetY: [-6, 6],
     onUpdate: ({ changeY }) => {
       'worklet';
       height.set(
-        clamp(height.get() - changeY, Math.min(...stops), Math.max(...stops)),
+        clamp(
+          height.get() - changeY,
+          Math.min(...snapPoints),
+          Math.max(...snapPoints),
+        ),
       );
     },
     onDeactivate: ({ velocityY }) => {
       'worklet';
-      const aim = height.get() - velocityY * coastSec;
-      const misses = stops.map(each => Math.abs(each - aim));
-      const nearest = misses.indexOf(Math.min(...misses));
-      height.set(withTiming(stops[nearest] ?? resting));
-      scheduleOnRN(onStop, nearest);
+      const projected = height.get() - velocityY * projectionSec;
+      const distances = snapPoints.map(each => Math.abs(each - projected));
+      const nearest = distances.indexOf(Math.min(...distances));
+      height.set(withTiming(snapPoints[nearest] ?? snapHeight));
+      scheduleOnRN(onSnap, nearest);
     },
   });
 
   return (
-    <Animated.View style={[styles.drawer, sized]}>
+    <Animated.View
+      style={[styles.drawer, isHidden && styles.hidden, heightStyle]}
+    >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.handle}>
           <View style={styles.grip} />
           <ListHeading board={board}>
             <IconButton
-              icon="expand-more"
-              label={t('map.list.lower')}
-              disabled={stop === 0}
-              onPress={() => onStop(stop - 1)}
-            />
-            <IconButton
-              icon="expand-less"
-              label={t('map.list.raise')}
-              disabled={stop === stops.length - 1}
-              onPress={() => onStop(stop + 1)}
+              icon={isExpanded ? 'expand-more' : 'expand-less'}
+              label={t(isExpanded ? 'map.list.lower' : 'map.list.raise')}
+              onPress={() => onSnap(isExpanded ? 0 : snapIndex + 1)}
             />
           </ListHeading>
         </View>
       </GestureDetector>
-      <UnitList board={board} />
+      <UnitList board={board} isHidden={isHidden} />
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  hidden: { display: 'none' },
   drawer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     overflow: 'hidden',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,

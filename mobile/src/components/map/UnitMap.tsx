@@ -3,28 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../device/mapView';
 import { useClient } from '../../hooks/useClient';
-import { useFixes, useOwnFix } from '../../hooks/useFixes';
+import { useFixes, useMapNow, useOwnFix } from '../../hooks/useFixes';
 import { useFollowingCamera } from '../../hooks/useFollowingCamera';
-import { useNow } from '../../hooks/useNow';
+import { useMeasured } from '../../hooks/useMeasured';
 import { useOwnId, usePolicy } from '../../hooks/useOrg';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import { useTheme } from '../../theme';
 import { boundsAround } from '../../utils/bounds';
-import { clusterUnits, unitsAt, zoomToPart } from '../../utils/clusters';
+import {
+  clusterUnits,
+  findUnitsAt,
+  getExpansionZoom,
+} from '../../utils/clusters';
 import { placeUnits, type PlacedUnit } from '../../utils/units';
-import { MapButton, MapButtons, RecentreButton } from './MapButtons';
-import { clusterMarker } from './markers/clusterMarker';
+import { createClusterMarker } from './markers/clusterMarker';
 import { ownMarker, pinMarker } from './markers/pointMarkers';
-import { unitMarker } from './markers/unitMarker';
+import { createUnitMarker } from './markers/unitMarker';
+import { UnitMapButtons } from './UnitMapButtons';
 import { UnitPicker } from './UnitPicker';
 
-interface UnitMapProps extends Pick<MapViewProps, 'padding'> {
+export interface MapLayoutProps {
   MapView: ComponentType<MapViewProps>;
   board: UnitBoard;
-  /** `full` adds zoom buttons. */
-  buttons: 'none' | 'usual' | 'full';
-  /** How much of the lower right corner is covered. */
-  buttonsAbove: number;
+}
+
+interface UnitMapProps extends MapLayoutProps, Pick<MapViewProps, 'padding'> {
+  /** The covered height of the lower right corner. */
+  buttonInset: number;
 }
 
 /** The units on a map that fills its parent. */
@@ -32,8 +37,7 @@ export function UnitMap({
   MapView,
   board,
   padding,
-  buttons,
-  buttonsAbove,
+  buttonInset,
 }: UnitMapProps) {
   const { shown, selection, selected, select } = board;
   const { t } = useTranslation();
@@ -42,8 +46,9 @@ export function UnitMap({
   const ownId = useOwnId();
   const policy = usePolicy();
   const fixes = useFixes();
-  const now = Math.ceil(useNow(2000) / 1000) * 1000;
+  const now = Math.ceil(useMapNow() / 1000) * 1000;
   const ownFix = useOwnFix(now);
+  const [{ width, height }, onLayout] = useMeasured();
   const [choices, setChoices] = useState<PlacedUnit[] | null>(null);
 
   const placed = useMemo(() => {
@@ -57,9 +62,11 @@ export function UnitMap({
   );
   const camera = useFollowingCamera({
     placed,
+    filter: board.appliedFilter,
     selection,
-    spot: selection?.pin ?? selectedFix,
-    coveredPx: padding.top + padding.bottom,
+    selectionPoint: selection?.pin ?? selectedFix,
+    visibleWidth: width,
+    visibleHeight: height - padding.top - padding.bottom,
   });
   const { viewport } = camera;
   const zoom = viewport?.zoom ?? 0;
@@ -71,16 +78,17 @@ export function UnitMap({
 
   const drawn = useMemo(
     () =>
-      (viewport ? clusterUnits(placed, viewport, selected?.id) : []).map(
-        cluster => {
-          const [only, another] = cluster.members;
-          const marker =
-            only && !another
-              ? unitMarker(only, only.unit.id === selected?.id, ownId)
-              : clusterMarker(cluster);
-          return { cluster, marker };
-        },
-      ),
+      (viewport
+        ? clusterUnits(placed, viewport, [selected?.id, ownId])
+        : []
+      ).map(cluster => {
+        const [first, second] = cluster.members;
+        const marker =
+          first && !second
+            ? createUnitMarker(first, first.unit.id === selected?.id, ownId)
+            : createClusterMarker(cluster);
+        return { cluster, marker };
+      }),
     [placed, viewport, selected?.id, ownId],
   );
   const markers = drawn.map(({ marker }) => marker);
@@ -91,26 +99,31 @@ export function UnitMap({
     markers.push(ownMarker(ownFix));
   }
 
-  function open(id: string) {
+  function openMarker(id: string) {
     const cluster = drawn.find(({ marker }) => marker.id === id)?.cluster;
     if (cluster?.members.length === 1) {
-      // A marker that is kept out of clusters can hide others: a second press offers them.
-      const beneath = id === selected?.id ? unitsAt(placed, cluster, zoom) : [];
-      return beneath.length > 1 ? setChoices(beneath) : select({ userId: id });
+      // The selected marker is never clustered and can cover others: a second press lists them.
+      const overlapping =
+        id === selected?.id ? findUnitsAt(placed, cluster, zoom) : [];
+      return overlapping.length > 1
+        ? setChoices(overlapping)
+        : select({ userId: id });
     }
     if (cluster) {
-      const closer = zoomToPart(cluster, zoom);
-      return closer === null
+      const expansionZoom = getExpansionZoom(cluster, zoom);
+      return expansionZoom === null
         ? setChoices(cluster.members)
-        : camera.steer(map => map.moveTo(cluster, closer));
+        : camera.moveTo(cluster, expansionZoom);
     }
   }
 
-  const zoomBy = (steps: number) =>
-    viewport && camera.steer(map => map.moveTo(viewport.centre, zoom + steps));
+  function fitAllUnits() {
+    select(null);
+    camera.fitAll();
+  }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
       <MapView
         ref={camera.ref}
         label={t('map.label')}
@@ -127,49 +140,23 @@ export function UnitMap({
         padding={padding}
         dark={dark}
         onViewport={camera.onViewport}
-        onMarkerPress={open}
+        onUserMove={camera.stopFollowing}
+        onMarkerPress={openMarker}
         onPress={() => {
           Keyboard.dismiss();
           select(null);
         }}
       />
-      {buttons !== 'none' && (
-        <MapButtons above={buttonsAbove}>
-          {buttons === 'full' && (
-            <>
-              <MapButton
-                icon="add"
-                label={t('map.zoomIn')}
-                onPress={() => zoomBy(1)}
-              />
-              <MapButton
-                icon="remove"
-                label={t('map.zoomOut')}
-                onPress={() => zoomBy(-1)}
-              />
-            </>
-          )}
-          {placed.length > 0 && (
-            <MapButton
-              icon="zoom-out-map"
-              label={t('map.fitAll')}
-              onPress={() => {
-                select(null);
-                camera.fitAll();
-              }}
-            />
-          )}
-          <RecentreButton
-            onFound={fix =>
-              camera.steer(map => map.moveTo(fix, camera.closeZoom))
-            }
-          />
-        </MapButtons>
-      )}
+      <UnitMapButtons
+        camera={camera}
+        bottomInset={buttonInset}
+        availableHeight={height - padding.top - buttonInset}
+        onFitAll={placed.length > 0 ? fitAllUnits : undefined}
+      />
       {choices && (
         <UnitPicker
           board={board}
-          ids={choices.map(({ unit }) => unit.id)}
+          choices={choices}
           onClose={() => setChoices(null)}
         />
       )}

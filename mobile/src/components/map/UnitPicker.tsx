@@ -2,24 +2,25 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
+import type { PlacedUnit } from '../../utils/units';
 import { Sheet } from '../common';
 import { rowHeight } from './UnitRow';
 import { UnitRows } from './UnitRows';
 
 interface UnitPickerProps {
   board: UnitBoard;
-  ids: string[];
+  choices: PlacedUnit[];
   onClose(): void;
 }
 
 /** Chooses among units at one spot. */
-export function UnitPicker({ board, ids, onClose }: UnitPickerProps) {
+export function UnitPicker({ board, choices, onClose }: UnitPickerProps) {
   const { t } = useTranslation();
-  const tallest = useWindowDimensions().height * 0.6;
+  const maxHeight = useWindowDimensions().height * 0.6;
   const units = useMemo(() => {
-    const here = new Set(ids);
-    return board.units.filter(unit => here.has(unit.id));
-  }, [board.units, ids]);
+    const ids = new Set(choices.map(({ unit }) => unit.id));
+    return board.units.filter(unit => ids.has(unit.id));
+  }, [board.units, choices]);
 
   return (
     <Sheet
@@ -28,7 +29,7 @@ export function UnitPicker({ board, ids, onClose }: UnitPickerProps) {
       title={t('map.pick', { count: units.length })}
       onClose={onClose}
     >
-      <View style={{ height: Math.min(tallest, units.length * rowHeight) }}>
+      <View style={{ height: Math.min(maxHeight, units.length * rowHeight) }}>
         <UnitRows
           units={units}
           selectedId={board.selected?.id}

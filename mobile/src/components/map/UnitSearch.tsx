@@ -1,74 +1,78 @@
 import type { Point } from '@turnout/contract';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsDesk } from '../../hooks/useDesk';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
-import { space } from '../../theme';
-import { readCoordinates } from '../../utils/typedCoordinates';
+import { radius, shadow, space } from '../../theme';
+import { matchUnits, searchUnits } from '../../utils/units';
+import { MaydayButton } from '../alerts/MaydayButton';
 import { SearchBox } from '../common';
-import { FilterChips } from './FilterChips';
 import { TypedPointOffer } from './TypedPointOffer';
 
 interface UnitSearchProps {
   board: UnitBoard;
-  /** Goes to the right of the search box. */
-  beside?: ReactNode;
+  /** Leaves only the mayday button. */
+  isCollapsed?: boolean;
 }
 
-/** The search box and, under it, the chips or the point that was typed. */
-export function UnitSearch({ board, beside }: UnitSearchProps) {
-  const { filter, setFilter, shown, select } = board;
+/** The search box and the typed point. The mayday button sits beside it, where no drawer, card or keyboard covers it. */
+export function UnitSearch({ board, isCollapsed }: UnitSearchProps) {
+  const { units, filter, updateFilter, select } = board;
   const { t } = useTranslation();
-  const read = readCoordinates(filter.query);
-  const found = shown.filter(unit => !unit.duty.maydayId);
-  // A callsign such as "1ADM12" looks like a mistyped grid reference.
-  const typed = read && ('point' in read || found.length === 0) ? read : null;
+  const isDesk = useIsDesk();
 
-  function goTo(point: Point) {
+  function selectPoint(point: Point) {
     Keyboard.dismiss();
-    setFilter({ ...filter, query: '' });
+    updateFilter({ query: '' });
     select({ pin: { ...point, label: '' } });
   }
 
-  function submit() {
-    if (found[0] && found.length === 1) {
-      select({ userId: found[0].id });
-    } else if (typed && 'point' in typed) {
-      goTo(typed.point);
+  function selectOnlyResult() {
+    // The board's results are debounced, and may predate the last keystroke.
+    const { shown, typedPoint } = searchUnits(units, filter);
+    const [match, ...otherMatches] = matchUnits(shown, filter.query);
+    if (typedPoint && 'point' in typedPoint) {
+      selectPoint(typedPoint.point);
+    } else if (match && otherMatches.length === 0) {
+      select({ userId: match.id });
     }
   }
 
   return (
     <View style={styles.search}>
-      <View style={[styles.row, styles.inset]}>
-        <View style={styles.box}>
+      <View style={styles.row}>
+        <View style={[styles.box, isCollapsed && styles.hidden]}>
           <SearchBox
             label={t('map.search')}
             placeholder={t('map.searchHint')}
             value={filter.query}
-            onChangeText={query => {
-              select(null);
-              setFilter({ ...filter, query });
-            }}
-            onSubmitEditing={submit}
+            onChangeText={query => updateFilter({ query })}
+            onSubmitEditing={selectOnlyResult}
           />
         </View>
-        {beside}
+        {!isDesk && <MaydayButton />}
       </View>
-      {typed ? (
-        <View style={styles.inset}>
-          <TypedPointOffer typed={typed} onGo={goTo} />
-        </View>
-      ) : (
-        board.units.length > 0 && <FilterChips board={board} />
+      {board.typedPoint && (
+        <TypedPointOffer typed={board.typedPoint} onGo={selectPoint} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { gap: space.xs, paddingTop: space.sm, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  inset: { marginHorizontal: space.md },
-  box: { flex: 1 },
+  search: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  box: { ...shadow.sm, flex: 1, borderRadius: radius.md },
+  hidden: { display: 'none' },
 });

@@ -16,12 +16,13 @@ export const whoIs = ({ callsign, member, agency }: MapUnit): string =>
     .filter(Boolean)
     .join(' · ');
 
-/** "En route 4 min". */
+/** "En route · 4 min". */
 export function statusText(duty: DutyState, now: number): string {
   if (!duty.onDuty) {
     return i18n.t('duty.off');
   }
   const status = i18n.t(`duty.status.${duty.status}`);
   const ageMs = now - Date.parse(duty.statusAt);
-  return i18n.t('map.statusFor', { status, age: formatAge(ageMs) });
+  const age = ageMs < 60_000 ? i18n.t('map.underOneMinute') : formatAge(ageMs);
+  return i18n.t('map.statusFor', { status, age });
 }

@@ -2,7 +2,7 @@ export default {
   title: 'Duty & sharing',
   on: 'On duty',
   off: 'Off duty',
-  onNote: 'Your team sees you in the unit list.',
+  onNote: 'Your team sees you on duty.',
   offNote: 'You are not tracked. Messages and alerts still arrive.',
   caveat: {
     unconfirmed: 'Unconfirmed',
@@ -11,6 +11,10 @@ export default {
   },
   locationOff: 'Location off: others cannot see you',
   sharingOff: 'Sharing off: others cannot see you',
+  noSignal: {
+    title: 'No GPS signal',
+    body: 'The last position that your team has is {{age}} old.',
+  },
   fix: 'Fix',
   unconfirmed: {
     on: 'Going on duty is not confirmed yet',

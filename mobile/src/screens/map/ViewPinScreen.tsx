@@ -17,6 +17,7 @@ export function ViewPinScreen() {
           icon="wrong-location"
           tone="warning"
           title={t('map.pin.invalid')}
+          body={t('map.pin.invalidBody')}
         />
       )}
     </Screen>

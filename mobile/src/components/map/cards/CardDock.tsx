@@ -2,8 +2,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../../theme';
 
 /** Holds a card over the foot of its parent. */
-export function CardDock(props: Pick<ViewProps, 'children' | 'onLayout'>) {
-  return <View {...props} style={styles.dock} />;
+export function CardDock({
+  style,
+  ...props
+}: Pick<ViewProps, 'children' | 'style' | 'onLayout'>) {
+  return <View {...props} style={[styles.dock, style]} />;
 }
 
 const styles = StyleSheet.create({

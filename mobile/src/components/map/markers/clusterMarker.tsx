@@ -3,36 +3,37 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { MapMarker } from '../../../device/mapView';
 import { i18n } from '../../../i18n';
-import { useTheme } from '../../../theme';
+import { radius, useTheme } from '../../../theme';
 import type { Cluster } from '../../../utils/clusters';
 import { AppText } from '../../common';
 import { colorOf } from '../unitWords';
+import { markerShadow, shadowMargin } from './markerShadow';
 
-const ringWidth = 5;
+const ringWidth = 4;
 const staleShare = 'stale';
 
 /** How many of a cluster's units have each colour. */
 type Shares = [color: string, count: number][];
 
-export function clusterMarker({ lat, lng, members }: Cluster): MapMarker {
+export function createClusterMarker({ lat, lng, members }: Cluster): MapMarker {
   const count = members.length;
-  const size = 36 + 6 * String(count).length;
+  const size = 32 + 6 * String(count).length;
   const shares: Shares = Object.entries(
     countBy(members, ({ unit, stale }) => (stale ? staleShare : colorOf(unit))),
   ).sort();
-  // Named for one member, so that it stays the same marker while others come and go.
-  const eldest = minBy(members, ({ unit }) => unit.member.slot);
+  // Keyed by its lowest slot, so that the marker survives changes of its other members.
+  const keyMember = minBy(members, ({ unit }) => unit.member.slot);
 
   return {
-    id: `cluster ${eldest?.unit.id}`,
+    id: `cluster ${keyMember?.unit.id}`,
     lat,
     lng,
-    label: i18n.t('map.cluster', { count }),
+    label: i18n.t('map.unitCount', { count }),
     look: shares.join(),
-    width: size,
-    height: size,
+    width: size + 2 * shadowMargin,
+    height: size + 2 * shadowMargin,
     anchor: { x: 0.5, y: 0.5 },
-    zIndex: 2,
+    zIndex: 3,
     draw: () => <ClusterRing shares={shares} count={count} size={size} />,
   };
 }
@@ -52,8 +53,8 @@ function ClusterRing({ shares, count, size }: ClusterRingProps) {
   let drawn = 0;
 
   return (
-    <View style={styles.cluster}>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+    <View style={[styles.cluster, { width: size, height: size }]}>
+      <Svg width={size} height={size}>
         <Circle cx={middle} cy={middle} r={middle} fill={colors.card} />
         {shares.map(([color, units]) => {
           drawn += units;
@@ -72,14 +73,21 @@ function ClusterRing({ shares, count, size }: ClusterRingProps) {
           );
         })}
       </Svg>
-      <AppText variant="label" allowFontScaling={false} style={styles.count}>
-        {count}
-      </AppText>
+      <View style={[StyleSheet.absoluteFill, styles.centre]}>
+        <AppText variant="label" allowFontScaling={false} style={styles.count}>
+          {count}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cluster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  cluster: {
+    ...markerShadow,
+    margin: shadowMargin,
+    borderRadius: radius.round,
+  },
+  centre: { alignItems: 'center', justifyContent: 'center' },
   count: { fontWeight: '700' },
 });

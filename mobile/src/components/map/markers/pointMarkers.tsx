@@ -31,7 +31,7 @@ export const pinMarker = ({ lat, lng, label }: Pin): MapMarker => ({
   look: 'pin',
   ...pinSize,
   anchor: { x: 0.5, y: 1 },
-  zIndex: 4,
+  zIndex: 5,
   draw: () => <PinShape />,
 });
 

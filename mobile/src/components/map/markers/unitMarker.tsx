@@ -7,14 +7,18 @@ import type { PlacedUnit } from '../../../utils/units';
 import { AppText, Icon } from '../../common';
 import { UnitDisc } from '../UnitDisc';
 import { colorOf, titleOf } from '../unitWords';
+import { markerShadow, shadowMargin } from './markerShadow';
 
 const head = 48;
-const tagTop = 43;
-const height = tagTop + 20;
+const tagTop = 41;
+const tagHeight = 18;
+const height = tagTop + tagHeight + shadowMargin;
+const discSize = 28;
+const maydayDiscSize = 34;
 const headingStep = 15;
 
 /** In coarse steps, since each change draws the marker again. */
-function ageText(ageMs: number): string {
+function formatMarkerAge(ageMs: number): string {
   if (ageMs >= 60_000) {
     const count = Math.floor(ageMs / 60_000);
     return i18n.t('map.markerAge.minutes', { count });
@@ -24,7 +28,22 @@ function ageText(ageMs: number): string {
     : i18n.t('map.markerAge.now');
 }
 
-export function unitMarker(
+/** Clusters are at 3 and a pin at 5. */
+function getZIndex(
+  { unit, stale }: PlacedUnit,
+  selected: boolean,
+  ownId: string,
+) {
+  if (unit.duty.maydayId) {
+    return selected ? 7 : 6;
+  }
+  if (selected) {
+    return 4;
+  }
+  return stale || unit.id === ownId ? 1 : 2;
+}
+
+export function createUnitMarker(
   placed: PlacedUnit,
   selected: boolean,
   ownId: string,
@@ -33,7 +52,7 @@ export function unitMarker(
   const mayday = unit.duty.maydayId && i18n.t('map.mayday');
   const title = titleOf(unit, ownId);
   const text = mayday ? `${mayday.toUpperCase()} ${title}` : title;
-  const age = ageText(ageMs);
+  const age = formatMarkerAge(ageMs);
   const heading =
     fix.headingDeg === null || stale
       ? null
@@ -61,7 +80,7 @@ export function unitMarker(
     width: 2 * Math.ceil((letters * 9 + (stale ? 58 : 44)) / 2),
     height,
     anchor: { x: 0.5, y: head / 2 / height },
-    zIndex: 1 + Number(!stale) + 2 * Number(selected) + 4 * Number(!!mayday),
+    zIndex: getZIndex(placed, selected, ownId),
     draw: () => <UnitPin {...{ placed, text, age, heading, selected }} />,
   };
 }
@@ -84,27 +103,23 @@ function UnitPin({ placed, text, age, heading, selected }: UnitPinProps) {
 
   return (
     <View style={styles.pin}>
+      {accent && (
+        <View style={[styles.halo, { backgroundColor: accent.mark }]} />
+      )}
       <View style={styles.head}>
-        {accent && (
-          <View style={[styles.halo, { backgroundColor: accent.mark }]} />
-        )}
-        {heading !== null && (
-          <View
-            style={[styles.orbit, { transform: [{ rotate: `${heading}deg` }] }]}
-          >
-            <View style={styles.arrow} />
-          </View>
-        )}
-        <UnitDisc ringed unit={unit} grey={stale} size={mayday ? 32 : 28} />
+        <UnitDisc
+          ringed
+          unit={unit}
+          grey={stale}
+          size={mayday ? maydayDiscSize : discSize}
+          headingDeg={heading}
+        />
       </View>
       <View
         style={[
           styles.tag,
           stale && styles.staleTag,
-          accent && {
-            backgroundColor: accent.solid,
-            borderColor: accent.solid,
-          },
+          accent && { backgroundColor: accent.solid },
         ]}
       >
         <AppText
@@ -130,40 +145,35 @@ function UnitPin({ placed, text, age, heading, selected }: UnitPinProps) {
   );
 }
 
-const wholeHead = { position: 'absolute', width: head, height: head } as const;
-
 const useStyles = themedStyles(colors => ({
-  pin: { flex: 1, alignItems: 'center' },
+  pin: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   head: {
+    zIndex: 1,
     width: head,
     height: head,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: { ...wholeHead, borderRadius: radius.round, opacity: 0.3 },
-  orbit: { ...wholeHead, alignItems: 'center', paddingTop: 3 },
-  arrow: {
-    borderLeftWidth: 6,
-    borderRightWidth: 6,
-    borderBottomWidth: 9,
-    borderLeftColor: 'transparent',
-    borderRightColor: 'transparent',
-    borderBottomColor: colors.text,
+  halo: {
+    position: 'absolute',
+    width: head,
+    height: head,
+    borderRadius: radius.round,
+    opacity: 0.3,
   },
   tag: {
+    ...markerShadow,
     maxWidth: '100%',
-    height: height - tagTop,
+    height: tagHeight,
     marginTop: tagTop - head,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: 5,
-    borderWidth: 1,
     borderRadius: 6,
-    borderColor: colors.neutral.mark,
     backgroundColor: colors.card,
   },
-  staleTag: { borderStyle: 'dashed', backgroundColor: colors.inset },
+  staleTag: { backgroundColor: colors.inset },
   callsign: { flexShrink: 1, fontWeight: '700' },
   age: { fontSize: 11 },
 }));
