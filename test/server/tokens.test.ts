@@ -1,6 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { apiOf, createOrg, signIn } from '../support/api';
+import { lockOrganization } from '../support/locks';
 import { outcomeOf, refused } from '../support/refusals';
 import { startServer } from '../support/server';
 
@@ -102,6 +103,22 @@ describe('signing out', () => {
       refused(401, 'signed_out'),
     );
     expect(await admin.call('listUnits')).toEqual({ units: [] });
+  });
+
+  it('rejects an in-flight request to start duty', async () => {
+    const { org, admin } = await createOrg(server);
+    const lock = await lockOrganization(server.database, org.id);
+    const response = admin.attempt('setDuty', {
+      body: { onDuty: true, sharing: true },
+    });
+    await lock.waitForBlockedQuery();
+
+    await nobody.call('signOut', {
+      body: { refreshToken: admin.refreshToken },
+    });
+    await lock.release();
+
+    expect(await response).toMatchObject(refused(401, 'signed_out'));
   });
 
   it('works from another device, whose own duty goes on', async () => {

@@ -79,6 +79,8 @@ export class DevicesService {
       // Duty first: if this is interrupted, a repeat still finds the sign-in.
       await this.duty.endForDevice({ userId, deviceId: id });
       await this.db.transaction(tx => this.end(tx, eq(signIns.id, id)));
+      // An in-flight request may have started duty between the two steps.
+      await this.duty.endForDevice({ userId, deviceId: id });
     }
     return rows.length;
   }
