@@ -1,16 +1,13 @@
-import { existsSync } from 'node:fs';
-import { describeStartFailure } from './start-failure';
 import { createLog } from './logging/log';
 import { createServer } from './server';
+import { readEnvFile } from './settings/env-file';
 import { readSettings } from './settings/settings';
+import { describeStartFailure } from './start-failure';
 
 const stopDeadlineMs = 20_000;
 
 async function main() {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
-  const settings = readSettings(process.env);
+  const settings = readSettings({ ...readEnvFile('.env'), ...process.env });
   const log = createLog(settings);
 
   // Node would print these whole, with whatever query or text they quote.
