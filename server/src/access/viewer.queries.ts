@@ -1,8 +1,9 @@
 import { seesMap } from '@turnout/contract';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, union } from 'drizzle-orm/pg-core';
 import { conversationMembers as seats } from '../conversations/conversations.tables';
-import type { Queryable } from '../database/database';
+import type { Database, Queryable } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { headColumns } from '../events/events.queries';
 import type { Head } from '../events/stored-event';
 import { isActive, membershipOf, memberships } from '../members/members.tables';
@@ -18,7 +19,7 @@ export interface Standing {
   rightsSeq: number;
 }
 
-const seatsOf = (orgId: string, userId: string) =>
+const seatsOf = (orgId: SQLWrapper | string, userId: SQLWrapper | string) =>
   and(eq(seats.orgId, orgId), eq(seats.userId, userId));
 
 /** Those in a guest's conversations, and those who left messages there for the guest to read. */
@@ -39,14 +40,9 @@ async function readPeers(db: Queryable, orgId: string, userId: string) {
   return new Set([userId, ...rows.map(({ id }) => id)]);
 }
 
-/** Null for someone who is not an active member. */
-export async function readStanding(
-  db: Queryable,
-  orgId: string,
-  userId: string,
-): Promise<Standing | null> {
-  // One statement, so that the rights and the head are of the same moment.
-  const [row] = await db
+// One statement, so that the rights and the head come from the same snapshot.
+const getStandingStatement = cacheStatement(db =>
+  db
     .select({
       role: memberships.role,
       slot: memberships.slot,
@@ -55,11 +51,27 @@ export async function readStanding(
       asOf: headColumns,
       joined: sql<Record<string, number> | null>`(
         select json_object_agg(${seats.conversationId}, ${seats.joinedSeq})
-        from ${seats} where ${seatsOf(orgId, userId)})`,
+        from ${seats} where ${seatsOf(memberships.orgId, memberships.userId)})`,
     })
     .from(memberships)
     .innerJoin(organizations, eq(organizations.id, memberships.orgId))
-    .where(and(membershipOf(orgId, userId), isActive));
+    .where(
+      and(
+        eq(memberships.orgId, sql.placeholder('orgId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+        isActive,
+      ),
+    )
+    .prepare('standing'),
+);
+
+/** Null for someone who is not an active member. */
+export async function readStanding(
+  db: Database,
+  orgId: string,
+  userId: string,
+): Promise<Standing | null> {
+  const [row] = await getStandingStatement(db).execute({ orgId, userId });
   if (!row) {
     return null;
   }

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { signIns } from '../auth/auth.tables';
 import { signedOut } from '../auth/token.service';
 import type { Database } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { headColumns } from '../events/events.queries';
 import type { Head } from '../events/stored-event';
 import { isActive, memberships } from '../members/members.tables';
@@ -9,18 +10,23 @@ import { organizations } from '../orgs/orgs.tables';
 
 const ofSignIn = and(eq(memberships.userId, signIns.userId), isActive);
 
+const getOwnHeadsStatement = cacheStatement(db =>
+  db
+    .select({ orgId: memberships.orgId, head: headColumns })
+    .from(signIns)
+    .leftJoin(memberships, ofSignIn)
+    .leftJoin(organizations, eq(organizations.id, memberships.orgId))
+    .where(eq(signIns.id, sql.placeholder('deviceId')))
+    .orderBy(memberships.joinedAt)
+    .prepare('own_heads'),
+);
+
 /** The newest event of each organization that this device's user is in. */
 export async function readOwnHeads(
   db: Database,
   deviceId: string,
 ): Promise<Map<string, Head>> {
-  const rows = await db
-    .select({ orgId: memberships.orgId, head: headColumns })
-    .from(signIns)
-    .leftJoin(memberships, ofSignIn)
-    .leftJoin(organizations, eq(organizations.id, memberships.orgId))
-    .where(eq(signIns.id, deviceId))
-    .orderBy(memberships.joinedAt);
+  const rows = await getOwnHeadsStatement(db).execute({ deviceId });
   if (rows.length === 0) {
     throw signedOut();
   }
