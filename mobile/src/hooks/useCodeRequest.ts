@@ -8,15 +8,22 @@ import { useZodForm } from './useZodForm';
 export function useCodeRequest(send: (identifier: string) => Promise<unknown>) {
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useZodForm(routes.requestCode.body, { identifier: '' });
-  const { submit, busy, error } = useSubmit(form, async ({ identifier }) => {
-    await send(identifier);
-    setSentTo(identifier);
+  const { submit, busy } = useSubmit(form, async ({ identifier }) => {
+    try {
+      await send(identifier);
+      setSentTo(identifier);
+    } catch (error) {
+      form.setError(
+        'identifier',
+        { message: errorText(error) },
+        { shouldFocus: true },
+      );
+    }
   });
 
   const field = {
     control: form.control,
     name: 'identifier',
-    error: error ? errorText(error) : undefined,
     enterKeyHint: 'send',
     onSubmitEditing: submit,
   } as const;

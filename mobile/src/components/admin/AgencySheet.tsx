@@ -1,6 +1,7 @@
 import { limits, routes, type Agency } from '@turnout/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { errorReplyOf, errorText } from '../../api/errors';
 import { useAgencyList } from '../../hooks/useAgencyList';
 import { useClient } from '../../hooks/useClient';
 import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
@@ -11,7 +12,7 @@ import { Button, FormField, Sheet, useConfirm } from '../common';
 import { SaveBar } from '../settings/SaveBar';
 import { SwatchPicker } from './SwatchPicker';
 
-const freeSwatch = (agencies: Agency[]) =>
+const findUnusedSwatch = (agencies: Agency[]) =>
   Object.values(swatches).find(swatch =>
     agencies.every(({ color }) => color.toUpperCase() !== swatch),
   ) ?? swatches.slate;
@@ -31,19 +32,30 @@ export function AgencySheet({
   const agencies = useAgencyList();
   const form = useZodForm(routes.createAgency.body, {
     name: agency?.name ?? '',
-    color: agency?.color ?? freeSwatch(agencies),
+    color: agency?.color ?? findUnusedSwatch(agencies),
   });
   const {
     control,
     formState: { isDirty },
   } = form;
   const color = useWatch({ control, name: 'color' });
-  const saving = useSubmit(form, body =>
-    (agency
-      ? api.updateAgency({ params: { id: agency.id }, body })
-      : api.createAgency({ body })
-    ).then(onClose),
-  );
+  const saving = useSubmit(form, async body => {
+    try {
+      await (agency
+        ? api.updateAgency({ params: { id: agency.id }, body })
+        : api.createAgency({ body }));
+      onClose();
+    } catch (error) {
+      if (errorReplyOf(error).reason !== 'name_taken') {
+        throw error;
+      }
+      form.setError(
+        'name',
+        { message: errorText(error) },
+        { shouldFocus: true },
+      );
+    }
+  });
 
   const close = async () => {
     if (!isDirty || (await confirmDiscard())) {

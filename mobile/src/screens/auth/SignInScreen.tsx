@@ -6,10 +6,12 @@ import { AppText, Banner, Button, FormField } from '../../components/common';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useCodeRequest } from '../../hooks/useCodeRequest';
+import { useIsDesk } from '../../hooks/useDesk';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const { session, device } = useClient();
+  const isDesk = useIsDesk();
   const wasSignedOut = useStoreOf(
     'session',
     state => state.notice?.kind === 'signedOut',
@@ -61,6 +63,7 @@ export function SignInScreen() {
       )}
       <FormField
         {...field}
+        autoFocus={isDesk}
         label={t('auth.signIn.identifier')}
         placeholder={t('auth.signIn.placeholder')}
         // A browser's e-mail field would not keep the spaces in a phone number.
