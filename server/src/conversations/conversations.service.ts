@@ -7,9 +7,10 @@ import {
 } from '@turnout/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { orderBy, uniq, without } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireAudience } from '../access/audiences';
-import { Database, only } from '../database/database';
+import { Database, type Tx } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
 import { agencies } from '../orgs/orgs.tables';
@@ -23,14 +24,18 @@ import { bringIn } from './invitees';
 
 type Draft = Omit<typeof conversations.$inferInsert, 'orgId' | 'createdBy'>;
 
-/** Stores a conversation and returns its id, unless it is already there. */
-async function create({ tx }: OrgChange, actor: OrgActor, draft: Draft) {
+/** Returns false if a conversation with `draft.id` already exists. */
+async function insertConversation(
+  { tx }: OrgChange,
+  actor: OrgActor,
+  draft: Draft,
+) {
   const [created] = await tx
     .insert(conversations)
     .values({ ...draft, orgId: actor.orgId, createdBy: actor.userId })
     .onConflictDoNothing()
     .returning({ id: conversations.id });
-  return created?.id;
+  return created !== undefined;
 }
 
 type Opener = (
@@ -49,33 +54,47 @@ const openDirect: Opener = async (change, actor, { memberIds = [] }) => {
     );
   }
   const id = directConversationId(actor.orgId, actor.userId, otherId);
-  if (await create(change, actor, { id, type: 'direct' })) {
+  if (await insertConversation(change, actor, { id, type: 'direct' })) {
     await bringIn(change, actor, id, [actor.userId, otherId]);
   }
   return id;
 };
+
+/** The id of the group that an earlier request with this `clientId` created. */
+async function findGroupId(tx: Tx, actor: OrgActor, clientId: string) {
+  const [group] = await tx
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(
+      and(
+        eq(conversations.clientId, clientId),
+        eq(conversations.createdBy, actor.userId),
+        eq(conversations.orgId, actor.orgId),
+      ),
+    );
+  return group?.id;
+}
 
 const openGroup: Opener = async (change, actor, request) => {
   const { title, clientId, memberIds = [] } = request;
   if (!title) {
     throw new Refusal(400, 'title_required', 'title: A group needs a name.');
   }
-  const id = await create(change, actor, { type: 'group', title, clientId });
-  if (id) {
-    await bringIn(change, actor, id, [actor.userId, ...memberIds]);
-    return id;
+  // The organization's lock serializes concurrent requests with the same clientId.
+  const existingId =
+    clientId && (await findGroupId(change.tx, actor, clientId));
+  if (existingId) {
+    return existingId;
   }
-  const first = await change.tx
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(
-      and(
-        eq(conversations.clientId, clientId!),
-        eq(conversations.createdBy, actor.userId),
-        eq(conversations.orgId, actor.orgId),
-      ),
-    );
-  return only(first).id;
+  const id = randomUUID();
+  await insertConversation(change, actor, {
+    id,
+    type: 'group',
+    title,
+    clientId,
+  });
+  await bringIn(change, actor, id, [actor.userId, ...memberIds]);
+  return id;
 };
 
 const openBroadcast: Opener = async (change, actor, request) => {
@@ -94,7 +113,7 @@ const openBroadcast: Opener = async (change, actor, request) => {
   }
   const id = broadcastConversationId(actor.orgId, agencyIds);
   const draft: Draft = { id, type: 'broadcast', agencyIds };
-  if (await create(change, actor, draft)) {
+  if (await insertConversation(change, actor, draft)) {
     change.append(await conversationEvent(change.tx, id, []));
   }
   return id;
