@@ -38,6 +38,7 @@ export function MissingConversation({ orgId }: { orgId?: string }) {
         icon="cloud-off"
         tone="warning"
         title={t('comms.conversation.notHeld')}
+        body={t('comms.conversation.notHeldBody')}
       />
     );
   }

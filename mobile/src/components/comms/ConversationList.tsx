@@ -132,7 +132,7 @@ export function ConversationList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  // The last card can be scrolled clear of a floating button.
-  content: { paddingHorizontal: space.lg, paddingBottom: 2 * space.xxxl },
+  // The last card can be scrolled clear of the two floating buttons.
+  content: { paddingHorizontal: space.lg, paddingBottom: 3.5 * space.xxxl },
   empty: { flexGrow: 1, paddingTop: space.md },
 });

@@ -17,7 +17,7 @@ import {
   useConfirm,
 } from '../common';
 import { ConversationAvatar } from './Avatars';
-import { RenameSheet } from './RenameSheet';
+import { GroupNameSheet } from './GroupNameSheet';
 import { dotted, useTitle } from './usePeople';
 
 interface GroupSummaryProps {
@@ -30,14 +30,22 @@ export function GroupSummary({ group, people }: GroupSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { conversations } = useClient();
+  const { api, conversations } = useClient();
   const role = useMembership()?.role;
   const title = useTitle(group);
   const [renaming, setRenaming] = useState(false);
   const { id: conversationId, unsent } = group;
-  const guests = people.filter(person => person.role === 'guest').length;
+  const guestCount = people.filter(person => person.role === 'guest').length;
 
-  const leave = () =>
+  async function renameGroup(name: string) {
+    await api.renameGroup({
+      params: { id: conversationId },
+      body: { title: name },
+    });
+    setRenaming(false);
+  }
+
+  const confirmLeave = () =>
     confirm({
       icon: 'logout',
       tone: 'danger',
@@ -68,7 +76,7 @@ export function GroupSummary({ group, people }: GroupSummaryProps) {
         <AppText tone="muted">
           {dotted(
             t('comms.group.count', { count: people.length }),
-            guests > 0 && t('comms.group.guests', { count: guests }),
+            guestCount > 0 && t('comms.group.guests', { count: guestCount }),
           )}
         </AppText>
       </View>
@@ -112,11 +120,18 @@ export function GroupSummary({ group, people }: GroupSummaryProps) {
           tone="danger"
           chevron={false}
           title={t('comms.group.leave')}
-          onPress={leave}
+          onPress={confirmLeave}
         />
       </Section>
       {renaming && (
-        <RenameSheet group={group} onClose={() => setRenaming(false)} />
+        <GroupNameSheet
+          visible
+          title={t('comms.group.rename')}
+          initialName={title}
+          submitLabel={t('common.save')}
+          onSubmit={renameGroup}
+          onClose={() => setRenaming(false)}
+        />
       )}
     </View>
   );

@@ -18,7 +18,7 @@ export interface InsetCardProps {
   onLongPress?(): void;
 }
 
-/** A file or a place, set into a bubble or a sheet. */
+/** A file or a pin, inset in a bubble or a sheet. */
 export function InsetCard({
   icon,
   tone,
@@ -34,7 +34,7 @@ export function InsetCard({
   const content = (
     <>
       <IconCircle square name={icon} tone={tone} size={44} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <AppText variant="label" numberOfLines={3}>
           {title}
         </AppText>
@@ -50,6 +50,7 @@ export function InsetCard({
       {onPress ? (
         <Touchable
           aria-label={label}
+          accessibilityHint={detail}
           onPress={onPress}
           onLongPress={onLongPress}
           style={styles.main}
@@ -80,5 +81,5 @@ const useStyles = themedStyles(colors => ({
     padding: 10,
     borderRadius: radius.md,
   },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 }));

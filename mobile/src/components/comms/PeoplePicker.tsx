@@ -15,6 +15,7 @@ import { nameOf } from '../../stores/views/names';
 import { radius, space } from '../../theme';
 import { searchMatcher, sortByName } from '../../utils/search';
 import {
+  AppText,
   Card,
   ChoiceRow,
   EmptyState,
@@ -58,14 +59,18 @@ function PersonCard({ member, selected, onPress }: PersonCardProps) {
 }
 
 interface PeoplePickerProps {
-  /** Those ticked so far. Without it, a press picks one person. */
-  chosen?: string[];
-  except?: string[];
+  /** Turns on multiple selection. */
+  selectedIds?: string[];
+  excludedIds?: string[];
   onPress(member: Member): void;
 }
 
 /** The people whom this user may bring into a conversation: only an admin brings guests. */
-export function PeoplePicker({ chosen, except, onPress }: PeoplePickerProps) {
+export function PeoplePicker({
+  selectedIds,
+  excludedIds,
+  onPress,
+}: PeoplePickerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const members = useMembers();
@@ -75,29 +80,29 @@ export function PeoplePicker({ chosen, except, onPress }: PeoplePickerProps) {
   const loaded = useOrgLoaded();
   const [query, setQuery] = useState('');
 
-  const offered = useMemo(() => {
-    const left = new Set([ownId, ...(except ?? [])]);
+  const candidates = useMemo(() => {
+    const hiddenIds = new Set([ownId, ...(excludedIds ?? [])]);
     return sortByName(
       Object.values(members).filter(
         ({ userId, status, role }) =>
           status === 'active' &&
-          !left.has(userId) &&
+          !hiddenIds.has(userId) &&
           (isAdmin || role !== 'guest'),
       ),
       nameOf,
     );
-  }, [members, ownId, except, isAdmin]);
-  const found = useMemo(() => {
+  }, [members, ownId, excludedIds, isAdmin]);
+  const results = useMemo(() => {
     const matches = searchMatcher(query);
-    return offered.filter(({ displayName, callsign, agencyId }) =>
+    return candidates.filter(({ displayName, callsign, agencyId }) =>
       matches(displayName, callsign, agencies[agencyId ?? '']?.name),
     );
-  }, [offered, agencies, query]);
+  }, [candidates, agencies, query]);
 
   if (!loaded) {
     return <LoadingState />;
   }
-  if (offered.length === 0) {
+  if (candidates.length === 0) {
     const invite = {
       label: t('comms.people.invite'),
       onPress: () => navigation.navigate('Invites'),
@@ -122,14 +127,19 @@ export function PeoplePicker({ chosen, except, onPress }: PeoplePickerProps) {
           value={query}
           onChangeText={setQuery}
         />
-        {chosen && (
-          <SectionLabel>
-            {t('comms.people.chosen', { count: chosen.length })}
-          </SectionLabel>
+        {selectedIds && (
+          <View style={styles.selection}>
+            <SectionLabel>
+              {t('comms.people.selected', { count: selectedIds.length })}
+            </SectionLabel>
+            <AppText variant="small" numberOfLines={1} style={styles.names}>
+              {selectedIds.map(id => nameOf(members[id])).join(', ')}
+            </AppText>
+          </View>
         )}
       </View>
       <FlashList
-        data={found}
+        data={results}
         keyExtractor={({ userId }) => userId}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -138,7 +148,7 @@ export function PeoplePicker({ chosen, except, onPress }: PeoplePickerProps) {
         renderItem={({ item }) => (
           <PersonCard
             member={item}
-            selected={chosen?.includes(item.userId)}
+            selected={selectedIds?.includes(item.userId)}
             onPress={() => onPress(item)}
           />
         )}
@@ -153,6 +163,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  selection: {
+    minHeight: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  names: { flex: 1 },
   content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   card: { marginBottom: space.sm, borderRadius: radius.md },
 });

@@ -32,8 +32,7 @@ export default {
   people: {
     newDirect: 'New message',
     search: 'Search name or callsign',
-    chosen: '{{count}} selected',
-    unchoose: 'Remove {{name}}',
+    selected: '{{count}} selected',
     nobody: 'Nobody to choose',
     nobodyAdmin: 'Invite people to the organization, and they appear here.',
     nobodyMember: 'People appear here once an admin has invited them.',
@@ -41,6 +40,8 @@ export default {
   },
   group: {
     new: 'New group',
+    next: 'Next',
+    nameTitle: 'Name the group',
     name: 'Group name',
     namePlaceholder: 'Such as Elm Street fire',
     create: 'Create group',
@@ -50,10 +51,8 @@ export default {
     count_other: '{{count}} members',
     guests_one: '{{count}} guest',
     guests_other: '{{count}} guests',
-    onDutyCount: '{{count}} on duty',
     onDuty: 'On duty',
     you: '{{name}} (you)',
-    message: 'Message {{name}}',
     add: 'Add people',
     addCount_one: 'Add {{count}} person',
     addCount_other: 'Add {{count}} people',
@@ -73,15 +72,20 @@ export default {
     messages: 'Messages',
     noMessages: 'No messages yet',
     noMessagesBody:
-      'What you send here waits on this device if the link drops.',
+      'Write the first one. With no signal, it is sent as soon as you are back online.',
     notHeld: 'Messages need a connection',
-    notHeldBody:
-      'They load as soon as you are back online. You can still write.',
+    notHeldBody: 'They load as soon as you are back online.',
     start: 'This is the start of the conversation',
     guestStart: 'You see what was sent since you joined',
     earlierOffline: 'Earlier messages need a connection',
     earlierRetry: 'Load earlier messages',
     newMessages: 'New messages',
+    above: {
+      unread_one: '{{count}} new message',
+      unread_other: '{{count, number}} new messages',
+      unsent_one: '{{count}} message not sent',
+      unsent_other: '{{count}} messages not sent',
+    },
     toNewest: 'Go to the newest message',
     typing: 'typing…',
     typist: '{{name}} is typing…',
@@ -116,6 +120,7 @@ export default {
     },
     readBy: 'Read by {{count}}',
     stillTrying: 'Not through yet. Still trying.',
+    serverFull: 'The server has no room for this file. Still trying.',
     hold: {
       constrained:
         'Waiting for a better connection, so that text gets through.',

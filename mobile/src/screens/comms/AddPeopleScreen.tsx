@@ -19,13 +19,13 @@ export function AddPeopleScreen() {
   const { api } = useClient();
   const { conversationId } =
     useRoute<RouteProp<StackParams, 'AddPeople'>>().params;
-  const [chosen, setChosen] = useState<string[]>([]);
-  const count = chosen.length;
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const count = selectedIds.length;
   const add = useMutation({
     mutationFn: () =>
       api.addToGroup({
         params: { id: conversationId },
-        body: { memberIds: chosen },
+        body: { memberIds: selectedIds },
       }),
   });
 
@@ -56,9 +56,9 @@ export function AddPeopleScreen() {
           }
         >
           <PeoplePicker
-            chosen={chosen}
-            except={group.memberIds}
-            onPress={({ userId }) => setChosen(xor(chosen, [userId]))}
+            selectedIds={selectedIds}
+            excludedIds={group.memberIds}
+            onPress={({ userId }) => setSelectedIds(xor(selectedIds, [userId]))}
           />
         </Screen>
       )}

@@ -8,14 +8,13 @@ import { ConversationList } from '../../components/comms/ConversationList';
 import { NewButton } from '../../components/comms/NewButton';
 import { DutyBanner } from '../../components/duty/DutyBanner';
 import { DutyToggle } from '../../components/duty/DutyToggle';
-import { useMembership, useSeesMap } from '../../hooks/useOrg';
+import { useMembership } from '../../hooks/useOrg';
 import { space } from '../../theme';
 
 export function CommsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orgName = useMembership()?.orgName;
-  const seesMap = useSeesMap();
   return (
     <Screen
       layout="column"
@@ -36,12 +35,20 @@ export function CommsScreen() {
         }
       />
       <View style={styles.floating}>
-        {seesMap ? <NewButton /> : <MaydayButton />}
+        <MaydayButton />
+        <NewButton />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  floating: { position: 'absolute', right: space.lg, bottom: space.lg },
+  floating: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    alignItems: 'flex-end',
+    gap: space.md,
+    pointerEvents: 'box-none',
+  },
 });

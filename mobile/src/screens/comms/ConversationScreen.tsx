@@ -18,6 +18,7 @@ export function ConversationScreen() {
       {conversation => (
         <Screen
           layout="full"
+          hasBottomBar
           header={<ConversationHeader conversation={conversation} />}
         >
           <ConversationPane
