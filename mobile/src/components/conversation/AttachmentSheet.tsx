@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { z } from 'zod';
 import { useClient } from '../../hooks/useClient';
+import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useZodForm } from '../../hooks/useZodForm';
 import { radius, themedStyles } from '../../theme';
@@ -21,7 +22,7 @@ interface AttachmentSheetProps {
   onClose(): void;
 }
 
-/** A last look at what is about to be sent. The caption goes with the first item. */
+/** Previews `attached` before sending. The caption is sent with the first item. */
 export function AttachmentSheet({
   conversationId,
   attached,
@@ -44,20 +45,28 @@ export function AttachmentSheet({
       onQueued(item);
     }
   });
-  const onePhoto = attached.length === 1 && attached[0]?.kind === 'photo';
+  const isSinglePhoto = attached.length === 1 && attached[0]?.kind === 'photo';
+  const { isDirty } = form.formState;
+  const confirmDiscard = useConfirmDiscard();
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
 
   return (
     <Sheet
       visible
       title={
-        onePhoto
+        isSinglePhoto
           ? t('comms.attach.photoTitle')
           : t('comms.attach.fileTitle', { count: attached.length })
       }
-      onClose={onClose}
+      onClose={requestClose}
     >
       {attached.map(({ file }) =>
-        onePhoto ? (
+        isSinglePhoto ? (
           <Image
             key={file.uri}
             aria-label={file.name}

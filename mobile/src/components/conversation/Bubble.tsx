@@ -46,6 +46,7 @@ export function Bubble({ entry, inGroup, onMenu, onPhoto }: BubbleProps) {
           style={styles.tag}
         />
       )}
+      {/* The keys stop a recycled row from showing or opening the previous message's file. */}
       {file && kind === 'photo' && (
         <PhotoPart
           key={key}

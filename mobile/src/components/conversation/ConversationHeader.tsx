@@ -66,22 +66,14 @@ function Identity({ conversation }: { conversation: Conversation }) {
 
 interface ConversationHeaderProps {
   conversation: Conversation;
-  /** Replaces going back. */
-  onLeave?(): void;
 }
 
-export function ConversationHeader({
-  conversation,
-  onLeave,
-}: ConversationHeaderProps) {
+export function ConversationHeader({ conversation }: ConversationHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const identity = <Identity conversation={conversation} />;
   return (
-    <Header
-      onLeave={onLeave}
-      right={<ConversationMenu conversation={conversation} />}
-    >
+    <Header right={<ConversationMenu conversation={conversation} />}>
       {conversation.type === 'group' ? (
         <Touchable
           accessibilityHint={t('comms.group.info')}

@@ -5,7 +5,7 @@ import { useClient } from '../../hooks/useClient';
 import { formatBytes } from '../../utils/bytes';
 import { IconButton, ProgressBar, showError, type IconName } from '../common';
 import { InsetCard } from '../comms/InsetCard';
-import type { Shown } from './timeline';
+import type { MessageSource } from './timeline';
 import { useMediaFile } from './useMediaFile';
 
 const icons: [RegExp, IconName][] = [
@@ -21,7 +21,7 @@ export const fileIcon = ({ mime }: FileInfo): IconName =>
   icons.find(([pattern]) => pattern.test(mime))?.[1] ?? 'description';
 
 interface FilePartProps {
-  source: Shown['source'];
+  source: MessageSource;
   file: FileInfo;
   onLongPress(): void;
 }
@@ -29,21 +29,21 @@ interface FilePartProps {
 export function FilePart({ source, file, onLongPress }: FilePartProps) {
   const { t } = useTranslation();
   const { media } = useClient();
-  const { uri, transfer, download } = useMediaFile(source, 'full');
-  const share = transfer?.share;
+  const { uri, transfer, downloadFile } = useMediaFile(source, 'full');
+  const progress = transfer?.progress;
   const total = formatBytes(file.sizeBytes);
 
-  // A slow download must not open over whatever its reader has moved on to.
-  const shown = useRef(true);
+  // A download that finishes after the row has unmounted is stored but not opened.
+  const isMounted = useRef(true);
   useEffect(() => {
-    shown.current = true;
+    isMounted.current = true;
     return () => {
-      shown.current = false;
+      isMounted.current = false;
     };
   }, []);
 
-  async function open() {
-    if ((uri || (await download())) && shown.current) {
+  async function openFile() {
+    if ((uri || (await downloadFile())) && isMounted.current) {
       await media.open(source, file);
     }
   }
@@ -54,14 +54,14 @@ export function FilePart({ source, file, onLongPress }: FilePartProps) {
       title={file.name}
       label={t('comms.media.open', { name: file.name })}
       detail={
-        share === undefined
+        progress === undefined
           ? total
           : t('comms.media.progress', {
-              done: formatBytes(Math.round(share * file.sizeBytes)),
+              done: formatBytes(Math.round(progress * file.sizeBytes)),
               total,
             })
       }
-      onPress={() => open().catch(showError)}
+      onPress={() => openFile().catch(showError)}
       onLongPress={onLongPress}
       right={
         transfer && (
@@ -74,7 +74,7 @@ export function FilePart({ source, file, onLongPress }: FilePartProps) {
         )
       }
     >
-      {share !== undefined && <ProgressBar label={file.name} share={share} />}
+      {transfer && <ProgressBar label={file.name} share={progress ?? 0} />}
     </InsetCard>
   );
 }

@@ -4,7 +4,10 @@ import { useStoreOf } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import { isLinked } from '../../stores/connectionStore';
 import { radius, size, space, themedStyles, useTheme } from '../../theme';
+import { formatDay } from '../../utils/time';
 import { AppText, Button } from '../common';
+import { dotted } from '../comms/usePeople';
+import type { Entry } from './timeline';
 
 export function DayMarker({ day }: { day: string }) {
   const styles = useStyles();
@@ -32,19 +35,27 @@ export function UnreadMarker() {
 }
 
 interface HistoryEdgeProps {
+  firstEntry: Entry;
+  today: number;
   hasEarlier: boolean;
   failed: boolean;
   onRetry(): void;
 }
 
-/** What lies above the oldest message held. It keeps one height, so that the messages do not shift. */
-export function HistoryEdge({ hasEarlier, failed, onRetry }: HistoryEdgeProps) {
+/** The list's header. All of its states have the same height, so that the rows do not shift. */
+export function HistoryEdge({
+  firstEntry,
+  today,
+  hasEarlier,
+  failed,
+  onRetry,
+}: HistoryEdgeProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const linked = useStoreOf('connection', isLinked);
   const start = useMembership()?.role === 'guest' ? 'guestStart' : 'start';
-  const fetching = failed ? (
+  const loadingState = failed ? (
     <Button
       compact
       variant="text"
@@ -62,10 +73,13 @@ export function HistoryEdge({ hasEarlier, failed, onRetry }: HistoryEdgeProps) {
   return (
     <View style={styles.edge}>
       {hasEarlier && linked ? (
-        fetching
+        loadingState
       ) : (
         <AppText variant="caption" tone="muted" centred>
-          {t(`comms.conversation.${hasEarlier ? 'earlierOffline' : start}`)}
+          {dotted(
+            !firstEntry.startsDay && formatDay(firstEntry.at, today),
+            t(`comms.conversation.${hasEarlier ? 'earlierOffline' : start}`),
+          )}
         </AppText>
       )}
     </View>
@@ -89,7 +103,8 @@ const useStyles = themedStyles(colors => ({
   },
   rule: { flex: 1, height: 1, backgroundColor: colors.primary.mark },
   edge: {
-    height: size.touch,
+    minHeight: size.touch,
+    paddingHorizontal: space.lg,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },

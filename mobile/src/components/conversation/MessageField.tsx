@@ -15,26 +15,30 @@ type BrowserKey = TextInputKeyPressEventData & {
   isComposing?: boolean;
 };
 
-/** Beside a hardware keyboard, a phone shows at most a bar of suggestions. */
+/** Beside a hardware keyboard, a tablet shows at most a bar of suggestions. */
 const suggestionBarHeight = 100;
 
-/** Enter sends on a hardware keyboard, and starts a new line on a keyboard on the screen. */
+/** Enter sends on a hardware keyboard, and inserts a line break on an on-screen keyboard. */
 function useEnterToSend(send: () => void): TextInputProps {
-  const [onScreen, setOnScreen] = useState(Platform.OS !== 'web');
+  const isDesk = useIsDesk();
+  const [isSoftKeyboard, setIsSoftKeyboard] = useState(Platform.OS !== 'web');
   if (Platform.OS !== 'web') {
     return {
-      submitBehavior: onScreen ? 'newline' : 'submit',
+      // A floating keyboard also reports a small height, so a phone never sends on Enter.
+      submitBehavior: isDesk && !isSoftKeyboard ? 'submit' : 'newline',
       onSubmitEditing: send,
       onChange: () =>
-        setOnScreen((Keyboard.metrics()?.height ?? 0) > suggestionBarHeight),
+        setIsSoftKeyboard(
+          (Keyboard.metrics()?.height ?? 0) > suggestionBarHeight,
+        ),
     };
   }
   return {
     onPointerDown: ({ nativeEvent }) =>
-      setOnScreen(nativeEvent.pointerType === 'touch'),
+      setIsSoftKeyboard(nativeEvent.pointerType === 'touch'),
     onKeyPress(event) {
       const { key, shiftKey, isComposing }: BrowserKey = event.nativeEvent;
-      if (key === 'Enter' && !shiftKey && !isComposing && !onScreen) {
+      if (key === 'Enter' && !shiftKey && !isComposing && !isSoftKeyboard) {
         event.preventDefault();
         send();
       }
@@ -54,6 +58,7 @@ export function MessageField({ onSend, ...input }: MessageFieldProps) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const isDesk = useIsDesk();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       multiline
@@ -66,7 +71,9 @@ export function MessageField({ onSend, ...input }: MessageFieldProps) {
       maxFontSizeMultiplier={2}
       {...useEnterToSend(onSend)}
       {...input}
-      style={styles.field}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[styles.field, isFocused && styles.focused]}
     />
   );
 }
@@ -87,5 +94,11 @@ const useStyles = themedStyles(colors => ({
     color: colors.text,
     fontSize: 16,
     lineHeight: 22,
+  },
+  focused: {
+    borderColor: colors.primary.solid,
+    outlineColor: colors.primary.solid,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
   },
 }));

@@ -1,34 +1,54 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { startOfDay } from 'date-fns';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
+import { useChangeEffect } from '../../hooks/useChangeEffect';
 import { useNow } from '../../hooks/useNow';
 import type { ConversationView } from '../../stores/views/conversations';
-import { shadow, space, themedStyles } from '../../theme';
-import { Badge, EmptyState, IconButton } from '../common';
+import { space } from '../../theme';
+import { EmptyState } from '../common';
+import { JumpToEndButton, JumpUpButton } from './JumpButtons';
 import { HistoryEdge } from './Markers';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { PhotoViewer } from './PhotoViewer';
 import type { Entry } from './timeline';
-import { useThread } from './useThread';
+import { useIncomingAnnouncement } from './useIncomingAnnouncement';
+import { useTimeline } from './useTimeline';
+import { useViewport } from './useViewport';
 
-/** Within this share of the list's height from its end, the list follows new messages. */
-const followWithin = 0.2;
+/** The list scrolls to a new message when it is within this fraction of its height from the end. */
+const autoscrollThreshold = 0.2;
 
-const holdPlace = {
+const contentPosition = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: followWithin,
+  autoscrollToBottomThreshold: autoscrollThreshold,
   animateAutoScrollToBottom: false,
 };
 
-const isAtEnd = ({
+// Android closes the keyboard with its back button; iOS has none.
+const keyboardDismissMode = Platform.OS === 'ios' ? 'on-drag' : 'none';
+
+const getKey = ({ key }: Entry) => key;
+const getItemType = ({ kind }: Entry) => kind;
+
+const isNearEnd = ({
   contentOffset,
   contentSize,
   layoutMeasurement,
 }: NativeScrollEvent) =>
   contentSize.height - contentOffset.y <=
-  layoutMeasurement.height * (1 + followWithin);
+  layoutMeasurement.height * (1 + autoscrollThreshold);
 
 interface MessageListProps {
   conversation: ConversationView;
@@ -36,31 +56,58 @@ interface MessageListProps {
 }
 
 export function MessageList({ conversation, visible }: MessageListProps) {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const now = useNow(60_000);
+  const today = startOfDay(useNow(60_000)).getTime();
   const list = useRef<FlashListRef<Entry>>(null);
-  const [atEnd, setAtEnd] = useState(true);
+  const [isAtEnd, setIsAtEnd] = useState(true);
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const [photoKey, setPhotoKey] = useState<string | null>(null);
-  const { entries, hasEarlier, failed, loadEarlier } = useThread(
-    conversation,
-    visible,
-    atEnd,
-  );
-  const inMenu = menuKey && entries.find(({ key }) => key === menuKey);
-  const inViewer = photoKey && entries.find(({ key }) => key === photoKey);
+  const timeline = useTimeline(conversation, visible, isAtEnd);
+  const { entries, loadPage } = timeline;
+  const { isAtStart, jumpTarget, onViewableItemsChanged } =
+    useViewport(timeline);
+  const menuEntry = entries.find(({ key }) => key === menuKey);
+  const photoEntry = entries.find(({ key }) => key === photoKey);
+  useIncomingAnnouncement(conversation, visible);
 
-  const writtenAt = conversation.unsent.at(-1)?.writtenAt ?? 0;
-  const followed = useRef(writtenAt);
+  // `onStartReached` does not fire again if the first row is still visible after a page loads.
   useEffect(() => {
-    if (writtenAt > followed.current) {
-      followed.current = writtenAt;
-      list.current?.scrollToEnd({ animated: false });
+    if (isAtStart) {
+      loadPage();
     }
-  }, [writtenAt]);
+  }, [isAtStart, loadPage]);
 
-  if (entries.length === 0) {
+  const scrollToEnd = () => list.current?.scrollToEnd({ animated: false });
+  const lastWrittenAt = conversation.unsent.at(-1)?.writtenAt ?? 0;
+  useChangeEffect(lastWrittenAt, previousWrittenAt => {
+    if (lastWrittenAt > previousWrittenAt) {
+      timeline.clearUnreadRange();
+      scrollToEnd();
+    }
+  });
+  // A list on a covered screen cannot scroll to the messages that arrive meanwhile.
+  useChangeEffect(visible, () => {
+    if (visible && isAtEnd) {
+      scrollToEnd();
+    }
+  });
+
+  const showsSenders = conversation.type !== 'direct';
+  const renderItem = useCallback<ListRenderItem<Entry>>(
+    ({ item }) => (
+      <MessageRow
+        entry={item}
+        showsSenders={showsSenders}
+        today={today}
+        onMenu={setMenuKey}
+        onPhoto={setPhotoKey}
+      />
+    ),
+    [showsSenders, today],
+  );
+
+  const [firstEntry] = entries;
+  if (!firstEntry) {
     return (
       <View style={styles.fill}>
         <EmptyState
@@ -81,66 +128,55 @@ export function MessageList({ conversation, visible }: MessageListProps) {
       <FlashList
         ref={list}
         data={entries}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        maintainVisibleContentPosition={holdPlace}
+        renderItem={renderItem}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={contentPosition}
         keyboardShouldPersistTaps="handled"
-        onStartReached={loadEarlier}
+        keyboardDismissMode={keyboardDismissMode}
+        onStartReached={loadPage}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setAtEnd(isAtEnd(nativeEvent))}
+        onViewableItemsChanged={onViewableItemsChanged}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <HistoryEdge
-            hasEarlier={hasEarlier}
-            failed={failed}
-            onRetry={loadEarlier}
+            firstEntry={firstEntry}
+            today={today}
+            hasEarlier={timeline.hasEarlier}
+            failed={timeline.isError}
+            onRetry={timeline.retry}
           />
         }
-        renderItem={({ item }) => (
-          <MessageRow
-            entry={item}
-            named={conversation.type !== 'direct'}
-            now={now}
-            onMenu={setMenuKey}
-            onPhoto={setPhotoKey}
-          />
-        )}
       />
-      {!atEnd && (
-        <View style={styles.toNewest}>
-          <IconButton
-            icon="keyboard-double-arrow-down"
-            label={t('comms.conversation.toNewest')}
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
-            style={styles.toNewestButton}
-          />
-          <Badge
-            count={conversation.unreadCount}
-            tone="primary"
-            label={t('comms.list.unread', { count: conversation.unreadCount })}
-            style={styles.badge}
-          />
-        </View>
+      {jumpTarget && (
+        <JumpUpButton
+          target={jumpTarget}
+          onPress={() =>
+            list.current?.scrollToIndex({
+              index: jumpTarget.index,
+              animated: false,
+            })
+          }
+        />
       )}
-      {!!inMenu && (
-        <MessageMenu entry={inMenu} onClose={() => setMenuKey(null)} />
+      {!isAtEnd && (
+        <JumpToEndButton
+          unreadCount={conversation.unreadCount}
+          onPress={scrollToEnd}
+        />
       )}
-      {!!inViewer && (
-        <PhotoViewer entry={inViewer} onClose={() => setPhotoKey(null)} />
+      {menuEntry && (
+        <MessageMenu entry={menuEntry} onClose={() => setMenuKey(null)} />
+      )}
+      {photoEntry && (
+        <PhotoViewer entry={photoEntry} onClose={() => setPhotoKey(null)} />
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   content: { paddingBottom: space.md },
-  toNewest: { position: 'absolute', right: space.md, bottom: space.md },
-  toNewestButton: {
-    ...shadow.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  badge: { position: 'absolute', top: -space.xs, right: -space.xs },
-}));
+});

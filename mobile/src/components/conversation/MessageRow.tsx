@@ -1,5 +1,6 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { nameOf } from '../../stores/views/names';
@@ -18,33 +19,34 @@ const avatarSize = 32;
 interface MessageRowProps {
   entry: Entry;
   /** Whether other people's messages carry their name and avatar. */
-  named: boolean;
-  now: number;
+  showsSenders: boolean;
+  /** The start of the current day, which changes too rarely to defeat `memo`. */
+  today: number;
   onMenu(key: string): void;
   onPhoto(key: string): void;
 }
 
-function Row({ entry, named, now, onMenu, onPhoto }: MessageRowProps) {
+function Row({ entry, showsSenders, today, onMenu, onPhoto }: MessageRowProps) {
   const { t } = useTranslation();
   const { key, own, source, startsRun } = entry;
   const sender = useMember(entry.senderId);
-  const [pointedAt, setPointedAt] = useState(false);
-  const labelled = !own && (named || sender?.status === 'removed');
+  const [isHovered, setIsHovered] = useRecyclingState(false, [key]);
+  const showsSender = !own && (showsSenders || sender?.status === 'removed');
 
   return (
     <View style={styles.frame}>
-      {entry.startsDay && <DayMarker day={formatDay(entry.at, now)} />}
+      {entry.startsDay && <DayMarker day={formatDay(entry.at, today)} />}
       {entry.startsUnread && <UnreadMarker />}
       <View
         role="article"
         aria-label={own ? t('common.you') : nameOf(sender)}
         onPointerEnter={({ nativeEvent }) =>
-          setPointedAt(nativeEvent.pointerType === 'mouse')
+          setIsHovered(nativeEvent.pointerType === 'mouse')
         }
-        onPointerLeave={() => setPointedAt(false)}
+        onPointerLeave={() => setIsHovered(false)}
         style={startsRun ? styles.first : styles.next}
       >
-        {labelled && startsRun && (
+        {showsSender && startsRun && (
           <AppText
             variant="caption"
             tone="muted"
@@ -59,14 +61,14 @@ function Row({ entry, named, now, onMenu, onPhoto }: MessageRowProps) {
           </AppText>
         )}
         <View style={[styles.line, own && styles.ownLine]}>
-          {labelled && (
+          {showsSender && (
             <View style={styles.avatar}>
               {startsRun && <PersonAvatar member={sender} size={avatarSize} />}
             </View>
           )}
           <Bubble
             entry={entry}
-            inGroup={named}
+            inGroup={showsSenders}
             onMenu={() => onMenu(key)}
             onPhoto={() => onPhoto(key)}
           />
@@ -77,10 +79,10 @@ function Row({ entry, named, now, onMenu, onPhoto }: MessageRowProps) {
                 icon="more-horiz"
                 tone="neutral"
                 label={t('comms.message.options')}
-                onFocus={() => setPointedAt(true)}
-                onBlur={() => setPointedAt(false)}
+                onFocus={() => setIsHovered(true)}
+                onBlur={() => setIsHovered(false)}
                 onPress={() => onMenu(key)}
-                style={!pointedAt && styles.unseen}
+                style={!isHovered && styles.hidden}
               />
             )}
           </View>
@@ -91,7 +93,7 @@ function Row({ entry, named, now, onMenu, onPhoto }: MessageRowProps) {
   );
 }
 
-/** Entries are made afresh with every change to the conversation, so they are compared by value. */
+/** Entries are rebuilt on every change to the conversation, so they are compared by value. */
 export const MessageRow = memo(Row, isEqual);
 
 const styles = StyleSheet.create({
@@ -112,5 +114,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
   },
-  unseen: { opacity: 0 },
+  hidden: { opacity: 0 },
 });

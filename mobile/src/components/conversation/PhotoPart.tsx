@@ -13,17 +13,17 @@ import {
   Touchable,
 } from '../common';
 import { dotted } from '../comms/usePeople';
-import type { Shown } from './timeline';
+import type { MessageSource } from './timeline';
 import { useMediaFile } from './useMediaFile';
 
 interface PhotoPartProps {
-  source: Shown['source'];
+  source: MessageSource;
   file: FileInfo;
   onOpen(): void;
   onLongPress(): void;
 }
 
-/** Where media waits, a thumbnail stands in until a tap. A constrained link is spared even that. */
+/** While media is on hold, shows a thumbnail until tapped. A constrained link downloads no thumbnail either. */
 export function PhotoPart({
   source,
   file,
@@ -33,7 +33,7 @@ export function PhotoPart({
   const styles = useStyles();
   const { t } = useTranslation();
   const hold = useMediaHold();
-  const { uri, transfer, download } = useMediaFile(
+  const { uri, transfer, downloadFile } = useMediaFile(
     source,
     'full',
     hold === null,
@@ -44,7 +44,7 @@ export function PhotoPart({
     'thumbnail',
     missing && hold !== null && hold !== 'constrained',
   );
-  const picture = uri ?? thumbnail.uri;
+  const imageUri = uri ?? thumbnail.uri;
   const size = formatBytes(file.sizeBytes);
 
   return (
@@ -55,19 +55,19 @@ export function PhotoPart({
             ? t('comms.media.downloadPhoto', { size })
             : t('comms.media.viewPhoto')
         }
-        onPress={missing ? () => download().catch(showError) : onOpen}
+        onPress={missing ? () => downloadFile().catch(showError) : onOpen}
         onLongPress={onLongPress}
         style={styles.photo}
       >
-        {!!picture && (
+        {!!imageUri && (
           <Image
-            source={{ uri: picture }}
+            source={{ uri: imageUri }}
             blurRadius={missing ? 2 : 0}
             style={StyleSheet.absoluteFill}
           />
         )}
         {missing && !transfer && (
-          <View style={[styles.plate, styles.offer]}>
+          <View style={[styles.overlay, styles.downloadLabel]}>
             <Icon name="file-download" size={20} />
             <AppText variant="label">
               {dotted(t('comms.media.photo'), size)}
@@ -80,12 +80,15 @@ export function PhotoPart({
           icon="close"
           label={t(`comms.media.cancel${transfer.direction}`)}
           onPress={transfer.cancel}
-          style={[styles.plate, styles.cancel]}
+          style={[styles.overlay, styles.cancel]}
         />
       )}
-      {transfer?.share !== undefined && (
-        <View style={[styles.plate, styles.progress]}>
-          <ProgressBar label={t('comms.media.photo')} share={transfer.share} />
+      {transfer?.progress !== undefined && (
+        <View style={[styles.overlay, styles.progress]}>
+          <ProgressBar
+            label={t('comms.media.photo')}
+            share={transfer.progress}
+          />
         </View>
       )}
     </View>
@@ -101,8 +104,8 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.md,
     backgroundColor: colors.neutral.tint,
   },
-  plate: { borderRadius: radius.round, backgroundColor: colors.card },
-  offer: {
+  overlay: { borderRadius: radius.round, backgroundColor: colors.card },
+  downloadLabel: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

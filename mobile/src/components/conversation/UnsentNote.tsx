@@ -29,7 +29,7 @@ function Note({ text, tone = 'muted', actions = [] }: NoteProps) {
   );
 }
 
-/** Why a message has not left, and what the user can do about it. */
+/** The reason that a message is unsent, with the actions that apply. */
 export function UnsentNote({ item }: { item: Unsent }) {
   const { t } = useTranslation();
   const { outbox, stores } = useClient();
@@ -71,6 +71,9 @@ export function UnsentNote({ item }: { item: Unsent }) {
         actions={hold === 'metered' ? [always, sendNow] : [sendNow]}
       />
     );
+  }
+  if (state === 'queued' && failure?.reason === 'storage_full') {
+    return <Note tone="warning" text={t('comms.message.serverFull')} />;
   }
   return item.attempts > 1 ? (
     <Note text={t('comms.message.stillTrying')} />

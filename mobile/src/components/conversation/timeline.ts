@@ -4,12 +4,13 @@ import type { FileInfo } from '../../device/files';
 import type { OutboxItem } from '../../stores/outboxStore';
 
 export type Unsent = OutboxItem<'sendMessage'>;
+export type MessageSource = Message | Unsent;
 
-/** What a bubble shows, whether the server has the message or only the outbox does. */
-export interface Shown {
+/** The fields that a sent message and an outbox item have in common. */
+interface MessageView {
   /** Stays the same when an unsent message becomes a sent one. */
   key: string;
-  source: Message | Unsent;
+  source: MessageSource;
   senderId: string;
   kind: MessageKind;
   text: string;
@@ -17,22 +18,38 @@ export interface Shown {
   pin: Pin | null;
   critical: boolean;
   writtenAt: number;
-  /** When the server took it, or until then when it was written. */
+  /** `sentAt` for a sent message, otherwise `writtenAt`. */
   at: number;
 }
 
-export interface Entry extends Shown {
+export interface Entry extends MessageView {
   own: boolean;
   startsDay: boolean;
   /** The new-messages line goes above it. */
   startsUnread: boolean;
-  /** The first of one sender's messages in quick succession. */
+  /** The first of consecutive messages from one sender, at most `runGapMs` apart. */
   startsRun: boolean;
+}
+
+/** Other people's messages with `afterSeq < seq <= lastSeq`. */
+export interface UnreadRange {
+  afterSeq: number;
+  lastSeq: number;
+  count: number;
+}
+
+interface TimelineInput {
+  messages: Message[];
+  unsent: Unsent[];
+  ownId: string;
+  unreadRange: UnreadRange | null;
+  /** Whether the server may have messages before `messages[0]`. */
+  hasEarlier: boolean;
 }
 
 const runGapMs = 5 * 60_000;
 
-const ofSent = (message: Message): Shown => ({
+const fromMessage = (message: Message): MessageView => ({
   key: message.senderId + message.clientId,
   source: message,
   senderId: message.senderId,
@@ -45,7 +62,7 @@ const ofSent = (message: Message): Shown => ({
   at: Date.parse(message.sentAt),
 });
 
-function ofUnsent(item: Unsent): Shown {
+function fromOutboxItem(item: Unsent): MessageView {
   const { kind, text, pin, critical = false } = item.payload;
   return {
     key: item.userId + item.clientId,
@@ -61,59 +78,67 @@ function ofUnsent(item: Unsent): Shown {
   };
 }
 
-/** What is unsent goes last, but never after something that the same person wrote later. */
-function merged(messages: Message[], unsent: Unsent[]): Shown[] {
-  const all = messages.map(ofSent);
-  const sentKeys = new Set(all.map(({ key }) => key));
-  for (const item of unsent.map(ofUnsent)) {
-    if (!sentKeys.has(item.key)) {
-      const overtaker = all.findIndex(
-        ({ senderId, writtenAt }) =>
-          senderId === item.senderId && writtenAt > item.writtenAt,
-      );
-      all.splice(overtaker < 0 ? all.length : overtaker, 0, item);
-    }
-  }
-  return all;
-}
+/** A failed message or an unsent attachment, which can stay in the outbox while later messages arrive. */
+export const isDeferred = ({ source, file }: MessageView) =>
+  source.state === 'failed' || (source.state !== 'sent' && file !== null);
 
-/** The messages that were waiting when the reader arrived: after `after`, up to `upTo`. */
-export interface UnreadSpan {
-  after: number;
-  upTo: number;
-}
-
-export function timelineOf(
-  messages: Message[],
-  unsent: Unsent[],
-  ownId: string,
-  unread: UnreadSpan | null,
-): Entry[] {
-  const all = merged(messages, unsent);
-  const firstUnread =
-    unread &&
-    all.find(
-      ({ source, senderId }) =>
-        senderId !== ownId &&
-        source.state === 'sent' &&
-        source.seq > unread.after &&
-        source.seq <= unread.upTo,
+/**
+ * An unsent item goes last, but before any message that its sender wrote later. A deferred item
+ * also goes before later messages from others, so that it does not push them off the screen.
+ */
+function mergeUnsent(messages: Message[], unsent: Unsent[]): MessageView[] {
+  const views = messages.map(fromMessage);
+  const sentKeys = new Set(views.map(({ key }) => key));
+  const items = unsent
+    .map(fromOutboxItem)
+    .filter(({ key }) => !sentKeys.has(key));
+  for (const item of items) {
+    const index = views.findIndex(view =>
+      view.senderId === item.senderId
+        ? view.writtenAt > item.writtenAt
+        : isDeferred(item) && view.at > item.writtenAt,
     );
+    views.splice(index < 0 ? views.length : index, 0, item);
+  }
+  return views;
+}
 
-  return all.map((shown, index) => {
-    const before = all[index - 1];
-    const startsDay = !before || !isSameDay(before.at, shown.at);
-    const startsUnread = shown === firstUnread;
+/** Undefined if the first unread message may be in a page that is not loaded. */
+function findFirstUnread(input: TimelineInput): Message | undefined {
+  const { messages, ownId, unreadRange, hasEarlier } = input;
+  if (!unreadRange) {
+    return undefined;
+  }
+  const { afterSeq, lastSeq, count } = unreadRange;
+  const unread = messages.filter(
+    ({ senderId, seq }) =>
+      senderId !== ownId && seq > afterSeq && seq <= lastSeq,
+  );
+  const isRangeLoaded =
+    !hasEarlier ||
+    unread.length >= count ||
+    messages.some(({ seq }) => seq <= afterSeq);
+  return isRangeLoaded ? unread[0] : undefined;
+}
+
+export function buildTimeline(input: TimelineInput): Entry[] {
+  const views = mergeUnsent(input.messages, input.unsent);
+  const firstUnread = findFirstUnread(input);
+
+  return views.map((view, index) => {
+    const previous = views[index - 1];
+    const startsDay = !previous || !isSameDay(previous.at, view.at);
+    const startsUnread = view.source === firstUnread;
     return {
-      ...shown,
-      own: shown.senderId === ownId,
+      ...view,
+      own: view.senderId === input.ownId,
       startsDay,
       startsUnread,
       startsRun:
         startsDay ||
         startsUnread ||
-        before.senderId !== shown.senderId ||
-        shown.at - before.at > runGapMs,
+        previous.senderId !== view.senderId ||
+        view.at - previous.at > runGapMs,
     };
   });
 }

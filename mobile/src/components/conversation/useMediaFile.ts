@@ -1,32 +1,35 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import type { MediaSize } from '../../services/media';
 import { isLinked } from '../../stores/connectionStore';
-import type { Shown } from './timeline';
+import type { MessageSource } from './timeline';
 
 export interface Transfer {
   direction: 'Upload' | 'Download';
-  /** From 0 to 1; undefined while an upload waits its turn. */
-  share: number | undefined;
+  /** From 0 to 1; undefined until an upload starts. */
+  progress: number | undefined;
   cancel(): void;
 }
 
 /**
- * A message's attachment on this device, and its way there or away. A download is kept in
- * the query cache, so that it goes on while its row is scrolled out of the list.
+ * The local URI of a message's attachment, and its upload or download. A download's state is in
+ * the query cache, so that it continues while its row is scrolled out of the list.
  */
 export function useMediaFile(
-  source: Shown['source'],
+  source: MessageSource,
   size: MediaSize,
-  automatic = false,
+  autoDownload = false,
 ) {
   const { media, outbox } = useClient();
   const cache = useQueryClient();
   const { clientId } = source;
   const linked = useStoreOf('connection', isLinked);
-  const uploaded = useStoreOf('outbox', state => state.progress[clientId]);
+  const uploadProgress = useStoreOf(
+    'outbox',
+    state => state.progress[clientId],
+  );
   const senderId = source.state === 'sent' ? source.senderId : source.userId;
   const fileKey = ['mediaFile', senderId, clientId, size];
   const downloadKey = ['mediaDownload', senderId, clientId, size];
@@ -34,32 +37,32 @@ export function useMediaFile(
     queryKey: fileKey,
     queryFn: () => media.find(source, size),
   });
-  const { data: downloading } = useQuery<Transfer | null>({
+  const { data: activeDownload } = useQuery<Transfer | null>({
     queryKey: downloadKey,
     queryFn: skipToken,
   });
 
-  /** Resolves with whether this call brought the file. */
-  async function download(): Promise<boolean> {
+  /** Resolves with false if the download was cancelled, or another one is running. */
+  async function downloadFile(controller = new AbortController()) {
     if (source.state !== 'sent' || cache.getQueryData(downloadKey)) {
       return false;
     }
-    const request = new AbortController();
-    const onProgress = (received: number) =>
+    const { signal } = controller;
+    const onProgress = (receivedBytes: number) =>
       cache.setQueryData<Transfer>(downloadKey, {
         direction: 'Download',
-        share: received / (source.attachment?.sizeBytes || 1),
-        cancel: () => request.abort(),
+        progress: receivedBytes / (source.attachment?.sizeBytes || 1),
+        cancel: () => controller.abort(),
       });
     onProgress(0);
     try {
       cache.setQueryData(
         fileKey,
-        await media.fetch(source, size, { signal: request.signal, onProgress }),
+        await media.fetch(source, size, { signal, onProgress }),
       );
       return true;
     } catch (error) {
-      if (request.signal.aborted) {
+      if (signal.aborted) {
         return false;
       }
       throw error;
@@ -68,22 +71,28 @@ export function useMediaFile(
     }
   }
 
-  // One that fails by itself is left as a download to tap.
-  const fetchQuietly = useEffectEvent(() => download().catch(noop));
-  const due = automatic && linked && uri === null;
+  const autoController = useRef<AbortController>(null);
+  const startAutoDownload = useEffectEvent(() => {
+    autoController.current = new AbortController();
+    // After a failure the row offers a manual download, which reports its own error.
+    downloadFile(autoController.current).catch(noop);
+  });
+  const shouldDownload = autoDownload && linked && uri === null;
   useEffect(() => {
-    if (due) {
-      fetchQuietly();
+    if (shouldDownload) {
+      startAutoDownload();
+    } else {
+      autoController.current?.abort();
     }
-  }, [due]);
+  }, [shouldDownload]);
 
-  const leaving = source.state === 'queued' || source.state === 'sending';
-  const transfer: Transfer | null = leaving
+  const isUploading = source.state === 'queued' || source.state === 'sending';
+  const transfer: Transfer | null = isUploading
     ? {
         direction: 'Upload',
-        share: uploaded,
+        progress: uploadProgress,
         cancel: () => outbox.remove(clientId),
       }
-    : (downloading ?? null);
-  return { uri, transfer, download };
+    : (activeDownload ?? null);
+  return { uri, transfer, downloadFile };
 }

@@ -1,78 +1,47 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useClient, useStoreOf } from '../../hooks/useClient';
-import { useLowBandwidth } from '../../hooks/useLink';
-import { useOwnId } from '../../hooks/useOrg';
 import { emptyThread, withMessages } from '../../stores/threadsStore';
 import type { ConversationView } from '../../stores/views/conversations';
-import { timelineOf, type UnreadSpan } from './timeline';
 
-/** Marks a conversation read while its end is in sight, and gives what was unread when it last was not. */
-function useReading(
-  { id, readSeq, lastSeq, unreadCount }: ConversationView,
-  inSight: boolean,
-) {
+/** A conversation's messages on this device. The newest page loads as soon as the link allows. */
+export function useThread({ id, lastMessage }: ConversationView) {
   const { conversations } = useClient();
-  const waiting = unreadCount > 0 ? { after: readSeq, upTo: lastSeq } : null;
-  const [span, setSpan] = useState<UnreadSpan | null>(waiting);
-  if (!inSight && waiting && waiting.upTo !== span?.upTo) {
-    setSpan(waiting);
-  }
-  useEffect(() => {
-    if (inSight && unreadCount > 0) {
-      conversations.markRead(id);
-    }
-  }, [conversations, id, inSight, unreadCount, lastSeq]);
-  return span;
-}
-
-/** A conversation's messages, kept loaded and marked read for as long as it is on screen. */
-export function useThread(
-  conversation: ConversationView,
-  visible: boolean,
-  atEnd: boolean,
-) {
-  const { conversations, presence } = useClient();
-  const { id, unsent, lastMessage } = conversation;
-  const ownId = useOwnId();
   const thread = useStoreOf('threads', state => state.byId[id] ?? emptyThread);
-  const live = useStoreOf('connection', state => state.phase === 'live');
-  const active = useStoreOf('connection', state => state.active);
-  const onServer = useStoreOf('conversations', state => id in state.byId);
-  const lowBandwidth = useLowBandwidth();
-  const {
-    mutate: load,
-    isPending,
-    error,
-  } = useMutation({ mutationFn: () => conversations.loadMore(id) });
+  const isLive = useStoreOf('connection', state => state.phase === 'live');
+  const isOnServer = useStoreOf('conversations', state => id in state.byId);
+  const { mutate, reset, isPending, isError } = useMutation({
+    mutationFn: () => conversations.loadMore(id),
+  });
 
-  useEffect(
-    () => (visible ? conversations.view(id) : undefined),
-    [conversations, id, visible],
-  );
-
-  const wanted = live && onServer && !thread.loaded && !isPending && !error;
-  const retry = useEffectEvent(() => error && load());
-  useEffect(() => (wanted ? load() : undefined), [wanted, load]);
-  useEffect(() => {
-    if (live) {
-      retry();
+  const isLoaded = thread.loaded || !lastMessage;
+  const hasEarlier = !isLoaded || thread.olderThan !== null;
+  const canLoad =
+    isLive &&
+    isOnServer &&
+    (hasEarlier || !thread.loaded) &&
+    !isPending &&
+    !isError;
+  const loadPage = useCallback(() => {
+    if (canLoad) {
+      mutate();
     }
-  }, [live]);
+  }, [canLoad, mutate]);
 
-  const showsReceipts =
-    live && onServer && !lowBandwidth && conversation.type !== 'broadcast';
-  const loadReceipts = useEffectEvent(() =>
-    presence.loadReceipts(conversation).catch(noop),
-  );
   useEffect(() => {
-    if (showsReceipts) {
-      loadReceipts();
+    if (!thread.loaded) {
+      loadPage();
     }
-  }, [showsReceipts]);
+  }, [thread.loaded, loadPage]);
 
-  // With no history on the device, the list's own copy of the last message can still be read.
+  // Clearing the error while the link is down makes the request repeat on reconnect.
+  useEffect(() => {
+    if (!isLive && isError) {
+      reset();
+    }
+  }, [isLive, isError, reset]);
+
+  // Until the newest page loads, the conversation's own copy of its last message is shown.
   const { messages } = useMemo(
     () =>
       thread.loaded || !lastMessage
@@ -80,25 +49,14 @@ export function useThread(
         : withMessages(thread, [lastMessage]),
     [thread, lastMessage],
   );
-  const whole = thread.loaded || !lastMessage;
-  const holdsUnread = whole || messages.length >= conversation.unreadCount;
-  const unread = useReading(
-    conversation,
-    visible && active && atEnd && holdsUnread,
-  );
-  const hasEarlier = !whole || thread.olderThan !== null;
 
   return {
-    entries: useMemo(
-      () => timelineOf(messages, unsent, ownId, unread),
-      [messages, unsent, ownId, unread],
-    ),
+    messages,
+    isLoaded,
     hasEarlier,
-    failed: error !== null,
-    loadEarlier() {
-      if (hasEarlier && !isPending) {
-        load();
-      }
-    },
+    isError,
+    /** Does nothing while a request is pending or after one has failed. */
+    loadPage,
+    retry: () => mutate(),
   };
 }
