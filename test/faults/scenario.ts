@@ -1,0 +1,147 @@
+import { createHeadlessPhone } from '@turnout/dev/src/headless';
+import { createSocketRealtime } from '@turnout/mobile/src/api/socket';
+import { identity, sumBy } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { WebSocket } from 'ws';
+import { startFaultProxy } from '../support/fault-proxy';
+import { isLive, signInPhone, waitUntil } from '../support/headless';
+import { startServer } from '../support/server';
+import { spawnServer } from '../support/server-process';
+import { createFaultInjector } from './fault-injector';
+import { createFrameMonitor } from './frame-monitor';
+import { checkInvariants } from './invariants';
+import { createModel } from './model';
+import { createRandom } from './random';
+import { createWorkload } from './workload';
+
+const maxPendingItems = 300;
+const actionIntervalMs = 4;
+const faultsPerRemoval = 40;
+/** Longer than the interval at which a server polls for notifications that it missed. */
+const quiescenceMs = 3500;
+
+const countPendingItems = ({ phone }) =>
+  phone.client.outbox.items.filter(({ state }) => state !== 'failed').length;
+
+/** Resolves when every client is live with an empty outbox, and no frame has arrived for `quiescenceMs`. */
+async function waitForQuiescence(users) {
+  let lastFrameAt = Date.now();
+  for (const { phone } of users) {
+    phone.client.connection.onFrame(frame => {
+      if (['events', 'snapshot', 'alert'].includes(frame.t)) {
+        lastFrameAt = Date.now();
+      }
+    });
+  }
+  await waitUntil(async () => {
+    const pendingUsers = users.filter(
+      user => countPendingItems(user) > 0 || !isLive(user.phone),
+    );
+    // Foregrounding the app skips its back-off.
+    for (const { phone } of pendingUsers) {
+      phone.setActive(false);
+      phone.setActive(true);
+    }
+    await sleep(200);
+    return pendingUsers.length === 0 && Date.now() - lastFrameAt > quiescenceMs;
+  }, 120_000);
+}
+
+/**
+ * Runs the app's services against two server processes under injected faults.
+ * `seed` fixes the sequence of choices but not the timing. `wrapRealtime`
+ * decorates each client's socket, for tests of the invariants themselves.
+ */
+export async function runFaultScenario({
+  seed,
+  messageCount,
+  faultCount,
+  wrapRealtime = identity,
+}) {
+  const random = createRandom(seed);
+  const violations = {
+    lost: [],
+    duplicated: [],
+    reordered: [],
+    leaked: [],
+    diverged: [],
+  };
+  const cleanups = [];
+  try {
+    // Serves set-up and the final checks, and is stopped while faults are injected.
+    const setupServer = await startServer({ REQUESTS_PER_MINUTE: '100000' });
+    cleanups.push(setupServer.stop);
+    const spawnInstance = async () => {
+      const server = await spawnServer(
+        { ACCESS_TOKEN_SECONDS: '3' },
+        { beside: setupServer },
+      );
+      cleanups.push(server.stop);
+      return server;
+    };
+    const [model, ...servers] = await Promise.all([
+      createModel(setupServer, Math.ceil(faultCount / faultsPerRemoval)),
+      spawnInstance(),
+      spawnInstance(),
+    ]);
+
+    const launchPhone = async (user, disk?) => {
+      const realtime = wrapRealtime(
+        createSocketRealtime(user.proxy.url, WebSocket),
+      );
+      user.phone = createHeadlessPhone(user.proxy.url, { disk, realtime });
+      user.monitor.attachClient(user.phone.client);
+      await user.phone.client.start();
+      user.phone.client.positions.show();
+    };
+    let connectionCount = 0;
+    const connectUser = async user => {
+      user.proxy = await startFaultProxy(
+        () => servers[connectionCount++ % servers.length].port,
+      );
+      user.monitor = createFrameMonitor(user, violations);
+      cleanups.push(user.proxy.stop, () => user.phone.client.stop());
+      await launchPhone(user);
+      await signInPhone(user.phone, setupServer.inbox, user.account.identifier);
+      await waitUntil(() => isLive(user.phone));
+      await user.phone.client.duty.goOnDuty();
+    };
+    await Promise.all(model.users.map(connectUser));
+
+    const workload = createWorkload(model, random);
+    const injector = createFaultInjector(model, servers, launchPhone, random);
+    await setupServer.restart(async () => {
+      while (
+        workload.messageLog.length < messageCount ||
+        injector.getFaultCount() < faultCount
+      ) {
+        const progress = Math.min(workload.messageLog.length / messageCount, 1);
+        if (injector.getFaultCount() < progress * faultCount) {
+          await injector.injectFault(progress);
+        } else {
+          await workload.performAction();
+        }
+        await sleep(actionIntervalMs);
+        await waitUntil(
+          () => sumBy(model.users, countPendingItems) < maxPendingItems,
+          300_000,
+        );
+      }
+      await injector.waitForRecovery();
+      await waitForQuiescence(model.users);
+    });
+    await checkInvariants(model, workload, setupServer, violations);
+
+    return {
+      messages: workload.messageLog.length,
+      acknowledgements: workload.acknowledgementLog.size,
+      faults: injector.getFaultCount(),
+      faultsByKind: injector.countsByKind,
+      violations,
+    };
+  } finally {
+    for (const cleanUp of cleanups.reverse()) {
+      await cleanUp();
+    }
+  }
+}
