@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Invite } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useScreenDevice } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
@@ -30,7 +30,7 @@ export function InviteSheet({
       text.share?.(t('admin.invites.shareText', { org, link, code })),
   });
 
-  const copyButton = (label: string, value: string) => {
+  const renderCopyButton = (label: string, value: string) => {
     const copied = copying.isSuccess && copying.variables === value;
     return (
       <Button
@@ -46,7 +46,8 @@ export function InviteSheet({
 
   return (
     <Sheet
-      visible
+      // On iOS a sheet would cover the system's share sheet.
+      visible={!(Platform.OS === 'ios' && sharing.isPending)}
       title={t(`admin.invites.sheet.${invite.role}`)}
       onClose={onClose}
     >
@@ -67,19 +68,26 @@ export function InviteSheet({
         >
           {code}
         </AppText>
-        <AppText selectable variant="small" tone="primary" centred>
+        <AppText
+          selectable
+          variant="small"
+          tone="primary"
+          centred
+          style={styles.link}
+        >
           {link}
         </AppText>
         <AppText variant="small" tone="muted" centred>
-          {t('admin.invites.expires', {
+          {t('admin.invites.validity', {
+            count: invite.maxUses - invite.uses,
             date: formatDateTime(invite.expiresAt),
           })}
         </AppText>
       </View>
       <ErrorBanner error={copying.error ?? sharing.error} />
       <ButtonRow>
-        {copyButton(t('admin.invites.copyCode'), code)}
-        {copyButton(t('admin.invites.copyLink'), link)}
+        {renderCopyButton(t('admin.invites.copyCode'), code)}
+        {renderCopyButton(t('admin.invites.copyLink'), link)}
       </ButtonRow>
       {text.share && (
         <Button
@@ -102,5 +110,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: white,
   },
+  link: { alignSelf: 'stretch' },
   code: { paddingTop: space.sm, letterSpacing: 6 },
 }));

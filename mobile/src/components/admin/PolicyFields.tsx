@@ -22,15 +22,17 @@ interface FieldProps<Name> {
 export function SecondsField({
   control,
   name,
-}: FieldProps<keyof typeof ranges>) {
+  onSubmit,
+}: FieldProps<keyof typeof ranges> & { onSubmit(): void }) {
   const { t } = useTranslation();
   return (
     <FormField
       control={control}
       name={name}
       label={t(`admin.policy.${name}`)}
-      hint={t('admin.policy.range', ranges[name])}
+      hint={t(`admin.policy.${name}Hint`, ranges[name])}
       inputMode="numeric"
+      onSubmitEditing={onSubmit}
       right={
         <AppText tone="muted" style={styles.unit}>
           {t('admin.policy.seconds')}

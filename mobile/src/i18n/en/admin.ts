@@ -27,6 +27,8 @@ export default {
       'An invite shows here until it expires, is used up or is revoked.',
     used: '{{uses, number}} of {{maxUses, number}} used',
     expires: 'Expires {{date}}',
+    validity_one: '{{count, number}} use left · Expires {{date}}',
+    validity_other: '{{count, number}} uses left · Expires {{date}}',
     sheet: { member: 'Member invite', guest: 'Guest invite' },
     qr: 'QR code for invite {{code}}',
     copyCode: 'Copy code',
@@ -117,11 +119,18 @@ export default {
     textAlertContentBody:
       'Texts and e-mail pass through carriers unencrypted. When off, they say only that an alert is waiting.',
     updateIntervalSec: 'Update interval',
+    updateIntervalSecHint:
+      'How often a position is sent. {{min, number}} to {{max, number}}.',
     staleAfterSec: 'Stale after',
+    staleAfterSecHint:
+      'When a silent unit turns grey. {{min, number}} to {{max, number}}.',
     realertAfterSec: 'Sound again after',
+    realertAfterSecHint:
+      'For those yet to answer. {{min, number}} to {{max, number}}.',
     textAfterSec: 'Text or e-mail after',
+    textAfterSecHint:
+      'Reaches a closed app. {{min, number}} to {{max, number}}.',
     seconds: 'seconds',
-    range: '{{min, number}} to {{max, number}} seconds.',
     proposal: '{{seconds, number}} seconds suits this interval',
     staleTooSoon:
       'With this stale time, units would turn grey between ordinary updates.',

@@ -69,14 +69,24 @@ function PolicyForm({ org }: { org: Organization }) {
           name="name"
           label={t('join.organization.name')}
           maxChars={limits.titleChars}
+          autoCapitalize="words"
+          onSubmitEditing={saving.submit}
         />
       </Card>
       <Section title={t('admin.policy.location')}>
         <PolicySwitch control={control} name="forceSharingOnDuty" />
         <PolicySwitch control={control} name="guestsSeeMap" />
         <SectionBody>
-          <SecondsField control={control} name="updateIntervalSec" />
-          <SecondsField control={control} name="staleAfterSec" />
+          <SecondsField
+            control={control}
+            name="updateIntervalSec"
+            onSubmit={saving.submit}
+          />
+          <SecondsField
+            control={control}
+            name="staleAfterSec"
+            onSubmit={saving.submit}
+          />
           <StaleTimeProposal
             control={control}
             onAccept={seconds =>
@@ -90,8 +100,16 @@ function PolicyForm({ org }: { org: Organization }) {
       </Section>
       <Section title={t('admin.policy.alerts')}>
         <SectionBody>
-          <SecondsField control={control} name="realertAfterSec" />
-          <SecondsField control={control} name="textAfterSec" />
+          <SecondsField
+            control={control}
+            name="realertAfterSec"
+            onSubmit={saving.submit}
+          />
+          <SecondsField
+            control={control}
+            name="textAfterSec"
+            onSubmit={saving.submit}
+          />
         </SectionBody>
         <PolicySwitch control={control} name="textAlertContent" />
       </Section>
