@@ -238,3 +238,15 @@ test('repeated holds make one mayday, and one cleared before it left sends nothi
   await pass(100);
   expect(phone.calls()).toEqual([]);
 });
+
+test('a mayday that could not be stored survives a reconnect', async () => {
+  const phone = await scriptedPhone();
+  phone.disk.storage.setMany = () => Promise.reject(new Error('Disk is full'));
+  phone.script.answer = () => 'silence';
+  phone.client.alerts.raiseMayday();
+  await pass();
+  phone.setNetwork({ connected: false });
+  phone.setNetwork();
+  await pass();
+  expect(phone.calls('raiseMayday')).toHaveLength(2);
+});

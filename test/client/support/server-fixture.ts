@@ -37,6 +37,11 @@ export async function relaunchPhone(phone, beforeStart?) {
   );
 }
 
+/** Launches a second client on the same storage, like another browser tab. */
+export function openSecondTab(phone, beforeStart?) {
+  return launchPhone(phone.proxy, { disk: phone.disk }, beforeStart);
+}
+
 /** Starts one real server for a test file. Each phone reaches it through its own fault proxy. */
 export function setUpServerFixture() {
   const fixture = {

@@ -1,4 +1,5 @@
 import type { ReplyOf, Routes, SocketRouteName } from '@turnout/contract';
+import { noop } from 'es-toolkit';
 import { errorReplyOf, isRefusal } from '../../api/errors';
 import { isLinked, type ConnectionState } from '../../stores/connectionStore';
 import type { OutboxItem } from '../../stores/outboxStore';
@@ -31,6 +32,7 @@ export class Dispatcher implements Runner {
   /** Items whose next try does not count among the twenty. */
   private readonly free = new Set<string>();
   private readonly timer = new Timer();
+  private pendingLoadCount = 0;
 
   constructor(
     private readonly context: Context,
@@ -44,23 +46,28 @@ export class Dispatcher implements Runner {
 
   run() {
     const { stores } = this.context;
-    const soon = () => this.timer.set(0, () => this.drain());
-    soon();
+    let isRunning = true;
+    const scheduleDrain = () => {
+      if (isRunning) {
+        this.timer.set(0, () => this.drain());
+      }
+    };
+    scheduleDrain();
     return [
       stores.outbox.subscribe((now, before) => {
         if (now.items.length > before.items.length) {
           this.connection.hurry();
         }
         if (now.items !== before.items) {
-          soon();
+          scheduleDrain();
         }
       }),
-      stores.settings.subscribe(soon),
+      stores.settings.subscribe(scheduleDrain),
       stores.connection.subscribe((now, before) => {
-        this.tryAllIfBack(now, before);
-        soon();
+        void this.handleConnectionChange(now, before).then(scheduleDrain);
       }),
       () => {
+        isRunning = false;
         this.timer.clear();
         this.underWay.forEach(request => request.abort());
         this.underWay.clear();
@@ -68,18 +75,29 @@ export class Dispatcher implements Runner {
     ];
   }
 
-  private tryAllIfBack(now: ConnectionState, before: ConnectionState) {
-    const relinked = isLinked(now) && !isLinked(before);
-    if (relinked) {
+  /** After reconnecting or foregrounding, every item gets an immediate attempt that is not counted. */
+  private async handleConnectionChange(
+    current: ConnectionState,
+    previous: ConnectionState,
+  ) {
+    const hasReconnected = isLinked(current) && !isLinked(previous);
+    if (!hasReconnected && !(current.active && !previous.active)) {
+      return;
+    }
+    this.pendingLoadCount++;
+    await this.outbox.load().catch(noop);
+    this.pendingLoadCount--;
+    if (hasReconnected) {
       this.outbox.redate();
     }
-    if (relinked || (now.active && !before.active)) {
-      this.free.clear();
-      this.outbox.items.forEach(item => this.free.add(item.clientId));
-    }
+    this.free.clear();
+    this.outbox.items.forEach(item => this.free.add(item.clientId));
   }
 
   private drain() {
+    if (this.pendingLoadCount > 0) {
+      return;
+    }
     const { clock, stores } = this.context;
     const link = stores.connection.getState();
     const mediaHeld = mediaHold(this.context) !== null;

@@ -13,9 +13,17 @@ const keyOf = (clientId: string) => `outbox:${clientId}`;
 const inOrderWritten = (items: OutboxItem[]) =>
   items.sort((a, b) => a.writtenAt - b.writtenAt);
 
+const collectClientIds = (items: OutboxItem[]) =>
+  new Set(items.map(item => item.clientId));
+
+const resetSendingState = (item: OutboxItem): OutboxItem =>
+  item.state === 'sending' ? { ...item, state: 'queued' } : item;
+
 /** What waits to be sent, one storage key an item. */
 export class Outbox {
   private lastWrittenAt = 0;
+  /** Items whose storage write failed, so their absence from storage is not a removal. */
+  private readonly memoryOnlyIds = new Set<string>();
 
   constructor(private readonly context: Context) {}
 
@@ -28,14 +36,34 @@ export class Outbox {
     return this.context.vault.readAll<OutboxItem>(keyOf(''));
   }
 
+  /**
+   * Reconciles memory with storage. Browser tabs share storage, so another tab
+   * may have queued an item and closed, or have sent or withdrawn one.
+   */
   async load() {
-    const items = (await this.stored())
-      .filter(item => item.userId === ownId(this.context))
-      .map((item): OutboxItem =>
-        item.state === 'sending' ? { ...item, state: 'queued' } : item,
-      );
-    this.context.stores.outbox.setState({ items: inOrderWritten(items) });
-    this.lastWrittenAt = items.at(-1)?.writtenAt ?? 0;
+    const previousIds = collectClientIds(this.items);
+    const storedItems = await this.stored();
+    const storedIds = collectClientIds(storedItems);
+    const currentIds = collectClientIds(this.items);
+
+    const isRemovedElsewhere = ({ clientId }: OutboxItem) =>
+      previousIds.has(clientId) &&
+      !storedIds.has(clientId) &&
+      !this.memoryOnlyIds.has(clientId);
+    const isAddedElsewhere = ({ clientId, userId }: OutboxItem) =>
+      userId === ownId(this.context) &&
+      !previousIds.has(clientId) &&
+      !currentIds.has(clientId);
+
+    const items = inOrderWritten([
+      ...this.items.filter(item => !isRemovedElsewhere(item)),
+      ...storedItems.filter(isAddedElsewhere).map(resetSendingState),
+    ]);
+    this.context.stores.outbox.setState({ items });
+    this.lastWrittenAt = Math.max(
+      this.lastWrittenAt,
+      items.at(-1)?.writtenAt ?? 0,
+    );
   }
 
   /**
@@ -66,7 +94,7 @@ export class Outbox {
     if (route === 'sendMessage') {
       await storing.catch(() => Promise.reject(localError('device_full')));
     } else {
-      storing.catch(noop);
+      storing.catch(() => this.memoryOnlyIds.add(item.clientId));
     }
     if (item.userId === ownId(this.context)) {
       this.context.stores.outbox.setState(({ items }) => ({

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { createOrg } from '../support/api';
+import { openSecondTab, setUpServerFixture } from './support/server-fixture';
+
+const fixture = setUpServerFixture();
+const disconnectNetwork = phone => phone.setNetwork({ connected: false });
+
+async function createOfflineTab() {
+  const { admin, members } = await createOrg(fixture.server, { members: 1 });
+  const { id } = await admin.call('openConversation', {
+    body: { type: 'direct', memberIds: [members[0].userId] },
+  });
+  const firstTab = await fixture.createPhone(admin);
+  disconnectNetwork(firstTab);
+  const fetchStoredTexts = async () => {
+    const { messages } = await admin.call('listMessages', { params: { id } });
+    return messages.map(message => message.text);
+  };
+  return { firstTab, conversationId: id, fetchStoredTexts };
+}
+
+test('a message queued in a tab that closes is sent by the remaining tab', async () => {
+  const { firstTab, conversationId, fetchStoredTexts } =
+    await createOfflineTab();
+  const secondTab = await openSecondTab(firstTab, disconnectNetwork);
+  await firstTab.client.messages.sendText(conversationId, 'Queued');
+  await firstTab.client.stop();
+
+  secondTab.setNetwork();
+  await expect.poll(fetchStoredTexts).toEqual(['Queued']);
+});
+
+test('a message withdrawn in one tab is not sent by another', async () => {
+  const { firstTab, conversationId, fetchStoredTexts } =
+    await createOfflineTab();
+  const withdrawn = await firstTab.client.messages.sendText(
+    conversationId,
+    'Withdrawn',
+  );
+  await firstTab.client.messages.sendText(conversationId, 'Kept');
+  const secondTab = await openSecondTab(firstTab, disconnectNetwork);
+  await firstTab.client.outbox.remove(withdrawn.clientId);
+
+  secondTab.setNetwork();
+  await expect.poll(fetchStoredTexts).toEqual(['Kept']);
+});
