@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { vi } from 'vitest';
+import { expect } from 'vitest';
 import type { TestDatabase } from './database';
 
 /** Holds an organization's row lock, so that a request which changes it stays in flight. */
@@ -14,14 +14,10 @@ export async function lockOrganization(database: TestDatabase, orgId: string) {
 
   const listBlockedQueries = () =>
     database.query(
-      "select pid from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()",
+      "select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()",
     );
   return {
-    /** Resolves with the backend pid of the query that waits for the lock. */
-    waitForBlockedQuery: () =>
-      vi.waitUntil(async () => (await listBlockedQueries())[0]?.pid, {
-        timeout: 30_000,
-      }),
+    waitForBlockedQuery: () => expect.poll(listBlockedQueries).toHaveLength(1),
     release: () => client.end(),
   };
 }
