@@ -5,8 +5,8 @@ export default defineConfig({
   testDir: 'acceptance',
   tsconfig: 'acceptance/tsconfig.json',
   testMatch: process.env.SHOTS_DIR ? '*.shots.ts' : '*.spec.ts',
-  globalSetup: './acceptance/support/buildSite.ts',
-  // Playwright empties this folder as it starts, which would upset another run under way.
+  globalSetup: './acceptance/support/globalSetup.ts',
+  // One directory per run: Playwright empties it on start, which would break a concurrent run.
   outputDir: `test-results/${(process.env.TEST_RUN ??= String(process.pid))}`,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

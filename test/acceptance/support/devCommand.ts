@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { freePort } from '../../support/deployment';
+import { rootDirectory } from './workspace';
 
 /** Runs `npm run dev` on free ports. */
 export async function runDevCommand(databaseUrl: string) {
+  const serverPort = await freePort();
   const child = spawn('npm', ['run', 'dev'], {
-    cwd: fileURLToPath(new URL('../../..', import.meta.url)),
+    cwd: rootDirectory,
     // In a process group of its own, which `stop` interrupts as Ctrl-C would.
     detached: true,
     env: {
@@ -14,7 +15,7 @@ export async function runDevCommand(databaseUrl: string) {
       // Building the site for the other tests has set this to production.
       NODE_ENV: undefined,
       DATABASE_URL: databaseUrl,
-      PORT: String(await freePort()),
+      PORT: String(serverPort),
       SITE_PORT: String(await freePort()),
     },
   });
@@ -24,10 +25,11 @@ export async function runDevCommand(databaseUrl: string) {
   }
   const exitCode = once(child, 'close').then(([code]) => code);
   return {
-    output: () => output,
+    serverUrl: `http://127.0.0.1:${serverPort}`,
+    getOutput: () => output,
     exitCode,
     async stop() {
-      if (child.exitCode === null) {
+      if (child.exitCode === null && child.signalCode === null) {
         process.kill(-child.pid!, 'SIGINT');
       }
       await exitCode;

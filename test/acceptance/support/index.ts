@@ -82,13 +82,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const phone = new TestPhone(await context.newPage(), server.inbox);
       phones.push(phone);
 
-      await phone.openApp(account ? '/' : path);
+      await phone.openApp(path);
       if (account) {
         await phone.set({ ...state, network: 'good' });
         await phone.signInQuickly(account.identifier);
-        if (path) {
-          await phone.openApp(path);
-        }
       }
       await phone.set(state);
       return phone;

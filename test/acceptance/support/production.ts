@@ -1,22 +1,14 @@
 import { chromium } from '@playwright/test';
-import { execFile } from 'node:child_process';
 import { createHash, X509Certificate } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Env } from '../../support/deployment';
 import { spawnServer } from '../../support/server-process';
 import { chromiumOptions } from './chromium';
+import { buildWorkspace } from './workspace';
 
-const root = fileURLToPath(new URL('../../..', import.meta.url));
-
-const build = (workspace: string, ...options: string[]) =>
-  promisify(execFile)(
-    'npm',
-    ['run', 'build', '-w', workspace, '--', ...options],
-    { cwd: root },
-  );
-
-function launchTrusting(certificate: string) {
+function launchBrowserTrusting(certificate: string) {
   const key = new X509Certificate(certificate).publicKey.export({
     type: 'spki',
     format: 'der',
@@ -31,17 +23,23 @@ function launchTrusting(certificate: string) {
   });
 }
 
-/** Builds the server and the browser app as a release does, and serves them over TLS to a browser that trusts it. */
-export async function startProduction(webDir: string, env: Env = {}) {
-  await Promise.all([build('server'), build('web', '--outDir', webDir)]);
+/** Builds the release web app, serves it from the built server over TLS, and launches a browser that trusts the certificate. */
+export async function startProduction(env: Env = {}) {
+  const webDir = await mkdtemp(join(tmpdir(), 'turnout-web-'));
+  await buildWorkspace('web', '--outDir', webDir);
   const server = await spawnServer(
     { ...env, WEB_DIR: webDir },
     { built: true, tls: true },
   );
-  const browser = await launchTrusting(server.ca!);
+  const browser = await launchBrowserTrusting(server.ca!);
   return {
     server,
     browser,
-    stop: () => Promise.all([browser.close(), server.stop()]),
+    stop: () =>
+      Promise.all([
+        browser.close(),
+        server.stop(),
+        rm(webDir, { recursive: true }),
+      ]),
   };
 }

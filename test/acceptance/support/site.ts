@@ -17,11 +17,14 @@ export async function startSite(env: Env = {}) {
     }),
   );
   const siteUrl = new URL(front.resolvedUrls!.local[0]!).origin;
-  const server = await spawnServer({
-    ...env,
-    PORT: String(port),
-    PUBLIC_URL: siteUrl,
-  });
+  const server = await spawnServer(
+    {
+      ...env,
+      PORT: String(port),
+      PUBLIC_URL: siteUrl,
+    },
+    { built: true },
+  );
   return Object.assign(server, {
     siteUrl,
     close: () => Promise.all([server.stop(), front.close()]),

@@ -3,13 +3,15 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, mergeConfig } from 'vite';
+import { buildWorkspace } from './workspace';
 
-/** Builds the dev site once for the whole run. Workers find it at SITE_DIR. */
-export default async function buildSite() {
+/** Builds the server and the dev site once per run. Workers read the site from `SITE_DIR`. */
+export default async function buildServerAndSite() {
   const outDir = join(tmpdir(), `turnout-site-${crypto.randomUUID()}`);
-  await build(
-    mergeConfig(siteConfig(), { build: { outDir, emptyOutDir: false } }),
-  );
+  await Promise.all([
+    buildWorkspace('server'),
+    build(mergeConfig(siteConfig(), { build: { outDir, emptyOutDir: false } })),
+  ]);
   process.env.SITE_DIR = outDir;
   return () => rm(outDir, { recursive: true });
 }
