@@ -14,6 +14,7 @@ import type { ScreenDevice } from './device';
 import { AppContext } from './hooks/useClient';
 import { useSessionQueries } from './hooks/useSessionQueries';
 import { i18n } from './i18n';
+import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ThemeContext, themes } from './theme';
 
@@ -39,7 +40,9 @@ export function App({ client, screen }: AppProps) {
                 <StatusBar
                   barStyle={theme.dark ? 'light-content' : 'dark-content'}
                 />
-                <RootNavigator />
+                <CrashBoundary>
+                  <RootNavigator />
+                </CrashBoundary>
                 <Toasts />
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -1,15 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmProvider } from '../components/common';
+import { useUnreadCount } from '../hooks/useConversations';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { useTheme } from '../theme';
 import type { StackParams } from '../types/navigation';
 
 type ContainerProps = ComponentProps<typeof NavigationContainer<StackParams>>;
 
-/** What both navigators stand in. A question that is open goes with it. */
+/** The navigation container of both root navigators. Unmounting it closes any open confirmation. */
 export function Container({ children, ...rest }: ContainerProps) {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
@@ -28,16 +30,21 @@ export function Container({ children, ...rest }: ContainerProps) {
     }),
     [dark, colors],
   );
+  const unreadCount = useUnreadCount();
+
+  function formatTitle(screenTitle: string | undefined) {
+    const title = compact([screenTitle, t('common.appName')]).join(' · ');
+    return unreadCount > 0
+      ? t('desk.unreadTitle', { count: unreadCount, title })
+      : title;
+  }
 
   return (
     <NavigationContainer
       {...rest}
       theme={theme}
       fallback={<SplashScreen />}
-      documentTitle={{
-        formatter: options =>
-          [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-      }}
+      documentTitle={{ formatter: options => formatTitle(options?.title) }}
     >
       <ConfirmProvider>
         <View role="main" style={styles.fill}>

@@ -7,17 +7,18 @@ import { useIsAdmin, useSeesMap } from '../hooks/useOrg';
 import {
   adminSections,
   getSectionAction,
+  sectionTitleKeys,
   type DeskSection,
 } from './deskRoutes';
 import { tabPaths } from './linking';
 import { stackScreens } from './stackScreens';
 
-const adminLinks = {
-  Members: { icon: 'groups', labelKey: 'admin.members.title' },
-  Invites: { icon: 'person-add', labelKey: 'admin.invites.title' },
-  Agencies: { icon: 'local-police', labelKey: 'admin.agencies.title' },
-  Policy: { icon: 'policy', labelKey: 'admin.policy.title' },
-  Records: { icon: 'history', labelKey: 'admin.records.title' },
+const adminIcons = {
+  Members: 'groups',
+  Invites: 'person-add',
+  Agencies: 'local-police',
+  Policy: 'policy',
+  Records: 'history',
 } as const;
 
 interface DeskSidebarProps {
@@ -49,8 +50,8 @@ export function DeskSidebar({ state, activeSection }: DeskSidebarProps) {
       unreadCount,
     },
     ...(isAdmin ? adminSections : []).map(section => ({
-      label: t(adminLinks[section].labelKey),
-      icon: adminLinks[section].icon,
+      label: t(sectionTitleKeys[section]),
+      icon: adminIcons[section],
       href: `/${stackScreens[section].path}`,
       isActive: section === activeSection,
       action: getSectionAction(state, section, StackActions.push(section)),

@@ -18,6 +18,16 @@ export const adminSections = [
 /** A sidebar entry. `Board` is the map with Comms; each of the others is a full-width page. */
 export type DeskSection = 'Board' | 'Settings' | (typeof adminSections)[number];
 
+export const sectionTitleKeys = {
+  Board: 'common.tabs.Comms',
+  Settings: 'common.tabs.Settings',
+  Members: 'admin.members.title',
+  Invites: 'admin.invites.title',
+  Agencies: 'admin.agencies.title',
+  Policy: 'admin.policy.title',
+  Records: 'admin.records.title',
+} as const;
+
 export function getDeskSection(route: Route<string>): DeskSection {
   const name = getFocusedRouteNameFromRoute(route) ?? route.name;
   if (name === 'Settings' || name in settingsScreens || name in joinScreens) {

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { radius, space, themedStyles } from '../../theme';
 import { formatAgo } from '../../utils/time';
-import { alertLooks, wordsOf } from '../alerts/alertWords';
+import { alertLooks, formatTally, wordsOf } from '../alerts/alertWords';
 import { useOpenAlerts } from '../alerts/OpenAlerts';
 import { AppText, Card, IconCircle, Pill, ProgressBar } from '../common';
 
@@ -69,18 +69,32 @@ function AlertTile({ alert }: { alert: Alert }) {
   );
 }
 
-function Tally({ alert: { kind, tally } }: { alert: Alert }) {
+function Tally({ alert }: { alert: Alert }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  if (!tally) {
+  const label = formatTally(alert);
+  if (!alert.tally || !label) {
     return null;
   }
 
-  const { acknowledged, recipients, needHelp } = tally;
-  const label = t(
-    `alerts.tally.${kind === 'roll_call' ? 'answered' : 'acknowledged'}`,
-    { acknowledged, recipients },
-  );
+  const { acknowledged, acknowledgedBy, recipients, needHelp } = alert.tally;
+  // No progress bar: a full one would suggest that the mayday is resolved.
+  if (alert.kind === 'mayday') {
+    return (
+      <AppText
+        variant="small"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.names}
+      >
+        {acknowledgedBy.length > 0
+          ? t('alerts.mayday.phase.acknowledged', {
+              names: acknowledgedBy.join(', '),
+            })
+          : label}
+      </AppText>
+    );
+  }
   return (
     <View style={styles.tally}>
       <AppText variant="small" maxFontSizeMultiplier={1.3}>
@@ -139,4 +153,5 @@ const useStyles = themedStyles(colors => ({
   },
   summary: { flex: 1, gap: 2 },
   tally: { gap: space.xs },
+  names: { maxWidth: '30%', textAlign: 'right' },
 }));

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DeskMapContext } from '../../hooks/useDesk';
 import { useActiveOrgId, useSeesMap } from '../../hooks/useOrg';
@@ -38,8 +38,10 @@ export function DeskBoard({
     480,
   );
   const [target, setTarget] = useState<Selection | null>(null);
+  const commsColumn = useRef<View>(null);
   const isVisible = isEnabled && placement !== 'page';
   const showsMap = isVisible && seesMap;
+  const showsList = isVisible && !(seesMap && placement === 'panel');
 
   // A remounted map must not select its predecessor's target.
   const mapKey = isEnabled && seesMap ? orgId : null;
@@ -49,23 +51,29 @@ export function DeskBoard({
     setTarget(null);
   }
 
+  const stackedListStyle =
+    placement === 'conversation' ? styles.listAbove : styles.fill;
   const listStyle = seesMap
-    ? {
-        page: styles.hidden,
-        panel: styles.hidden,
-        conversation: styles.listAbove,
-        none: styles.fill,
-      }[placement]
-    : [styles.listBeside, { width: commsWidth }, !isVisible && styles.hidden];
+    ? stackedListStyle
+    : [styles.listBeside, { width: commsWidth }];
 
   return (
     <DeskMapContext value={showsMap ? setTarget : null}>
       <View style={styles.row}>
         {mapKey && (
-          <MapPane key={mapKey} isVisible={isVisible} target={target} />
+          <MapPane
+            key={mapKey}
+            isVisible={isVisible}
+            target={target}
+            onSkip={() => commsColumn.current?.focus()}
+          />
         )}
-        <View style={showsMap ? { width: commsWidth } : styles.row}>
-          {isEnabled && (
+        <View
+          ref={commsColumn}
+          tabIndex={showsMap ? -1 : undefined}
+          style={showsMap ? { width: commsWidth } : styles.row}
+        >
+          {showsList && (
             <CommsPane
               key={orgId}
               selectedId={conversationId}
@@ -73,6 +81,8 @@ export function DeskBoard({
             />
           )}
           <View
+            // View flattening would reparent the native stack whenever these styles change.
+            collapsable={false}
             style={[
               styles.fill,
               showsMap && placement === 'conversation' && styles.conversation,

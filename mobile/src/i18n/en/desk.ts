@@ -1,5 +1,7 @@
 export default {
   title: 'Desk',
+  skipToComms: 'Skip to Comms',
+  unreadTitle: '({{count}}) {{title}}',
   sidebar: {
     label: 'Sections',
     collapse: 'Collapse sidebar',
@@ -9,6 +11,10 @@ export default {
   noConversation: {
     title: 'No conversation open',
     body: 'Choose one from the list.',
+  },
+  crash: {
+    title: 'This screen stopped working',
+    body: 'Nothing is lost, and queued messages are still being sent.',
   },
   members: {
     name: 'Name',

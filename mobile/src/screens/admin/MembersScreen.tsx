@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Role, type Member } from '@turnout/contract';
 import { compact, countBy } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,6 +21,7 @@ import {
   SearchBox,
 } from '../../components/common';
 import { MembersTable } from '../../components/desk/MembersTable';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useMemberDetails } from '../../hooks/useMemberDetails';
 import {
@@ -43,7 +44,7 @@ export function MembersScreen() {
   const loaded = useOrgLoaded();
   const [search, setSearch] = useState('');
   const [role, setRole] = useState<Role | null>(null);
-  const query = useDeferredValue(search);
+  const query = useDebouncedValue(search);
 
   const active = useMemo(
     () =>
