@@ -43,7 +43,7 @@ it('allows only its own origin and the tile server in the content security polic
   expect(headers.get('content-security-policy')?.split(';')).toEqual(
     expect.arrayContaining([
       "default-src 'self'",
-      "script-src 'self'",
+      "script-src 'self' 'wasm-unsafe-eval'",
       "img-src 'self' blob: data: https://*.tiles.example.org",
       `connect-src 'self' blob: ws://127.0.0.1:${server.port}`,
       "frame-ancestors 'none'",

@@ -12,7 +12,8 @@ export const pageHeaders = ({ MAP_TILE_URL, PUBLIC_URL }: Settings) =>
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'"],
+        // protobufjs imports `long`, which compiles a WebAssembly module. JavaScript eval stays blocked.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // react-native-web writes its styles into style elements at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: [
