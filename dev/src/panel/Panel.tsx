@@ -5,6 +5,7 @@ import { Choice } from './Choice';
 import { Icon } from './Icon';
 import { PhoneControls } from './PhoneControls';
 import { PhoneFrame } from './PhoneFrame';
+import { Section } from './Section';
 import { SignInHelp } from './SignInHelp';
 import './parts.css';
 import './layout.css';
@@ -40,23 +41,30 @@ export function Panel() {
         </button>
         <a href="/" target="_blank">
           <Icon name="open_in_new" />
-          Open in a full window
+          Open the desk in a full window
         </a>
       </header>
       <SignInHelp />
       <main>
-        <PhoneFrame phone={phones.first} />
-        {two && <PhoneFrame phone={phones.second} />}
+        <PhoneFrame phone={phones.first} isSelected={controlled === 'first'} />
+        {two && (
+          <PhoneFrame
+            phone={phones.second}
+            isSelected={controlled === 'second'}
+          />
+        )}
       </main>
       <aside aria-label="Stand-ins">
-        <Choice
-          label="Device"
-          options={mapValues(phones, phone => phone.name)}
-          value={controlled}
-          onChange={which =>
-            which === 'second' ? showSecond(true) : setControlled(which)
-          }
-        />
+        <Section icon="tune" title="Controls for">
+          <Choice
+            label="Device"
+            options={mapValues(phones, phone => phone.name)}
+            value={controlled}
+            onChange={which =>
+              which === 'second' ? showSecond(true) : setControlled(which)
+            }
+          />
+        </Section>
         <PhoneControls key={controlled} phone={phones[controlled]} />
       </aside>
     </div>

@@ -11,7 +11,13 @@ const networkIcons = {
   airplane: 'airplanemode_active',
 };
 
-export function PhoneFrame({ phone }: { phone: Phone }) {
+interface PhoneFrameProps {
+  phone: Phone;
+  /** Whether the panel's controls apply to this phone. */
+  isSelected: boolean;
+}
+
+export function PhoneFrame({ phone, isSelected }: PhoneFrameProps) {
   // From here on, the page in the frame opens and closes the app by itself.
   const [firstPage] = useState(phone.get('open') ? '/' : sitePaths.closed);
   const network = usePhoneState(phone, 'network');
@@ -19,7 +25,7 @@ export function PhoneFrame({ phone }: { phone: Phone }) {
   const sounding = usePhoneState(phone, 'sounding');
   const tray = usePhoneState(phone, 'tray');
   return (
-    <div className="phone">
+    <div className={isSelected ? 'phone selected' : 'phone'}>
       <div className="status-bar">
         <strong>{phone.name}</strong>
         {tray.length > 0 && <Icon name="notifications" />}

@@ -1,6 +1,10 @@
 .panel {
   display: grid;
-  grid-template: auto minmax(0, 1fr) / 300px minmax(0, 1fr) 300px;
+  /* The side columns shrink until two phones, 800px, fit between them. */
+  --side-width: clamp(240px, 50vw - 400px, 300px);
+  grid-template: auto minmax(0, 1fr) / var(--side-width) minmax(0, 1fr) var(
+      --side-width
+    );
   height: 100%;
   background: var(--page);
   > header {
@@ -63,6 +67,10 @@
   box-shadow:
     0 0 0 1px #334155,
     0 12px 24px #0f172a29;
+  &.selected:not(:only-child) {
+    outline: 3px solid var(--primary);
+    outline-offset: 2px;
+  }
   iframe {
     flex: 1;
     width: 100%;

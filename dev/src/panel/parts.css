@@ -14,7 +14,12 @@
   --danger: light-dark(#b91c1c, #f87171);
   color: var(--text);
   font:
-    14px/1.4 system-ui,
+    14px/1.4 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 

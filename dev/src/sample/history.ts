@@ -51,9 +51,10 @@ export async function writeHistory(
     for (const [index, [callsign, said]] of lines.entries()) {
       const { api } = cast.named(callsign).client;
       const clientId = namedUuid(String(index), conversationId);
-      await api.sendMessage({
+      const { seq } = await api.sendMessage({
         body: { clientId, conversationId, ...(await contentOf(said, api)) },
       });
+      await api.markRead({ body: { conversationId, seq, receipt: true } });
     }
   }
 }
