@@ -27,9 +27,10 @@ export function AppText({
   ...rest
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isHeadline = variant === 'display' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isHeadline ? 1.5 : 2}
       {...rest}
       style={[
         styles[variant],

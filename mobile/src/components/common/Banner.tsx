@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { errorText } from '../../api/errors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radius, size, space, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
@@ -37,6 +38,18 @@ export function Banner({
   const { tint } = useTheme().colors[tone];
   const urgent = tone === 'danger' || tone === 'warning';
   useAnnouncement(urgent ? title : undefined);
+  // A flush banner does not scroll away, so its height must stay bounded.
+  const maxFontScale = flush ? 1.4 : 2;
+  const isActionBelow = useHasLargeText() && !flush;
+  const actionButton = action && (
+    <Button
+      {...action}
+      compact
+      variant="text"
+      tone={tone}
+      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+    />
+  );
 
   return (
     <View
@@ -49,25 +62,26 @@ export function Banner({
       ]}
     >
       <Icon name={icon ?? toneIcons[tone]} size={22} tone={tone} />
-      <View style={styles.words}>
-        <AppText variant="label" tone={tone}>
+      <View style={styles.text}>
+        <AppText
+          variant="label"
+          tone={tone}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </AppText>
         {!!body && (
-          <AppText variant="small" tone={tone}>
+          <AppText
+            variant="small"
+            tone={tone}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {body}
           </AppText>
         )}
+        {isActionBelow && actionButton}
       </View>
-      {action && (
-        <Button
-          {...action}
-          compact
-          variant="text"
-          tone={tone}
-          style={styles.action}
-        />
-      )}
+      {!isActionBelow && actionButton}
     </View>
   );
 }
@@ -86,6 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   rounded: { borderRadius: radius.md },
-  words: { flex: 1, gap: 2, paddingVertical: space.md },
-  action: { maxWidth: '40%', marginRight: -space.md },
+  text: { flex: 1, gap: 2, paddingVertical: space.md },
+  actionBelow: { alignSelf: 'flex-start', marginLeft: -space.md },
+  actionBeside: { maxWidth: '40%', marginRight: -space.md },
 });

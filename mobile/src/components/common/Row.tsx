@@ -15,6 +15,7 @@ interface RowProps {
   tone?: Tone;
   /** Replaces the icon, such as with an avatar. */
   left?: ReactNode;
+  /** Wraps below the text when it would leave too little width. */
   right?: ReactNode;
 }
 
@@ -26,7 +27,8 @@ export function Row({
   tone = 'primary',
   left,
   right,
-}: RowProps) {
+  mark,
+}: RowProps & { mark?: ReactNode }) {
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
@@ -34,21 +36,24 @@ export function Row({
         (icon && !hasLargeText && (
           <IconCircle square name={icon} size={38} tone={tone} />
         ))}
-      <View style={styles.words}>
-        <AppText
-          variant="cardTitle"
-          tone={tone === 'danger' ? tone : 'default'}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="small" tone="muted">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText
+            variant="cardTitle"
+            tone={tone === 'danger' ? tone : 'default'}
+            style={styles.title}
+          >
+            {title}
           </AppText>
-        )}
+          {!!subtitle && (
+            <AppText variant="small" tone="muted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {right}
       </View>
-      {right}
+      {mark}
     </View>
   );
 }
@@ -60,10 +65,8 @@ interface ControlRowProps extends RowProps {
 
 function ControlRow({
   control,
-  mark,
   disabled,
   onPress,
-  right,
   ...row
 }: ControlRowProps & { control?: TouchableProps; mark: ReactNode }) {
   return (
@@ -73,15 +76,7 @@ function ControlRow({
       onPress={onPress}
       style={disabled && styles.disabled}
     >
-      <Row
-        {...row}
-        right={
-          <>
-            {right}
-            {mark}
-          </>
-        }
-      />
+      <Row {...row} />
     </Touchable>
   );
 }
@@ -155,7 +150,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1, gap: 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 2 },
   title: { fontWeight: '500' },
   disabled: { opacity: 0.65 },
 });

@@ -30,6 +30,6 @@ export default {
   },
   name: 'Name',
   callsign: 'Callsign',
-  callsignHint: 'Optional. What you are called on the radio, such as E-12.',
+  callsignHint: 'Optional. Your name on the radio, such as E-12.',
   signedInAs: 'Signed in as {{identifier}}',
 } as const;

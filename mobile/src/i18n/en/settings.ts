@@ -72,7 +72,7 @@ export default {
   },
   readiness: {
     title: 'Readiness',
-    subtitle: 'Check that alerts reach you',
+    subtitle: 'Check this device',
     ready: 'Ready',
     toFix: '{{count}} to fix',
     allReady: 'This device is ready',

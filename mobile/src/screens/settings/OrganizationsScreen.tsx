@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Membership } from '@turnout/contract';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   ChoiceRow,
   Header,
   LinkRow,
-  Pill,
   Screen,
   Section,
   showToast,
@@ -25,12 +25,12 @@ export function OrganizationsScreen() {
   const active = useMembership();
   const duty = useOwnDuty();
 
-  const show = ({ orgId, orgName }: Membership) => {
+  const switchOrg = ({ orgId, orgName }: Membership) => {
     account.switchOrg(orgId);
     showToast(t('settings.organizations.switched', { name: orgName }));
   };
 
-  const leave = ({ orgId, orgName }: Membership) =>
+  const confirmLeave = ({ orgId, orgName }: Membership) =>
     confirm({
       icon: 'exit-to-app',
       tone: 'danger',
@@ -48,17 +48,13 @@ export function OrganizationsScreen() {
             key={membership.orgId}
             left={<Avatar name={membership.orgName} icon="domain" size={38} />}
             title={membership.orgName}
-            subtitle={t(`common.role.${membership.role}`)}
-            right={
-              duty.orgId === membership.orgId && (
-                <Pill
-                  tone="success"
-                  label={t('settings.organizations.onDuty')}
-                />
-              )
-            }
+            subtitle={compact([
+              t(`common.role.${membership.role}`),
+              duty.orgId === membership.orgId &&
+                t('settings.organizations.onDuty'),
+            ]).join(' · ')}
             selected={membership === active}
-            onPress={() => show(membership)}
+            onPress={() => membership !== active && switchOrg(membership)}
           />
         ))}
       </Section>
@@ -74,7 +70,7 @@ export function OrganizationsScreen() {
             tone="danger"
             chevron={false}
             title={t('settings.organizations.leave', { name: active.orgName })}
-            onPress={() => leave(active)}
+            onPress={() => confirmLeave(active)}
           />
         )}
       </Section>
