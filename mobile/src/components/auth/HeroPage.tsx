@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import {
   radius,
@@ -22,7 +23,7 @@ import { LightStatusBar } from './LightStatusBar';
 
 const heroHeightRatio = 0.29;
 
-interface HeroPageProps {
+export interface HeroPageProps {
   title: string;
   body: string;
   /** Small print at the foot of the sheet. */
@@ -46,6 +47,7 @@ export function HeroPage({
   const { width, height } = useWindowDimensions();
   const wide = width > size.readable;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -59,7 +61,7 @@ export function HeroPage({
           { paddingTop: insets.top },
         ]}
       >
-        {isKeyboardVisible ? (
+        {isKeyboardVisible || hasLargeText ? (
           <View style={styles.compactHero}>
             <Logo size={32} />
             <AppText variant="section" color={colors.onHero}>
@@ -78,7 +80,7 @@ export function HeroPage({
             </HeroRings>
             <AppText
               variant="display"
-              maxFontSizeMultiplier={1.3}
+
               color={colors.onHero}
             >
               {t('common.appName')}
@@ -151,7 +153,6 @@ const useStyles = themedStyles(colors => ({
   intro: { gap: space.xs, paddingTop: space.xs },
   footer: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
   },

@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { limits, routes } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
-import { HeroPage } from '../../components/auth/HeroPage';
 import { Button, ErrorBanner, FormField } from '../../components/common';
+import { JoinPage } from '../../components/join/JoinPage';
 import { useClient } from '../../hooks/useClient';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -19,12 +19,13 @@ export function CreateOrgScreen({
   );
 
   return (
-    <HeroPage
+    <JoinPage
       title={t('join.organization.title')}
       body={t('join.organization.body')}
       onBack={() => navigation.popTo('Join')}
     >
       <FormField
+        autoFocus
         control={form.control}
         name="name"
         label={t('join.organization.name')}
@@ -40,6 +41,6 @@ export function CreateOrgScreen({
         busy={busy}
         onPress={submit}
       />
-    </HeroPage>
+    </JoinPage>
   );
 }

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText, isRefusal } from '../../api/errors';
 import { AccountFooter } from '../../components/auth/AccountFooter';
-import { HeroPage } from '../../components/auth/HeroPage';
 import { Button, CodeInput } from '../../components/common';
 import { InvitePreview } from '../../components/join/InvitePreview';
+import { JoinPage } from '../../components/join/JoinPage';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useClient } from '../../hooks/useClient';
 import { useActiveOrgId } from '../../hooks/useOrg';
@@ -44,7 +44,7 @@ function JoinSteps({ navigation, route }: JoinProps) {
 
   if (invite) {
     return (
-      <HeroPage
+      <JoinPage
         title={t('join.preview.title')}
         body={t('join.preview.body')}
         onBack={onBack}
@@ -62,15 +62,15 @@ function JoinSteps({ navigation, route }: JoinProps) {
           label={t('join.otherCode')}
           onPress={startOver}
         />
-      </HeroPage>
+      </JoinPage>
     );
   }
 
   return (
-    <HeroPage
+    <JoinPage
       title={t('join.title')}
       body={t('join.body')}
-      footer={!activeOrgId && <AccountFooter />}
+      footer={<AccountFooter />}
       onBack={onBack}
     >
       <CodeInput
@@ -101,6 +101,6 @@ function JoinSteps({ navigation, route }: JoinProps) {
           onPress={() => navigation.navigate('CreateOrg')}
         />
       )}
-    </HeroPage>
+    </JoinPage>
   );
 }

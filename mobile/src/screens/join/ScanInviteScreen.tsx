@@ -24,7 +24,7 @@ export function ScanInviteScreen({
   const typeInstead = () => navigation.popTo('Join');
   const header = <Header title={t('join.scan')} onLeave={typeInstead} />;
 
-  const take = useCallback(
+  const handleScan = useCallback(
     (text: string) => {
       const code = readInviteCode(text);
       if (code.length !== limits.codeLength) {
@@ -53,6 +53,11 @@ export function ScanInviteScreen({
               onPress={() => Linking.openSettings()}
             />
           )}
+          <Button
+            variant="text"
+            label={t('common.retry')}
+            onPress={() => setUnavailable(undefined)}
+          />
         </EmptyState>
       </Screen>
     );
@@ -61,7 +66,7 @@ export function ScanInviteScreen({
   return (
     <Screen header={header} layout="full">
       <View style={styles.camera}>
-        <Scanner onCode={take} onUnavailable={setUnavailable} />
+        <Scanner onCode={handleScan} onUnavailable={setUnavailable} />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.guide]}>
         <View style={styles.frame} />
