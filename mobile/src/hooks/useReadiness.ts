@@ -94,12 +94,13 @@ function useConnectionItem(): ReadinessItem {
   const { t } = useTranslation();
   const { connection } = useClient();
   const phase = useStoreOf('connection', state => state.phase);
+  const ready = phase === 'live' || phase === 'syncing';
   return {
     icon: 'cell-tower',
     title: t('settings.readiness.connection.title'),
     detail: t(`settings.readiness.connection.${phase}`),
-    ready: phase === 'live' || phase === 'syncing',
-    ...(phase === 'unreachable' && {
+    ready,
+    ...(!ready && {
       fix: {
         label: t('settings.readiness.connection.retry'),
         run: () => connection.hurry(),

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDesk } from '../../hooks/useDesk';
 import { readableColumn, space, themedStyles } from '../../theme';
 
 /** What must be seen on every screen, drawn under its header. */
@@ -16,6 +17,8 @@ interface ScreenProps {
   layout?: 'scroll' | 'column' | 'full';
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a short `scroll` screen: on the desk, `footer` follows the content. */
+  inlineFooterOnDesk?: boolean;
   /** Set when `children` end in a card-coloured bar, whose colour then fills the bottom inset. */
   hasBottomBar?: boolean;
   children: ReactNode;
@@ -25,6 +28,7 @@ export function Screen({
   header,
   layout = 'scroll',
   footer,
+  inlineFooterOnDesk,
   hasBottomBar,
   children,
 }: ScreenProps) {
@@ -33,6 +37,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabBar ? 0 : insets.bottom;
+  const isFooterInline = useIsDesk() && inlineFooterOnDesk;
+  const hasFixedFooter = !!footer && !isFooterInline;
 
   return (
     <KeyboardAvoidingView
@@ -52,6 +58,7 @@ export function Screen({
           contentContainerStyle={styles.content}
         >
           {children}
+          {isFooterInline && footer}
         </ScrollView>
       ) : (
         <View style={[styles.fill, layout === 'column' && readableColumn]}>
@@ -61,11 +68,11 @@ export function Screen({
       <View
         style={[
           hasBottomBar && styles.bottomBar,
-          !!footer && styles.footer,
+          hasFixedFooter && styles.footer,
           { paddingBottom: bottom },
         ]}
       >
-        {!!footer && <View style={styles.footerContent}>{footer}</View>}
+        {hasFixedFooter && <View style={styles.footerContent}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

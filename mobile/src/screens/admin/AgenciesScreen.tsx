@@ -9,11 +9,13 @@ import {
   EmptyState,
   Header,
   LinkRow,
+  LoadingState,
   Screen,
   Section,
+  type Action,
 } from '../../components/common';
 import { useAgencyList } from '../../hooks/useAgencyList';
-import { useMembers } from '../../hooks/useOrg';
+import { useMembers, useOrgLoaded } from '../../hooks/useOrg';
 
 export function AgenciesScreen() {
   const { t } = useTranslation();
@@ -23,25 +25,29 @@ export function AgenciesScreen() {
   );
   const headcounts = countBy(members, member => member.agencyId ?? '');
   const [editing, setEditing] = useState<{ agency?: Agency } | null>(null);
+  const isLoaded = useOrgLoaded();
+  const addAction: Action = {
+    icon: 'add',
+    label: t('admin.agencies.add'),
+    onPress: () => setEditing({}),
+  };
 
   return (
     <Screen
       header={<Header title={t('admin.agencies.title')} />}
-      footer={
-        <Button
-          icon="add"
-          label={t('admin.agencies.add')}
-          onPress={() => setEditing({})}
-        />
-      }
+      inlineFooterOnDesk
+      footer={agencies.length > 0 && <Button {...addAction} />}
     >
-      {agencies.length === 0 ? (
+      {agencies.length === 0 && !isLoaded && <LoadingState />}
+      {agencies.length === 0 && isLoaded && (
         <EmptyState
           icon="local-police"
           title={t('admin.agencies.none')}
           body={t('admin.agencies.purpose')}
+          action={addAction}
         />
-      ) : (
+      )}
+      {agencies.length > 0 && (
         <Section note={t('admin.agencies.purpose')}>
           {agencies.map(agency => (
             <LinkRow

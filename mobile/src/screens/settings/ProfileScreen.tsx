@@ -5,6 +5,7 @@ import { NameFields } from '../../components/auth/NameFields';
 import { Card, Header, Screen, Section } from '../../components/common';
 import { AgencySelect } from '../../components/settings/AgencySelect';
 import { SaveBar } from '../../components/settings/SaveBar';
+import { useAgencyList } from '../../hooks/useAgencyList';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
@@ -15,6 +16,7 @@ export function ProfileScreen() {
   const { account } = useClient();
   const user = useStoreOf('session', state => state.user);
   const membership = useMembership();
+  const hasAgencies = useAgencyList().length > 0;
   const form = useZodForm(Profile, {
     displayName: user?.displayName,
     callsign: user?.callsign,
@@ -32,17 +34,20 @@ export function ProfileScreen() {
   return (
     <Screen
       header={<Header title={t('settings.profile.title')} />}
+      inlineFooterOnDesk
       footer={<SaveBar {...saving} />}
     >
       <Card>
         <NameFields form={form} onSubmit={saving.submit} />
       </Card>
-      <Section
-        title={membership?.orgName}
-        note={t('settings.profile.agencyNote')}
-      >
-        <AgencySelect value={agency.value} onChange={agency.onChange} />
-      </Section>
+      {hasAgencies && (
+        <Section
+          title={membership?.orgName}
+          note={t('settings.profile.agencyNote')}
+        >
+          <AgencySelect value={agency.value} onChange={agency.onChange} />
+        </Section>
+      )}
     </Screen>
   );
 }

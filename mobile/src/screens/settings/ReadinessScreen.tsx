@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
@@ -22,6 +23,7 @@ export function ReadinessScreen() {
   return (
     <Screen
       header={<Header title={t('settings.readiness.title')} />}
+      inlineFooterOnDesk
       footer={
         <Button
           icon="campaign"
@@ -75,6 +77,7 @@ function CheckRow({ icon, title, detail, ready, fix }: ReadinessItem) {
               check: title,
             })}
             onPress={fixing.mutate}
+            style={styles.fixButton}
           />
         ) : (
           ready && <Pill tone="success" label={t('settings.readiness.ready')} />
@@ -83,3 +86,7 @@ function CheckRow({ icon, title, detail, ready, fix }: ReadinessItem) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fixButton: { minWidth: 64 },
+});
