@@ -2,13 +2,16 @@ import { defaultPolicy, freshnessOf, toFix } from '@turnout/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createOrg, join, signIn } from '../support/api';
 import { startServer, type TestServer } from '../support/server';
-import { spawnServer } from '../support/server-process';
 import { connect } from '../support/socket';
 import { fixAt, report, setDuty, unitsOf } from '../support/units';
 
+const logLines: string[] = [];
 let server: TestServer;
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer(
+    { LOG_LEVEL: 'debug' },
+    { onLog: line => logLines.push(line) },
+  );
 });
 afterAll(() => server.stop());
 
@@ -20,11 +23,11 @@ const freshness = ({ at }) => freshnessOf(Date.now() - at, defaultPolicy);
 const seen = (desk, lat) =>
   desk.until(() => desk.fixes().find(fix => fix.lat === lat));
 
-async function patrol(host: Parameters<typeof createOrg>[0] = server) {
-  const { admin, members } = await createOrg(host, { members: 1 });
+async function patrol() {
+  const { admin, members } = await createOrg(server, { members: 1 });
   const [unit] = members;
   await setDuty(unit, true);
-  const desk = await connect(host, admin);
+  const desk = await connect(server, admin);
   desk.watch();
   const stored = async () => (await unitsOf(admin))[0].fix;
   return { admin, unit, desk, stored };
@@ -151,6 +154,18 @@ describe('a fix', () => {
     expect((await stored())?.lat).toBe(41.15);
   });
 
+  test("from a new reporting device replaces the old device's newer fix", async () => {
+    const { unit, desk, stored } = await patrol();
+    await report(unit, 41.1);
+    await seen(desk, 41.1);
+
+    const tablet = await signIn(server, { identifier: unit.identifier });
+    await setDuty(tablet, true);
+    await report(tablet, 41.15, ago(minute));
+    await seen(desk, 41.15);
+    expect((await stored())?.lat).toBe(41.15);
+  });
+
   test('on the socket goes to the organization in which its sender is on duty', async () => {
     const { unit, desk } = await patrol();
     const away = await patrol();
@@ -219,30 +234,54 @@ describe('tracking', () => {
     expect(back.events()).toMatchObject([{ duty: { onDuty: false } }]);
     expect(back.fixes()).toEqual([]);
   });
+});
 
-  test('leaves the position in no table and no log after going off duty, even with a fix in flight', async ({
-    onTestFinished,
-  }) => {
-    const logged = await spawnServer({ LOG_LEVEL: 'debug' });
-    onTestFinished(() => logged.stop());
-    const { unit, desk } = await patrol(logged);
-    const everything = async () => {
-      const tables = await logged.database.query(`
-        select query_to_xml(format('table %I.%I', schemaname, tablename), true, false, '')::text
-        from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`);
-      return JSON.stringify([tables, logged.logLines]);
-    };
-    const place = /71\.2345|87\.6298/;
-    const phone = await connect(logged, unit);
-    await report(unit, 71.23451);
-    expect(await everything()).toMatch(place);
-
-    phone.send({ t: 'fix', fix: toFix(fixAt(71.23452)) });
-    await phone.call('setDuty', { onDuty: false, sharing: true });
-    phone.send({ t: 'fix', fix: toFix(fixAt(71.23453)) });
+describe('going off duty with a fix in flight', () => {
+  /** Sends one fix just before going off duty, and two after. */
+  async function goOffDutyBetweenFixes(unit) {
+    const socket = await connect(server, unit);
+    socket.send({ t: 'fix', fix: toFix(fixAt(71.23452, { lng: 156.78912 })) });
+    await socket.call('setDuty', { onDuty: false, sharing: true });
+    socket.send({ t: 'fix', fix: toFix(fixAt(71.23453, { lng: 156.78913 })) });
+    await socket.flush();
     await expect(report(unit, 71.23454)).rejects.toThrow('off_duty');
+  }
+
+  async function dumpAllTables() {
+    const tables = await server.database.query(`
+      select query_to_xml(format('table %I.%I', schemaname, tablename), true, false, '')::text
+      from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`);
+    return JSON.stringify(tables);
+  }
+
+  const coordinatePattern = /71\.2345|156\.7891/;
+
+  test('leaves the position in no table', async () => {
+    const { unit } = await patrol();
+    await report(unit, 71.23451, { lng: 156.78911 });
+    expect(await dumpAllTables()).toMatch(coordinatePattern);
+
+    await goOffDutyBetweenFixes(unit);
+    expect(await dumpAllTables()).not.toMatch(coordinatePattern);
+  });
+
+  test('leaves the position in no log line, even at debug level', async () => {
+    const { unit } = await patrol();
+    await report(unit, 71.23451, { lng: 156.78911 });
+    await goOffDutyBetweenFixes(unit);
+
+    expect(logLines).not.toEqual([]);
+    expect(logLines.join()).not.toMatch(coordinatePattern);
+  });
+
+  test('sends a watcher no fix after the duty event', async () => {
+    const { unit, desk } = await patrol();
+    await report(unit, 71.23451);
+    await seen(desk, 71.23451);
+    await goOffDutyBetweenFixes(unit);
+    await desk.until(() => desk.events('duty').length > 0);
     await desk.flush();
-    expect(await everything()).not.toMatch(place);
+
     const kinds = desk.kinds();
     expect(kinds.lastIndexOf('positions')).toBeLessThan(
       kinds.indexOf('events'),

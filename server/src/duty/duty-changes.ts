@@ -9,14 +9,16 @@ import { recordAudit } from '../records/audit';
 import { duties, type DutyRow } from './duty.tables';
 import { dutyStateOf, noFix } from './duty.views';
 
-/** Stores the edits and appends their event. A fix stays only while it may be tracked. */
+/** Stores `edits` and appends their event. The fix is kept only while the same device is tracked. */
 export async function saveDuty(
   { tx, org, append }: OrgChange,
   before: DutyRow,
   edits: Partial<DutyRow>,
 ): Promise<DutyState> {
-  const tracked = isTracked({ ...before, ...edits }, org.policy);
-  const set = { ...edits, tracked, ...(tracked ? {} : noFix) };
+  const edited = { ...before, ...edits };
+  const tracked = isTracked(edited, org.policy);
+  const keepsFix = tracked && edited.deviceId === before.deviceId;
+  const set = { ...edits, tracked, ...(keepsFix ? {} : noFix) };
   const after = { ...before, ...set };
   await tx
     .insert(duties)
@@ -25,7 +27,7 @@ export async function saveDuty(
   const duty = dutyStateOf(after);
   append(
     { type: 'duty', duty },
-    tracked ? undefined : { clearedSlot: after.slot },
+    keepsFix ? undefined : { clearedSlot: after.slot },
   );
   return duty;
 }

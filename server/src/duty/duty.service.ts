@@ -3,6 +3,7 @@ import type { DutyState, InputOf, OrgPolicy, Routes } from '@turnout/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Actor, OrgActor } from '../access/actor';
 import { notAMember } from '../access/audiences';
+import { lockSignIn } from '../auth/auth.queries';
 import { Database } from '../database/database';
 import { isUniqueViolation } from '../database/errors';
 import { EventLog, type OrgChange } from '../events/event-log';
@@ -164,6 +165,9 @@ export class DutyService {
     request: DutyRequest,
   ): Promise<DutyState | { busyIn: string }> {
     const { onDuty, sharing } = request;
+    if (onDuty) {
+      await lockSignIn(change.tx, actor.deviceId);
+    }
     const shift = { onDuty, sharing, deviceId: onDuty ? actor.deviceId : null };
     const own = await readOwnDuties(change.tx, actor.userId);
     const here = own.find(({ orgId }) => orgId === actor.orgId);
