@@ -18,6 +18,7 @@ export class PositionBoard implements Follower {
   private readonly units = new Map<number, { fix: UnitFix; seq: number }>();
   private readonly clearedAt = new Map<number, number>();
   private loaded = false;
+  private currentBatch: readonly UnitFix[] | null = null;
 
   fixOf(slot: number): UnitFix | undefined {
     return this.units.get(slot)?.fix;
@@ -25,6 +26,11 @@ export class PositionBoard implements Follower {
 
   slots(): Iterable<number> {
     return this.loaded ? this.units.keys() : [];
+  }
+
+  /** Whether no fix has been replaced or cleared since `batch` was handed to the watchers. */
+  isCurrent(batch: readonly UnitFix[]): boolean {
+    return batch === this.currentBatch;
   }
 
   /** Merges in what the table holds. Watchers hear nothing before the first time. */
@@ -62,19 +68,23 @@ export class PositionBoard implements Follower {
 
   /** Its watchers' feeds start over too, and they then get a new board. */
   onReset(): void {
+    this.currentBatch = null;
     this.units.clear();
     this.clearedAt.clear();
   }
 
   private clear(slot: number, seq: number) {
     this.clearedAt.set(slot, Math.max(seq, this.clearedAt.get(slot) ?? 0));
-    if ((this.units.get(slot)?.seq ?? 0) < seq) {
+    const unit = this.units.get(slot);
+    if (unit && unit.seq < seq) {
       this.units.delete(slot);
+      this.currentBatch = null;
     }
   }
 
   private tell(fixes: UnitFix[]) {
     if (this.loaded && fixes.length > 0) {
+      this.currentBatch = fixes;
       for (const watcher of this.watchers) {
         watcher.onFixes(fixes);
       }

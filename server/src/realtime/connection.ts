@@ -7,7 +7,7 @@ import {
   type ClientFrame,
   type Fix,
 } from '@turnout/contract';
-import { attempt } from 'es-toolkit';
+import { attempt, type Semaphore } from 'es-toolkit';
 import type { RawData, WebSocket } from 'ws';
 import type { Gate } from '../access/gate';
 import type { Bus } from '../events/bus';
@@ -21,6 +21,7 @@ import type { SocketCalls } from './socket-calls';
 
 export interface ConnectionServices {
   gate: Gate;
+  handshakes: Semaphore;
   sessions: Sessions;
   calls: SocketCalls;
   positions: PositionsService;
@@ -142,10 +143,16 @@ export class Connection {
   }
 
   private async greet({ token, ...resume }: FrameOf<'hello'>) {
-    const actor = await this.services.gate.identify(token);
-    if (!this.closed) {
-      this.session = this.services.sessions.open(actor, resume, this.link);
-      await this.session.refresh();
+    const { gate, sessions, handshakes } = this.services;
+    await handshakes.acquire();
+    try {
+      const actor = await gate.identify(token);
+      if (!this.closed) {
+        this.session = sessions.open(actor, resume, this.link);
+        await this.session.refresh();
+      }
+    } finally {
+      handshakes.release();
     }
   }
 

@@ -4,19 +4,20 @@ import type { BoardWatcher, PositionBoard } from '../positions/position-board';
 import type { PositionBoards } from '../positions/position-boards';
 import type { Outlet } from './outlet';
 import { fill, Packet } from './packet';
+import type { Task, TimeSlicedQueue } from './time-sliced-queue';
 
 export interface MapHost {
   readonly boards: PositionBoards;
+  readonly positionQueue: TimeSlicedQueue;
   readonly outlet: Outlet;
   /** Whether no page or event is waiting to be sent. */
   isSynced(): boolean;
-  /** Some fixes are waiting for room. */
-  onBehind(): void;
 }
 
 /** How often the selected unit may go ahead of pages and events. */
 const overtakeEveryMs = 5000;
-const leastBytesPerFix = 7;
+/** A low estimate. Smaller fixes only leave part of a frame unused. */
+const minBytesPerFix = 11;
 
 const sharedPackets = new WeakMap<readonly UnitFix[], Packet[]>();
 
@@ -32,31 +33,18 @@ function sharedPacket(fixes: readonly UnitFix[], watchId: number): Packet {
   }));
 }
 
-/** Sorts fixes by how much this watcher wants them, keeping their order within each kind. */
-export function byInterest<Fix extends UnitFix>(
-  { selectedSlot, bounds }: Watch,
-  fixes: Iterable<Fix>,
-) {
-  const selected: Fix[] = [];
-  const inView: Fix[] = [];
-  const elsewhere: Fix[] = [];
-  for (const fix of fixes) {
-    if (fix.slot === selectedSlot) {
-      selected.push(fix);
-    } else {
-      (bounds && isWithin(fix, bounds) ? inView : elsewhere).push(fix);
-    }
-  }
-  return { selected, inView, elsewhere };
-}
+export const isInView = ({ bounds }: Watch, fix: UnitFix): boolean =>
+  bounds !== null && isWithin(fix, bounds);
+
+const getMaxFixCount = (room: number) => Math.ceil(room / minBytesPerFix);
 
 /** Frames as many of the first fixes as fit. */
 export const fillWithFixes = (
   room: number,
   { watchId }: Watch,
-  wanted: UnitFix[],
+  candidates: UnitFix[],
 ) =>
-  fill(room, wanted.slice(0, Math.ceil(room / leastBytesPerFix)), fixes => ({
+  fill(room, candidates.slice(0, getMaxFixCount(room)), fixes => ({
     t: 'positions' as const,
     watchId,
     fixes,
@@ -66,10 +54,14 @@ export const fillWithFixes = (
  * Sends one client the fixes of the map that it shows. For a client that cannot
  * keep up it remembers which units have moved, never the fixes themselves.
  */
-export class MapWatcher implements BoardWatcher {
+export class MapWatcher implements BoardWatcher, Task {
   private readonly board: PositionBoard;
-  /** Slots, the longest waiting first. */
-  private owed: Set<number>;
+  /** The newest batch, until its turn. Watchers that keep up share its encoded frame. */
+  private unsentBatch: readonly UnitFix[] | null = null;
+  /** Slots whose latest fix has not been sent, the longest waiting first. */
+  private readonly pendingSlots = new Set<number>();
+  /** The subset of `pendingSlots` inside `watch.bounds`. */
+  private readonly pendingSlotsInView = new Set<number>();
   private overtook: { fix?: UnitFix; at: number } = { at: -Infinity };
 
   constructor(
@@ -78,40 +70,70 @@ export class MapWatcher implements BoardWatcher {
     public watch: Watch,
   ) {
     this.board = host.boards.watch(channel, this);
-    this.owed = new Set(this.board.slots());
+    this.markPending(this.board.slots());
   }
 
   update(watch: Watch): void {
-    if (watch.watchId !== this.watch.watchId) {
-      this.owed = new Set(this.board.slots());
-      this.overtook = { at: -Infinity };
-    } else if (watch.selectedSlot !== this.watch.selectedSlot) {
+    const isNewWatch = watch.watchId !== this.watch.watchId;
+    if (isNewWatch || watch.selectedSlot !== this.watch.selectedSlot) {
       this.overtook = { at: -Infinity };
     }
     this.watch = watch;
+    this.pendingSlotsInView.clear();
+    this.markPending(isNewWatch ? this.board.slots() : this.pendingSlots);
   }
 
   onFixes(fixes: readonly UnitFix[]): void {
-    const { host } = this;
-    if (this.owed.size === 0 && host.isSynced()) {
-      const packet = sharedPacket(fixes, this.watch.watchId);
-      if (packet.bytes.length <= host.outlet.room()) {
-        return host.outlet.send(packet);
-      }
+    this.moveBatchToPending();
+    this.unsentBatch = fixes;
+    this.scheduleSend();
+  }
+
+  scheduleSend(): void {
+    if (this.unsentBatch || this.pendingSlots.size > 0) {
+      this.host.positionQueue.addTask(this);
     }
-    for (const { slot } of fixes) {
-      this.owed.add(slot);
+  }
+
+  /** Sends at most one frame. */
+  runStep(): boolean {
+    const room = this.host.outlet.room();
+    const isSynced = this.host.isSynced();
+    if (isSynced && this.sendSharedBatch(room)) {
+      return false;
     }
-    host.onBehind();
+    this.moveBatchToPending();
+    if (room === 0) {
+      return false;
+    }
+    return isSynced ? this.sendPending(room) : this.sendSelected();
+  }
+
+  stop(): void {
+    this.host.positionQueue.removeTask(this);
+    this.host.boards.unwatch(this.watch.orgId, this);
+  }
+
+  private sendSharedBatch(room: number): boolean {
+    const batch = this.unsentBatch;
+    if (!batch || this.pendingSlots.size > 0 || !this.board.isCurrent(batch)) {
+      return false;
+    }
+    const packet = sharedPacket(batch, this.watch.watchId);
+    if (packet.bytes.length > room) {
+      return false;
+    }
+    this.unsentBatch = null;
+    this.host.outlet.send(packet);
+    return true;
   }
 
   /**
-   * Sends the selected unit's fix out of turn, if it is due. It stays owed,
+   * Sends the selected unit's fix out of turn, if it is due. It stays pending,
    * since the client may not know the unit until the pages have reached it.
    */
   sendSelected(): boolean {
-    const slot = this.watch.selectedSlot;
-    const fix = slot !== null && this.owed.has(slot) && this.board.fixOf(slot);
+    const fix = this.getPendingSelectedFix();
     const now = performance.now();
     if (
       !fix ||
@@ -125,36 +147,78 @@ export class MapWatcher implements BoardWatcher {
     return true;
   }
 
-  /** False if nothing was owed. */
-  sendOwed(room: number): boolean {
-    const { selected, inView, elsewhere } = byInterest(
-      this.watch,
-      this.owedFixes(),
-    );
-    if (this.owed.size === 0) {
+  /** Sends one frame of about `room` bytes. Returns false if nothing was pending. */
+  private sendPending(room: number): boolean {
+    const fixes = this.peekPendingFixes(getMaxFixCount(room));
+    if (fixes.length === 0) {
       return false;
     }
-    const wanted = [...selected, ...inView, ...elsewhere];
-    const packet = fillWithFixes(room, this.watch, wanted);
-    for (const { slot } of packet.frame.fixes) {
-      this.owed.delete(slot);
-    }
+    const packet = fillWithFixes(room, this.watch, fixes);
+    packet.frame.fixes.forEach(({ slot }) => this.removePending(slot));
     this.host.outlet.send(packet);
     return true;
   }
 
-  stop(): void {
-    this.host.boards.unwatch(this.watch.orgId, this);
-  }
-
-  private *owedFixes() {
-    for (const slot of this.owed) {
+  /**
+   * The selected unit, then those in view, then the rest. The cost must depend on
+   * `limit` only: an overloaded server has small windows and large backlogs.
+   */
+  private peekPendingFixes(limit: number): UnitFix[] {
+    const selected = this.getPendingSelectedFix();
+    const fixes = selected ? [selected] : [];
+    for (const slot of this.iteratePendingSlots()) {
+      if (fixes.length >= limit) {
+        break;
+      }
       const fix = this.board.fixOf(slot);
-      if (fix) {
-        yield fix;
-      } else {
-        this.owed.delete(slot);
+      if (!fix) {
+        this.removePending(slot);
+      } else if (fix !== selected) {
+        fixes.push(fix);
       }
     }
+    return fixes;
+  }
+
+  private *iteratePendingSlots() {
+    yield* this.pendingSlotsInView;
+    for (const slot of this.pendingSlots) {
+      if (!this.pendingSlotsInView.has(slot)) {
+        yield slot;
+      }
+    }
+  }
+
+  private getPendingSelectedFix(): UnitFix | undefined {
+    const slot = this.watch.selectedSlot;
+    return slot !== null && this.pendingSlots.has(slot)
+      ? this.board.fixOf(slot)
+      : undefined;
+  }
+
+  private moveBatchToPending() {
+    this.unsentBatch?.forEach(fix => this.addPending(fix));
+    this.unsentBatch = null;
+  }
+
+  private markPending(slots: Iterable<number>) {
+    for (const slot of slots) {
+      const fix = this.board.fixOf(slot);
+      if (fix) {
+        this.addPending(fix);
+      }
+    }
+  }
+
+  private addPending(fix: UnitFix) {
+    this.pendingSlots.add(fix.slot);
+    if (isInView(this.watch, fix)) {
+      this.pendingSlotsInView.add(fix.slot);
+    }
+  }
+
+  private removePending(slot: number) {
+    this.pendingSlots.delete(slot);
+    this.pendingSlotsInView.delete(slot);
   }
 }

@@ -2,7 +2,7 @@ import type { Watch } from '@turnout/contract';
 import { takeWhile, uniq } from 'es-toolkit';
 import type { Database } from '../database/database';
 import { readFixesSince } from '../positions/positions.queries';
-import { byInterest, fillWithFixes } from './map-watcher';
+import { fillWithFixes, isInView } from './map-watcher';
 
 /** Instances stamp and commit in slightly different orders, so the last moments are read twice. */
 const settleMs = 500;
@@ -21,14 +21,15 @@ export async function readPollPositions(
   room: number,
 ) {
   const { fixes, readAt } = await readFixesSince(db, watch.orgId, since);
-  const { selected, inView } = byInterest(watch, fixes.toReversed());
-  const favoured = inView.slice(0, room / 2 / usualBytesPerFix);
-  const wanted =
-    room > 0 ? uniq([...selected, ...favoured, ...fixes]) : selected;
-  if (wanted.length === 0) {
+  const selected = fixes.filter(({ slot }) => slot === watch.selectedSlot);
+  const inView = fixes.filter(fix => isInView(watch, fix)).reverse();
+  const prioritized = inView.slice(0, room / 2 / usualBytesPerFix);
+  const candidates =
+    room > 0 ? uniq([...selected, ...prioritized, ...fixes]) : selected;
+  if (candidates.length === 0) {
     return null;
   }
-  const packet = fillWithFixes(Math.max(room, 1), watch, wanted);
+  const packet = fillWithFixes(Math.max(room, 1), watch, candidates);
   const sent = new Set(packet.frame.fixes);
   const reached = takeWhile(fixes, fix => sent.has(fix)).at(-1)?.storedAt ?? 0;
   return {

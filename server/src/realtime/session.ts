@@ -10,6 +10,7 @@ import { MapWatcher, type MapHost } from './map-watcher';
 import type { Outlet } from './outlet';
 import { Packet } from './packet';
 import { readOwnHeads } from './realtime.queries';
+import type { TimeSlicedQueue } from './time-sliced-queue';
 
 const synced = new Packet({ t: 'synced' });
 
@@ -37,6 +38,7 @@ export class Session implements FeedHost, MapHost {
     readonly db: Database,
     readonly stream: EventStream,
     readonly boards: PositionBoards,
+    readonly positionQueue: TimeSlicedQueue,
     readonly actor: Actor,
     /** Null once it has been answered. */
     private resume: Resume | null,
@@ -75,6 +77,7 @@ export class Session implements FeedHost, MapHost {
   pump(): void {
     this.startWatching();
     while (!this.closed && this.sendNext(this.outlet.room())) {}
+    this.watcher?.scheduleSend();
   }
 
   fail(error: unknown): void {
@@ -163,11 +166,8 @@ export class Session implements FeedHost, MapHost {
 
   /** False if nothing more can go until there is room, or a read has finished. */
   private sendNext(room: number): boolean {
-    if (room === 0) {
+    if (room === 0 || this.isSynced()) {
       return false;
-    }
-    if (this.isSynced()) {
-      return this.watcher?.sendOwed(room) ?? false;
     }
     if (this.watcher?.sendSelected()) {
       return true;

@@ -16,6 +16,7 @@ import type { Outlet } from './outlet';
 import { Packet } from './packet';
 import { findChangedSignIns } from './realtime.queries';
 import { Session } from './session';
+import { TimeSlicedQueue } from './time-sliced-queue';
 
 type Hint = Extract<ServerFrame, { t: 'typing' | 'receipt' }>;
 
@@ -30,6 +31,7 @@ const crowdedOut = () =>
 @Injectable()
 export class Sessions implements OnModuleInit, OnModuleDestroy {
   private readonly byDevice = new Map<string, Session[]>();
+  private readonly positionQueue = new TimeSlicedQueue();
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -70,8 +72,16 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
 
   /** The session sends nothing until its first `refresh`. */
   open(actor: Actor, resume: Resume, outlet: Outlet): Session {
-    const { db, stream, boards, byDevice } = this;
-    const session = new Session(db, stream, boards, actor, resume, outlet);
+    const { db, stream, boards, positionQueue, byDevice } = this;
+    const session = new Session(
+      db,
+      stream,
+      boards,
+      positionQueue,
+      actor,
+      resume,
+      outlet,
+    );
     const siblings = byDevice.get(actor.deviceId) ?? [];
     byDevice.set(actor.deviceId, [...siblings, session]);
     siblings.at(-sessionsPerSignIn)?.fail(crowdedOut());
