@@ -4,6 +4,7 @@ import { startApp } from '@turnout/web/src/startApp';
 import { StreetMapView } from '../map';
 import { sitePaths } from '../site/paths';
 import { createPhoneDevice } from '../standIns/device';
+import { GridMapView } from '../standIns/GridMapView';
 import { separateHistory } from '../standIns/history';
 import { Phone } from '../standIns/phone';
 
@@ -11,6 +12,8 @@ declare global {
   interface Window {
     /** For browser tests and the console. */
     client: Client;
+    /** Set by browser tests, where decoding and painting street tiles would dominate each page load. */
+    omitStreets?: boolean;
   }
 }
 
@@ -27,6 +30,6 @@ phone.onChange(
 
 window.client = startApp(
   await createPhoneDevice(phone),
-  createBrowserScreen(StreetMapView),
+  createBrowserScreen(window.omitStreets ? GridMapView : StreetMapView),
 );
 window.phone = phone;

@@ -2,7 +2,31 @@ import which from 'which';
 
 const usualNames = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Launch options for the installed Chromium, kept from calling home. */
+const disabledFeatures = [
+  // Each context would otherwise start renderers for browser UI that a headless run never shows.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIReloadButton',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Playwright's defaults, repeated because Chromium reads only the last --disable-features.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
+/** Launch options for the installed Chromium, with its background networking disabled. */
 export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -20,7 +44,9 @@ export function chromiumOptions() {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      '--disable-software-rasterizer',
       '--no-first-run',
+      `--disable-features=${disabledFeatures.join(',')}`,
     ],
   };
 }

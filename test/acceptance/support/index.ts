@@ -79,6 +79,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       });
       collectErrors(context, pageErrors);
       await installCamera(context);
+      if (!process.env.SHOTS_DIR) {
+        await context.addInitScript('window.omitStreets = true');
+      }
       const phone = new TestPhone(await context.newPage(), server.inbox);
       phones.push(phone);
 

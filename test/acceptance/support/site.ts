@@ -1,15 +1,29 @@
 import { siteConfig } from '@turnout/dev/src/site/config';
 import { links } from '@turnout/dev/src/site/links';
-import { mergeConfig, preview } from 'vite';
+import { mergeConfig, preview, type Plugin } from 'vite';
 import { freePort, type Env } from '../../support/deployment';
 import { spawnServer } from '../../support/server-process';
 
 export type Site = Awaited<ReturnType<typeof startSite>>;
 
+/** Vite's preview server would gzip the bundle again for every page load. */
+const uncompressedAssets: Plugin = {
+  name: 'uncompressed-assets',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 /** A real server with its own database and inbox, and the built dev site in front of it. */
 export async function startSite(env: Env = {}) {
   const port = await freePort();
-  const config = siteConfig(links(`http://127.0.0.1:${port}`));
+  const config = siteConfig(
+    links(`http://127.0.0.1:${port}`),
+    uncompressedAssets,
+  );
   const front = await preview(
     mergeConfig(config, {
       build: { outDir: process.env.SITE_DIR },
