@@ -209,6 +209,7 @@ describe('the list', () => {
     await read(admin, group, seq, false);
     expect(await ann.call('listReceipts', byId(group))).toEqual({
       receipts: { [bob.userId]: seq },
+      joinedSeqs: {},
     });
   });
 

@@ -65,7 +65,11 @@ export const conversationRoutes = {
     who: 'participant',
     summary: 'How far each of the others has read, by user id',
     params: byId,
-    reply: z.object({ receipts: z.record(id, seq) }),
+    reply: z.object({
+      receipts: z.record(id, seq),
+      /** For each person who joined after the caller, the `seq` from which their receipts apply. */
+      joinedSeqs: z.record(id, seq),
+    }),
   },
   sendMessage: {
     method: 'POST',

@@ -34,8 +34,14 @@ export class Presence implements Runner {
 
   async loadReceipts({ id, orgId }: Conversation) {
     if (!narrowLink(this.context)) {
-      const { api } = this.context;
-      const { receipts } = await api.listReceipts({ orgId, params: { id } });
+      const { api, stores } = this.context;
+      const { receipts, joinedSeqs } = await api.listReceipts({
+        orgId,
+        params: { id },
+      });
+      stores.presence.setState(state => ({
+        joinedSeqs: { ...state.joinedSeqs, [id]: joinedSeqs },
+      }));
       this.keepReceipts(id, receipts);
     }
   }

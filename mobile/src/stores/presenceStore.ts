@@ -7,6 +7,8 @@ export interface PresenceState {
   typing: Record<string, string[]>;
   /** By conversation and user, the `seq` that they have read up to. */
   receipts: Record<string, Record<string, number>>;
+  /** By conversation and user, the `seq` from which a later member's receipts apply. */
+  joinedSeqs: Record<string, Record<string, number>>;
 }
 
 export const createPresenceStore = () =>
@@ -14,4 +16,5 @@ export const createPresenceStore = () =>
     viewing: null,
     typing: {},
     receipts: {},
+    joinedSeqs: {},
   }));

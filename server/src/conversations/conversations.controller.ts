@@ -52,11 +52,11 @@ export class ConversationsController {
   }
 
   @Serve(routes.listReceipts)
-  async listReceipts(
+  listReceipts(
     @Caller() actor: OrgActor,
     @Input() { params }: InputOf<Routes['listReceipts']>,
   ) {
-    return { receipts: await this.marks.receipts(actor, params.id) };
+    return this.marks.listReceipts(actor, params.id);
   }
 
   @Serve(routes.markRead)

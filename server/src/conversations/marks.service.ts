@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, lte, ne } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireSeat } from '../access/conversation-seat';
+import { memberOf, requireSeat } from '../access/conversation-seat';
 import { Database, type Tx } from '../database/database';
 import { Bus } from '../events/bus';
 import { EventLog } from '../events/event-log';
 import { messages } from '../messages/messages.tables';
 import { marksOf, unreadBy } from './conversation-views';
-import { conversationMarks } from './conversations.tables';
+import { conversationMarks, conversationMembers } from './conversations.tables';
 
 type Marks = typeof conversationMarks.$inferInsert;
 
@@ -77,7 +77,7 @@ export class MarksService {
     });
   }
 
-  async receipts(actor: OrgActor, conversationId: string) {
+  async listReceipts(actor: OrgActor, conversationId: string) {
     await requireSeat(this.db, actor, conversationId);
     const rows = await this.db
       .select()
@@ -89,6 +89,29 @@ export class MarksService {
           gt(conversationMarks.receiptSeq, 0),
         ),
       );
-    return Object.fromEntries(rows.map(row => [row.userId, row.receiptSeq]));
+    return {
+      receipts: Object.fromEntries(
+        rows.map(row => [row.userId, row.receiptSeq]),
+      ),
+      joinedSeqs: await this.readLaterJoinedSeqs(conversationId, actor.userId),
+    };
+  }
+
+  /** The `joinedSeq`, by user id, of each member who joined after `userId`. */
+  private async readLaterJoinedSeqs(conversationId: string, userId: string) {
+    const ownJoinedSeq = this.db
+      .select({ joinedSeq: conversationMembers.joinedSeq })
+      .from(conversationMembers)
+      .where(memberOf(conversationId, userId));
+    const rows = await this.db
+      .select()
+      .from(conversationMembers)
+      .where(
+        and(
+          eq(conversationMembers.conversationId, conversationId),
+          gt(conversationMembers.joinedSeq, ownJoinedSeq),
+        ),
+      );
+    return Object.fromEntries(rows.map(row => [row.userId, row.joinedSeq]));
   }
 }

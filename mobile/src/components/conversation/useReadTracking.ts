@@ -32,10 +32,10 @@ export function useUnreadRange(
   return { unreadRange, clearUnreadRange: () => setUnreadRange(null) };
 }
 
-/** Loads other people's read receipts on each connection, because the server does not replay them. */
+/** Loads read receipts when the members change and on each connection, because they are not replayed. */
 export function useReceiptSync(conversation: ConversationView) {
   const { presence } = useClient();
-  const { id, type } = conversation;
+  const { id, type, memberIds } = conversation;
   const isLive = useStoreOf('connection', state => state.phase === 'live');
   const isOnServer = useStoreOf('conversations', state => id in state.byId);
   const lowBandwidth = useLowBandwidth();
@@ -49,5 +49,5 @@ export function useReceiptSync(conversation: ConversationView) {
     if (isEnabled) {
       loadReceipts();
     }
-  }, [isEnabled]);
+  }, [isEnabled, memberIds]);
 }

@@ -2,17 +2,25 @@ import { useStoreOf } from '../../hooks/useClient';
 import { useLowBandwidth } from '../../hooks/useLink';
 import type { Entry } from './timeline';
 
-/** Who has read one of the user's own messages. Low-bandwidth mode shows no receipts. */
+/** The ids of the recipients who have read one of the user's own messages. Empty in low-bandwidth mode. */
 export function useReaders({ own, source, senderId }: Entry): string[] {
   const lowBandwidth = useLowBandwidth();
-  const sent = own && !lowBandwidth && source.state === 'sent' ? source : null;
+  const message =
+    own && !lowBandwidth && source.state === 'sent' ? source : null;
   const receipts = useStoreOf(
     'presence',
-    state => sent && state.receipts[sent.conversationId],
+    state => message && state.receipts[message.conversationId],
   );
-  return sent && receipts
-    ? Object.entries(receipts).flatMap(([userId, seq]) =>
-        seq >= sent.seq && userId !== senderId ? userId : [],
-      )
-    : [];
+  const joinedSeqs = useStoreOf(
+    'presence',
+    state => message && state.joinedSeqs[message.conversationId],
+  );
+  if (!message || !receipts || !joinedSeqs) {
+    return [];
+  }
+  const wasRecipient = (userId: string) =>
+    userId !== senderId && (joinedSeqs[userId] ?? 0) < message.place;
+  return Object.entries(receipts)
+    .filter(([userId, seq]) => seq >= message.seq && wasRecipient(userId))
+    .map(([userId]) => userId);
 }
