@@ -16,12 +16,11 @@ export function JumpUpButton({ target, onPress }: JumpUpButtonProps) {
   return (
     <Button
       compact
-      variant="text"
       tone={kind === 'unread' ? 'primary' : 'warning'}
       icon="arrow-upward"
       label={t(`comms.conversation.above.${kind}`, { count })}
       onPress={onPress}
-      style={[styles.raised, styles.top]}
+      style={styles.top}
     />
   );
 }
@@ -59,15 +58,16 @@ const useStyles = themedStyles(colors => ({
   raised: {
     ...shadow.md,
     borderWidth: 1,
-    borderRadius: radius.round,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   top: {
+    ...shadow.md,
     position: 'absolute',
     top: space.sm,
     alignSelf: 'center',
     paddingRight: space.lg,
+    borderRadius: radius.round,
   },
   bottom: { position: 'absolute', right: space.md, bottom: space.md },
   badge: { position: 'absolute', top: -space.xs, right: -space.xs },

@@ -24,6 +24,7 @@ import { MessageRow } from './MessageRow';
 import { PhotoViewer } from './PhotoViewer';
 import type { Entry } from './timeline';
 import { useIncomingAnnouncement } from './useIncomingAnnouncement';
+import { useListKey } from './useListKey';
 import { useTimeline } from './useTimeline';
 import { useViewport } from './useViewport';
 
@@ -66,6 +67,8 @@ export function MessageList({ conversation, visible }: MessageListProps) {
   const { entries, loadPage } = timeline;
   const { isAtStart, jumpTarget, onViewableItemsChanged } =
     useViewport(timeline);
+  const [firstEntry] = entries;
+  const listKey = useListKey(firstEntry?.key, isAtEnd);
   const menuEntry = entries.find(({ key }) => key === menuKey);
   const photoEntry = entries.find(({ key }) => key === photoKey);
   useIncomingAnnouncement(conversation, visible);
@@ -106,7 +109,6 @@ export function MessageList({ conversation, visible }: MessageListProps) {
     [showsSenders, today],
   );
 
-  const [firstEntry] = entries;
   if (!firstEntry) {
     return (
       <View style={styles.fill}>
@@ -126,6 +128,7 @@ export function MessageList({ conversation, visible }: MessageListProps) {
       style={styles.fill}
     >
       <FlashList
+        key={listKey}
         ref={list}
         data={entries}
         renderItem={renderItem}

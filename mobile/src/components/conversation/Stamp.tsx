@@ -1,9 +1,10 @@
+import { isLate } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTime, formatWhen } from '../../utils/time';
 import { AppText, Icon } from '../common';
 import { dotted } from '../comms/usePeople';
-import { isLate, type Entry } from './timeline';
+import type { Entry } from './timeline';
 import { useReaders } from './useReaders';
 
 const stateIcons = {

@@ -142,7 +142,3 @@ export function buildTimeline(input: TimelineInput): Entry[] {
     };
   });
 }
-
-/** Whether it took long enough to arrive that a reader could mistake it for fresh. */
-export const isLate = (writtenAt: number, seenAt: number) =>
-  seenAt - writtenAt >= 60_000;

@@ -39,11 +39,14 @@ export function useViewport({ entries, unreadRange, isLoaded }: Timeline) {
   );
 
   function findJumpTarget(): JumpTarget | null {
+    if (topIndex <= 0) {
+      return null;
+    }
     if (unreadRange && unreadRange === unseenRange) {
       const index = Math.max(unreadIndex, 0);
       return { kind: 'unread', count: unreadRange.count, index };
     }
-    const above = entries.slice(0, Math.max(topIndex, 0));
+    const above = entries.slice(0, topIndex);
     const count = above.filter(isDeferred).length;
     return count > 0
       ? { kind: 'unsent', count, index: above.findIndex(isDeferred) }
