@@ -11,11 +11,12 @@ import { AppText, Badge, Card, Icon, Pill } from '../common';
 import { ConversationAvatar } from './Avatars';
 import { useMember, useTitle } from './usePeople';
 
-function usePreview({ type, unsent, lastMessage }: ConversationView) {
+function usePreview({ type, unsent, lastMessage, activeAt }: ConversationView) {
   const { t } = useTranslation();
   const ownId = useOwnId();
   const sender = useMember(lastMessage?.senderId);
-  const lastUnsent = unsent.at(-1);
+  // An unsent message is the preview only until a later one arrives.
+  const lastUnsent = unsent.find(({ writtenAt }) => writtenAt === activeAt);
   const last = lastUnsent
     ? { ...lastUnsent.payload, attachment: lastUnsent.file }
     : lastMessage;
