@@ -82,6 +82,17 @@ describe('getSighting', () => {
   );
 });
 
+test('of two units with two-hour-old fixes, only the mayday keeps its marker', () => {
+  const fixes = new Map([0, 1].map(slot => [slot, createFix(downtown, 7200)]));
+  const placed = placeUnits(
+    createUnits([{}, mayday]),
+    fixes,
+    defaultPolicy,
+    now,
+  );
+  expect(placed).toMatchObject([{ unit: { callsign: 'U-1' }, stale: true }]);
+});
+
 describe('buildUnits', () => {
   test('omits off-duty and removed members', () => {
     const units = createUnits([

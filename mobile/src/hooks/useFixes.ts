@@ -1,38 +1,54 @@
 import { freshnessOf, isTracked, type Fix } from '@turnout/contract';
 import { useMutation } from '@tanstack/react-query';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { showError } from '../components/common';
 import { getSighting, type MapUnit } from '../utils/units';
 import { useClient, useStoreOf } from './useClient';
 import { useNow } from './useNow';
 import { useDirectory, useOwnId, usePolicy } from './useOrg';
 
+const ageTickMs = 2000;
+
 /** The server's time, for the ages of fixes. Ticks rarely while the map is mounted but hidden. */
 export function useMapNow(): number {
   const isMapShown = useStoreOf('positions', state => state.isMapShown);
-  return useNow(isMapShown ? 2000 : 60_000);
+  return useNow(isMapShown ? ageTickMs : 60_000);
 }
 
-/** Every unit's fix. The more there are, the less often it changes, down to once a second. */
+/** Every unit's fix, and the server's time. Updates are throttled by 1 ms per unit, up to one second. */
 export function useFixes() {
-  const { positions } = useClient().stores;
-  const [fixes, setFixes] = useState(positions.getState().fixes);
+  const { stores, clock } = useClient();
+  const { positions } = stores;
+  const isMapShown = useStoreOf('positions', state => state.isMapShown);
+  const isVisible = useStoreOf('connection', s => s.active) && isMapShown;
+  const readSnapshot = useCallback(
+    () => ({ fixes: positions.getState().fixes, now: clock.now() }),
+    [positions, clock],
+  );
+  const [snapshot, setSnapshot] = useState(readSnapshot);
+
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const take = () => {
+    function update() {
       timer = undefined;
-      startTransition(() => setFixes(positions.getState().fixes));
-    };
-    const unsubscribe = positions.subscribe(state => {
-      timer ??= setTimeout(take, Math.min(1000, state.fixes.size));
-    });
-    take();
+      startTransition(() => setSnapshot(readSnapshot()));
+    }
+    function scheduleUpdate() {
+      const delayMs = Math.min(1000, positions.getState().fixes.size);
+      timer ??= setTimeout(update, delayMs);
+    }
+    update();
+    const unsubscribe = positions.subscribe(scheduleUpdate);
+    const interval = isVisible
+      ? setInterval(scheduleUpdate, ageTickMs)
+      : undefined;
     return () => {
       unsubscribe();
+      clearInterval(interval);
       clearTimeout(timer);
     };
-  }, [positions]);
-  return fixes;
+  }, [positions, readSnapshot, isVisible]);
+  return snapshot;
 }
 
 /** Follows one unit's fix, and no other's. */

@@ -24,9 +24,12 @@ export type UnitBoard = ReturnType<typeof useUnitBoard>;
 export function useUnitBoard() {
   const { t } = useTranslation();
   const duties = useDuties();
-  const members = useMembers();
   const agencies = useAgencies();
   const loaded = useOrgLoaded();
+  const latestMembers = useMembers();
+  // Sorting all members again for each page of a snapshot would take quadratic time.
+  const debouncedMembers = useDebouncedValue(latestMembers, 500);
+  const members = loaded ? latestMembers : debouncedMembers;
   const live = useStoreOf('connection', state => state.phase === 'live');
   const [filter, setFilter] = useState(noFilter);
   const [selection, select] = useState<Selection | null>(null);

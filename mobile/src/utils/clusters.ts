@@ -77,7 +77,13 @@ export function clusterUnits(
     .map(unit => createCluster([unit]));
   const budget = Math.max(markerBudget - standalone.length, markerBudget / 2);
 
-  const singles = others.map(unit => createCluster([unit]));
+  // Wider than `area`, so that the clusters at its edge are complete.
+  const inputArea = withMargin(bounds, 0.5);
+  // Each cluster forms around its first unit. In slot order, that is the unit that keys its marker.
+  const singles = others
+    .filter(({ fix }) => isWithin(fix, inputArea))
+    .sort((a, b) => a.unit.member.slot - b.unit.member.slot)
+    .map(unit => createCluster([unit]));
   let clusters = mergeClusters(singles, area, zoom, radiusPx);
   // A merge moves markers to their centroids, where they can overlap again.
   let radius = clusterDiameterPx;

@@ -84,6 +84,7 @@ export function getSighting(
   return { state: freshnessOf(ageMs, policy), fix, ageMs };
 }
 
+/** The units that have a marker. An open mayday keeps its marker however old the fix is. */
 export function placeUnits(
   units: MapUnit[],
   fixes: ReadonlyMap<number, Fix>,
@@ -92,15 +93,15 @@ export function placeUnits(
 ): PlacedUnit[] {
   const placed: PlacedUnit[] = [];
   for (const unit of units) {
-    const seen = getSighting(
+    const sighting = getSighting(
       unit.duty,
       fixes.get(unit.member.slot),
       policy,
       now,
     );
-    if (seen.fix && seen.state !== 'hidden') {
-      const { fix, ageMs, state } = seen;
-      placed.push({ unit, fix, ageMs, stale: state === 'stale' });
+    if (sighting.fix && (sighting.state !== 'hidden' || unit.duty.maydayId)) {
+      const { fix, ageMs, state } = sighting;
+      placed.push({ unit, fix, ageMs, stale: state !== 'fresh' });
     }
   }
   return placed;

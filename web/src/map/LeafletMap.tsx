@@ -22,7 +22,7 @@ import type { LeafletMouseEvent } from 'leaflet';
 import { fit, moveTo, nearestCopy, syncSize, viewportOf } from './camera';
 import { mapFont } from './font';
 import './map.css';
-import { Marker } from './Marker';
+import { findMarkerId, MarkerLayer } from './MarkerLayer';
 
 export const maxZoom = 19;
 
@@ -113,9 +113,14 @@ function Contents({
     setCentreLng(map.getCenter().lng);
     onViewport(viewportOf(map, padding));
   });
-  const handleClick = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
-    const { lat, lng } = latlng.wrap();
-    onPress?.({ lat, lng });
+  const handleClick = useEffectEvent((event: LeafletMouseEvent) => {
+    const markerId = findMarkerId(event.originalEvent);
+    if (markerId && onMarkerPress) {
+      onMarkerPress(markerId);
+    } else {
+      const { lat, lng } = event.latlng.wrap();
+      onPress?.({ lat, lng });
+    }
   });
 
   useEffect(() => {
@@ -144,14 +149,11 @@ function Contents({
           pathOptions={{ color: circle.color, weight: 1, fillOpacity: 0.12 }}
         />
       )}
-      {markers.map(marker => (
-        <Marker
-          key={marker.id}
-          {...marker}
-          lng={nearestCopy(marker.lng, centreLng)}
-          onPress={onMarkerPress}
-        />
-      ))}
+      <MarkerLayer
+        markers={markers}
+        centreLng={centreLng}
+        isPressable={!!onMarkerPress}
+      />
     </>
   );
 }

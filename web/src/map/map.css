@@ -11,6 +11,13 @@
   outline-offset: -2px;
 }
 
+/* At a fractional zoom, tiles overlap slightly to hide their seams. Leaflet's blending is slower. */
+.map .leaflet-container img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+  mix-blend-mode: normal;
+}
+
 .map-dark .map-tiles {
   filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.5);
 }
@@ -18,12 +25,17 @@
 .map-marker {
   position: absolute;
   display: flex;
+  user-select: none;
   /* Its transparent corners must not take clicks from the markers beneath. */
   pointer-events: none;
 }
 
 .map-marker > * {
   pointer-events: auto;
+}
+
+.map-marker[role='button'] {
+  cursor: pointer;
 }
 
 /* Leaflet raises every svg in its panes. */

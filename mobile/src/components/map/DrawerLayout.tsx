@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useMeasured } from '../../hooks/useMeasured';
 import { shadow, size, space } from '../../theme';
 import { Card } from '../common';
@@ -15,6 +16,7 @@ import { UnitSearch } from './UnitSearch';
 
 /** The share of the map's height that the drawer covers at first. */
 const peekShare = 0.28;
+const peekIndex = 1;
 
 /** With less map than this above a card, the search box would cover the selected marker. */
 const minHeightWithSearch = 220;
@@ -25,7 +27,7 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
   const [{ height }, onLayout] = useMeasured();
   const [{ height: top }, onTopLayout] = useMeasured();
   const [card, onCardLayout] = useMeasured();
-  const [snapIndex, setSnapIndex] = useState(1);
+  const [snapIndex, setSnapIndex] = useState(peekIndex);
 
   const collapsed = handleHeight * Math.max(1, fontScale * 0.8);
   const expanded = Math.max(collapsed, height - top - space.xs);
@@ -47,10 +49,13 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
     bottom: hasCard ? card.height : Math.min(coveredHeight, peek),
   };
 
+  const isExpanded = !hasCard && snapIndex === snapPoints.length - 1;
+  useBackButton(isExpanded ? () => setSnapIndex(peekIndex) : undefined);
+
   const isSearching = board.filter.query !== '';
   useEffect(() => {
     if (isSearching) {
-      setSnapIndex(index => Math.max(index, 1));
+      setSnapIndex(index => Math.max(index, peekIndex));
     }
   }, [isSearching]);
 
@@ -70,7 +75,7 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
           <UnitSearch board={board} isCollapsed={isCramped} />
           {showsChips && <FilterChips board={board} />}
         </View>
-        {height > 0 && (
+        {height > 0 && !isEmpty && (
           <UnitDrawer
             board={board}
             snapPoints={snapPoints}

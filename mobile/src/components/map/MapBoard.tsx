@@ -1,6 +1,5 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { MapViewProps } from '../../device/mapView';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenDevice } from '../../hooks/useClient';
 import { useMeasured } from '../../hooks/useMeasured';

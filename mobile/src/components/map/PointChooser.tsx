@@ -1,5 +1,5 @@
 import type { Point } from '@turnout/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapViewport } from '../../device/mapView';
@@ -21,7 +21,7 @@ import { TypedPointOffer } from './TypedPointOffer';
 const unpadded = { top: 0, bottom: 0 };
 
 /** From further out, the pin's tip covers whole towns. */
-const leastZoom = 8;
+const minZoom = 8;
 
 /** A map that moves under a fixed pin. Typing coordinates or taking a fix works without it too. */
 export function PointChooser({
@@ -35,29 +35,35 @@ export function PointChooser({
   const { positions } = useClient().stores;
   const camera = useMapCamera();
   const ownFix = useOwnFix(useNow());
-  const exact = useRef<Point | null>(null);
+  const exactPoint = useRef<Point | null>(null);
+  const [mapPoint, setMapPoint] = useState<Point | null>(null);
   const [query, setQuery] = useState('');
-  const typed = readCoordinates(query);
+  const typed = useMemo(() => readCoordinates(query), [query]);
+  const typedPoint = typed && 'point' in typed ? typed.point : null;
+  // Text in the box overrides the map, so that a point other than the typed one is never sent.
+  const chosenPoint = query.trim() === '' ? mapPoint : typedPoint;
+  useEffect(() => onChange(chosenPoint), [onChange, chosenPoint]);
   const [initialBounds] = useState(() =>
     boundsAround(ownFix ? [ownFix] : [...positions.getState().fixes.values()]),
   );
 
-  function goTo({ lat, lng }: Point, zoom = camera.closeZoom) {
+  function moveTo({ lat, lng }: Point, zoom = camera.closeZoom) {
     Keyboard.dismiss();
     setQuery('');
-    exact.current = { lat, lng };
-    onChange(zoom >= leastZoom ? exact.current : null);
+    exactPoint.current = { lat, lng };
+    setMapPoint(zoom >= minZoom ? exactPoint.current : null);
     camera.ref.current?.moveTo({ lat, lng }, zoom);
   }
 
-  function moved(viewport: MapViewport) {
+  function handleViewport(viewport: MapViewport) {
     const { centre, zoom } = viewport;
     camera.onViewport(viewport);
     // A map stops on a whole pixel, which must not shift a point that was typed.
-    const kept =
-      exact.current &&
-      metresBetween(exact.current, centre) < 2 * metresPerPx(centre, zoom);
-    onChange(zoom < leastZoom ? null : kept ? exact.current : centre);
+    const isOnExactPoint =
+      exactPoint.current &&
+      metresBetween(exactPoint.current, centre) < 2 * metresPerPx(centre, zoom);
+    const point = isOnExactPoint ? exactPoint.current : centre;
+    setMapPoint(zoom >= minZoom ? point : null);
   }
 
   return (
@@ -71,8 +77,9 @@ export function PointChooser({
             markers={ownFix ? [ownMarker(ownFix)] : []}
             padding={unpadded}
             dark={dark}
-            onViewport={moved}
-            onPress={point => goTo(point, camera.viewport?.zoom)}
+            onViewport={handleViewport}
+            onUserMove={() => setQuery('')}
+            onPress={point => moveTo(point, camera.viewport?.zoom)}
           />
           <View style={styles.pin}>
             <PinShape />
@@ -82,16 +89,16 @@ export function PointChooser({
         <NoMapBanner />
       )}
       <MapButtons above={0}>
-        <RecentreButton onFound={goTo} />
+        <RecentreButton onFound={moveTo} />
       </MapButtons>
       <View style={styles.search}>
         <SearchBox
           label={t('map.pin.coordinates')}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => typed && 'point' in typed && goTo(typed.point)}
+          onSubmitEditing={() => typedPoint && moveTo(typedPoint)}
         />
-        {typed && <TypedPointOffer typed={typed} onGo={goTo} />}
+        {typed && <TypedPointOffer typed={typed} onGo={moveTo} />}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -68,6 +68,7 @@ export function UnitDrawer({
 
   return (
     <Animated.View
+      aria-hidden={isHidden}
       style={[styles.drawer, isHidden && styles.hidden, heightStyle]}
     >
       <GestureDetector gesture={drag}>
@@ -82,13 +83,18 @@ export function UnitDrawer({
           </ListHeading>
         </View>
       </GestureDetector>
-      <UnitList board={board} isHidden={isHidden} />
+      <UnitList board={board} />
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    // Also takes the rows out of the tab order.
+    web: { display: 'none' },
+    // Rows without layout measure 0, and the native list would mount all of them.
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
   drawer: {
     position: 'absolute',
     left: 0,

@@ -1,7 +1,5 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStoreOf } from '../../hooks/useClient';
 import { useNearestFirst } from '../../hooks/useNearestFirst';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import { noFilter } from '../../utils/units';
@@ -9,30 +7,16 @@ import { Button, LoadingState } from '../common';
 import { NoUnitsState } from './NoUnitsState';
 import { UnitRows } from './UnitRows';
 
-interface UnitListProps {
-  board: UnitBoard;
-  /** Whether an ancestor has `display: 'none'`. */
-  isHidden?: boolean;
-}
-
 /** The units that pass the filter. It fills its parent. */
-export function UnitList({ board, isHidden }: UnitListProps) {
+export function UnitList({ board }: { board: UnitBoard }) {
   const { t } = useTranslation();
-  const isMapShown = useStoreOf('positions', state => state.isMapShown);
   const units = useNearestFirst(board.shown, board.units);
-  const scrollOffsetRef = useRef(0);
-  // Hidden rows measure zero, so the virtual list would mount all of them.
-  if (isHidden || !isMapShown) {
-    return null;
-  }
-
   return (
     <View role="region" aria-label={t('map.list.label')} style={styles.fill}>
       {units.length > 0 ? (
         <UnitRows
           units={units}
           selectedId={board.selected?.id}
-          scrollOffsetRef={scrollOffsetRef}
           scrollResetKey={board.appliedFilter}
           onSelect={board.select}
         />

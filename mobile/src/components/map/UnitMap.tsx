@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../device/mapView';
 import { useClient } from '../../hooks/useClient';
-import { useFixes, useMapNow, useOwnFix } from '../../hooks/useFixes';
+import { useFixes, useOwnFix } from '../../hooks/useFixes';
 import { useFollowingCamera } from '../../hooks/useFollowingCamera';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useOwnId, usePolicy } from '../../hooks/useOrg';
@@ -45,8 +45,7 @@ export function UnitMap({
   const { positions } = useClient();
   const ownId = useOwnId();
   const policy = usePolicy();
-  const fixes = useFixes();
-  const now = Math.ceil(useMapNow() / 1000) * 1000;
+  const { fixes, now } = useFixes();
   const ownFix = useOwnFix(now);
   const [{ width, height }, onLayout] = useMeasured();
   const [choices, setChoices] = useState<PlacedUnit[] | null>(null);
@@ -100,6 +99,7 @@ export function UnitMap({
   }
 
   function openMarker(id: string) {
+    Keyboard.dismiss();
     const cluster = drawn.find(({ marker }) => marker.id === id)?.cluster;
     if (cluster?.members.length === 1) {
       // The selected marker is never clustered and can cover others: a second press lists them.

@@ -1,4 +1,4 @@
-import { countBy, minBy } from 'es-toolkit';
+import { countBy, memoize, minBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { MapMarker } from '../../../device/mapView';
@@ -15,6 +15,11 @@ const staleShare = 'stale';
 /** How many of a cluster's units have each colour. */
 type Shares = [color: string, count: number][];
 
+// Number formatting is slow, and runs for every cluster on every update.
+const formatUnitCount = memoize((count: number) =>
+  i18n.t('map.unitCount', { count }),
+);
+
 export function createClusterMarker({ lat, lng, members }: Cluster): MapMarker {
   const count = members.length;
   const size = 32 + 6 * String(count).length;
@@ -28,7 +33,7 @@ export function createClusterMarker({ lat, lng, members }: Cluster): MapMarker {
     id: `cluster ${keyMember?.unit.id}`,
     lat,
     lng,
-    label: i18n.t('map.unitCount', { count }),
+    label: formatUnitCount(count),
     look: shares.join(),
     width: size + 2 * shadowMargin,
     height: size + 2 * shadowMargin,
