@@ -1,0 +1,34 @@
+import { AppState, Dimensions, NativeModules, Platform } from 'react-native';
+import { removeSandbox } from './file-system';
+import { nativeModules, resetNativeModules } from './native-modules';
+
+// Nitro modules are C++ objects, so these two libraries are mocked at their JS interface.
+jest.mock('react-native-vision-camera', () => require('./camera'));
+jest.mock('react-native-vision-camera-barcode-scanner', () =>
+  require('./camera'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+Object.assign(NativeModules, nativeModules);
+Object.assign(Platform.constants, {
+  Version: 36,
+  Manufacturer: 'samsung',
+  Model: 'XCover7',
+  osVersion: '26.1',
+});
+const screenSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: screenSize, screen: screenSize });
+AppState.currentState = 'active';
+
+// The preset skips InitializeCore, which installs navigator, URL, FormData, XMLHttpRequest and WebSocket.
+require('react-native/Libraries/Core/setUpNavigator');
+require('react-native/Libraries/Core/setUpXHR');
+// Without this hook, react-native-get-random-values assumes a remote debugger and warns.
+globalThis.nativeCallSyncHook = jest.fn();
+require('@turnout/mobile/src/native/polyfills');
+
+beforeEach(resetNativeModules);
+afterAll(removeSandbox);
