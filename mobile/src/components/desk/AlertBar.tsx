@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Alert } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useMeasured } from '../../hooks/useMeasured';
 import { useNow } from '../../hooks/useNow';
 import { radius, space, themedStyles } from '../../theme';
 import { formatAgo } from '../../utils/time';
@@ -10,12 +11,16 @@ import { useOpenAlerts } from '../alerts/OpenAlerts';
 import { AppText, Card, IconCircle, Pill, ProgressBar } from '../common';
 
 const tileHeight = 60;
+const tileWidth = { full: 380, compact: 250 };
 
 /** Every open alert with its live tally. Renders nothing when none is open. */
 export function AlertBar() {
   const styles = useStyles();
   const { t } = useTranslation();
   const alerts = useOpenAlerts();
+  const [{ width }, onLayout] = useMeasured();
+  const isCompact =
+    width > 0 && alerts.length * (tileWidth.full + space.sm) > width - space.sm;
   if (alerts.length === 0) {
     return null;
   }
@@ -24,17 +29,24 @@ export function AlertBar() {
     <ScrollView
       role="region"
       aria-label={t('alerts.open')}
+      onLayout={onLayout}
       style={styles.bar}
       contentContainerStyle={styles.tiles}
     >
       {alerts.map(alert => (
-        <AlertTile key={alert.id} alert={alert} />
+        <AlertTile key={alert.id} alert={alert} isCompact={isCompact} />
       ))}
     </ScrollView>
   );
 }
 
-function AlertTile({ alert }: { alert: Alert }) {
+interface AlertTileProps {
+  alert: Alert;
+  /** Omits the icon and shortens the tally, so that more tiles fit in a row. */
+  isCompact: boolean;
+}
+
+function AlertTile({ alert, isCompact }: AlertTileProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -48,9 +60,13 @@ function AlertTile({ alert }: { alert: Alert }) {
       onPress={() =>
         navigation.navigate('Roster', { alertId: alert.id }, { pop: true })
       }
-      style={[styles.tile, alert.kind === 'mayday' && styles.mayday]}
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        alert.kind === 'mayday' && styles.mayday,
+      ]}
     >
-      <IconCircle square name={icon} tone={tone} size={36} />
+      {!isCompact && <IconCircle square name={icon} tone={tone} size={36} />}
       <View style={styles.summary}>
         <AppText
           variant="badge"
@@ -64,12 +80,12 @@ function AlertTile({ alert }: { alert: Alert }) {
           {wordsOf(alert)}
         </AppText>
       </View>
-      <Tally alert={alert} />
+      <Tally alert={alert} isCompact={isCompact} />
     </Card>
   );
 }
 
-function Tally({ alert }: { alert: Alert }) {
+function Tally({ alert, isCompact }: AlertTileProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const label = formatTally(alert);
@@ -78,6 +94,9 @@ function Tally({ alert }: { alert: Alert }) {
   }
 
   const { acknowledged, acknowledgedBy, recipients, needHelp } = alert.tally;
+  const text = isCompact
+    ? t('desk.shortTally', { acknowledged, recipients })
+    : label;
   // No progress bar: a full one would suggest that the mayday is resolved.
   if (alert.kind === 'mayday') {
     return (
@@ -87,18 +106,18 @@ function Tally({ alert }: { alert: Alert }) {
         maxFontSizeMultiplier={1.3}
         style={styles.names}
       >
-        {acknowledgedBy.length > 0
+        {acknowledgedBy.length > 0 && !isCompact
           ? t('alerts.mayday.phase.acknowledged', {
               names: acknowledgedBy.join(', '),
             })
-          : label}
+          : text}
       </AppText>
     );
   }
   return (
     <View style={styles.tally}>
       <AppText variant="small" maxFontSizeMultiplier={1.3}>
-        {label}
+        {text}
       </AppText>
       {needHelp > 0 ? (
         <Pill
@@ -138,7 +157,7 @@ const useStyles = themedStyles(colors => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 380,
+    flexBasis: tileWidth.full,
     minHeight: tileHeight,
     flexDirection: 'row',
     alignItems: 'center',
@@ -147,6 +166,7 @@ const useStyles = themedStyles(colors => ({
     paddingRight: space.md,
     borderRadius: radius.md,
   },
+  compactTile: { flexBasis: tileWidth.compact },
   mayday: {
     borderColor: colors.danger.mark,
     backgroundColor: colors.danger.tint,

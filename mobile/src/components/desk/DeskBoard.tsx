@@ -102,9 +102,9 @@ const useStyles = themedStyles(colors => ({
   row: { flex: 1, flexDirection: 'row' },
   hidden: { display: 'none' },
   listAbove: {
-    height: '32%',
+    height: '34%',
     flexShrink: 1,
-    borderBottomWidth: 2,
+    borderBottomWidth: 6,
     borderBottomColor: colors.border,
   },
   listBeside: { borderRightWidth: 1, borderRightColor: colors.border },

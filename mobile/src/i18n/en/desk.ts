@@ -2,6 +2,7 @@ export default {
   title: 'Desk',
   skipToComms: 'Skip to Comms',
   unreadTitle: '({{count}}) {{title}}',
+  shortTally: '{{acknowledged, number}}/{{recipients, number}}',
   sidebar: {
     label: 'Sections',
     collapse: 'Collapse sidebar',
