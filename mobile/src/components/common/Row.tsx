@@ -37,7 +37,7 @@ export function Row({
           <IconCircle square name={icon} size={38} tone={tone} />
         ))}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           <AppText
             variant="cardTitle"
             tone={tone === 'danger' ? tone : 'default'}
@@ -159,6 +159,7 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 2 },
+  largeText: { flexBasis: '70%' },
   title: { fontWeight: '500' },
   disabled: { opacity: 0.65 },
 });
