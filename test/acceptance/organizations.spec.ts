@@ -110,3 +110,24 @@ test('removal stops tracking and clears the organization from the device', async
     .poll(() => readStoredData(page))
     .not.toMatch(/Gate code 4471|Lakeside County/);
 });
+
+test('a removal notice waits until an open alert is acknowledged', async ({
+  server,
+  openPhone,
+}) => {
+  const home = await createOrg(server, { name: 'Home Fire' });
+  const other = await createOrg(server, { name: 'County Dispatch' });
+  const user = await join(other.admin, home.admin);
+  const { page } = await openPhone(user, { path: '/settings/readiness' });
+  const notice = page.getByText('You were removed from County Dispatch');
+  await button(page, 'Sound a test alert').click();
+
+  await other.admin.call('removeMember', { params: { userId: user.userId } });
+  await expect
+    .poll(() => readStoredData(page))
+    .not.toContain('County Dispatch');
+  await expect(notice).toHaveCount(0);
+  await button(page, 'Acknowledge').click();
+
+  await expect(notice).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createOrg, newAddress } from '../support/api';
-import { button, expect, field, finishFirstRun, tab, test } from './support';
+import { expect, field, finishFirstRun, tab, test } from './support';
 
 async function requestCode(page: Page, identifier: string) {
   await field(page, 'Phone or e-mail').fill(identifier);
