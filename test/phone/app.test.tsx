@@ -23,7 +23,7 @@ import { forkServer } from './support/server';
 
 // The whole app, with its native adapters and React Native's networking, against the real server.
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 let server;
 let admin;

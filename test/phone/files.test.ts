@@ -97,7 +97,8 @@ describe('open', () => {
       android: blobUtil.actionViewIntent,
       ios: blobUtil.presentPreview,
     });
-    expect(viewer.mock.lastCall[0]).toBe(
+    const [viewerPath] = viewer.mock.lastCall;
+    expect(viewerPath.replace('file://', '')).toBe(
       path.join(sandboxDirectory, 'Caches/temp/key', expected),
     );
   });

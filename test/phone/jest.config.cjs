@@ -39,5 +39,7 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -68,6 +68,7 @@ describe('readiness', () => {
     setAuthorizationStatus(AuthorizationStatus.NOT_DETERMINED);
     NotifeeApiModule.requestPermission.mockImplementation(async () => {
       setAuthorizationStatus(AuthorizationStatus.DENIED);
+      return NotifeeApiModule.getNotificationSettings();
     });
     await readiness.fix('notifications');
     expect(RNPermissions.openSettings).not.toHaveBeenCalled();

@@ -114,7 +114,7 @@ const createModules = () => ({
     cancelAllNotifications: mockResolved(),
     getInitialNotification: mockResolved(null),
     getNotificationSettings: mockResolved({ authorizationStatus: 1, ios: {} }),
-    requestPermission: mockResolved(),
+    requestPermission: mockResolved({}),
     openNotificationSettings: mockResolved(),
     isBatteryOptimizationEnabled: mockResolved(false),
   },

@@ -1,4 +1,10 @@
-import { AppState, Dimensions, NativeModules, Platform } from 'react-native';
+import {
+  AppState,
+  Dimensions,
+  NativeModules,
+  Platform,
+  UIManager,
+} from 'react-native';
 import { removeSandbox } from './file-system';
 import { nativeModules, resetNativeModules } from './native-modules';
 
@@ -22,6 +28,10 @@ Object.assign(Platform.constants, {
 const screenSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: screenSize, screen: screenSize });
 AppState.currentState = 'active';
+// react-native-maps detects the Google Maps pod by this view manager.
+jest
+  .mocked(UIManager.hasViewManagerConfig)
+  .mockImplementation(name => name === 'AIRGoogleMap');
 
 // The preset skips InitializeCore, which installs navigator, URL, FormData, XMLHttpRequest and WebSocket.
 require('react-native/Libraries/Core/setUpNavigator');
