@@ -91,6 +91,17 @@ describe('MapWatcher', () => {
     expect(getSentFixes().map(({ slot }) => slot)).toEqual([1, 3]);
   });
 
+  test('serves every unit in turn on a link that never catches up', () => {
+    const board = createBoard();
+    const { watcher, getSentFixes } = createWatcher(board, 1);
+    for (let step = 0; step < 4; step++) {
+      board.accept({ seq: 0, fixes: range(3).map(slot => createFix(slot)) });
+      watcher.runStep();
+    }
+
+    expect(getSentFixes().map(({ slot }) => slot)).toEqual([0, 1, 2, 0]);
+  });
+
   test('does not scan the whole backlog to fill a small frame', () => {
     const board = createBoard();
     const { watcher } = createWatcher(board, 200);

@@ -4,6 +4,7 @@ import type { BoardWatcher, PositionBoard } from '../positions/position-board';
 import type { PositionBoards } from '../positions/position-boards';
 import type { Outlet } from './outlet';
 import { fill, Packet } from './packet';
+import { PendingSlots } from './pending-slots';
 import type { Task, TimeSlicedQueue } from './time-sliced-queue';
 
 export interface MapHost {
@@ -58,10 +59,7 @@ export class MapWatcher implements BoardWatcher, Task {
   private readonly board: PositionBoard;
   /** The newest batch, until its turn. Watchers that keep up share its encoded frame. */
   private unsentBatch: readonly UnitFix[] | null = null;
-  /** Slots whose latest fix has not been sent, the longest waiting first. */
-  private readonly pendingSlots = new Set<number>();
-  /** The subset of `pendingSlots` inside `watch.bounds`. */
-  private readonly pendingSlotsInView = new Set<number>();
+  private readonly pending = new PendingSlots();
   private overtook: { fix?: UnitFix; at: number } = { at: -Infinity };
 
   constructor(
@@ -79,8 +77,9 @@ export class MapWatcher implements BoardWatcher, Task {
       this.overtook = { at: -Infinity };
     }
     this.watch = watch;
-    this.pendingSlotsInView.clear();
-    this.markPending(isNewWatch ? this.board.slots() : this.pendingSlots);
+    this.markPending(
+      isNewWatch ? this.board.slots() : this.pending.listSlots(),
+    );
   }
 
   onFixes(fixes: readonly UnitFix[]): void {
@@ -90,7 +89,7 @@ export class MapWatcher implements BoardWatcher, Task {
   }
 
   scheduleSend(): void {
-    if (this.unsentBatch || this.pendingSlots.size > 0) {
+    if (this.unsentBatch || !this.pending.isEmpty()) {
       this.host.positionQueue.addTask(this);
     }
   }
@@ -116,7 +115,7 @@ export class MapWatcher implements BoardWatcher, Task {
 
   private sendSharedBatch(room: number): boolean {
     const batch = this.unsentBatch;
-    if (!batch || this.pendingSlots.size > 0 || !this.board.isCurrent(batch)) {
+    if (!batch || !this.pending.isEmpty() || !this.board.isCurrent(batch)) {
       return false;
     }
     const packet = sharedPacket(batch, this.watch.watchId);
@@ -147,57 +146,45 @@ export class MapWatcher implements BoardWatcher, Task {
     return true;
   }
 
-  /** Sends one frame of about `room` bytes. Returns false if nothing was pending. */
-  private sendPending(room: number): boolean {
-    const fixes = this.peekPendingFixes(getMaxFixCount(room));
-    if (fixes.length === 0) {
-      return false;
-    }
-    const packet = fillWithFixes(room, this.watch, fixes);
-    packet.frame.fixes.forEach(({ slot }) => this.removePending(slot));
-    this.host.outlet.send(packet);
-    return true;
-  }
-
   /**
-   * The selected unit, then those in view, then the rest. The cost must depend on
-   * `limit` only: an overloaded server has small windows and large backlogs.
+   * Sends up to `room` bytes: the selected unit, then those in view, then the
+   * rest. Returns whether any are still pending.
    */
-  private peekPendingFixes(limit: number): UnitFix[] {
+  private sendPending(room: number): boolean {
     const selected = this.getPendingSelectedFix();
-    const fixes = selected ? [selected] : [];
-    for (const slot of this.iteratePendingSlots()) {
-      if (fixes.length >= limit) {
-        break;
-      }
+    const candidates = selected ? [selected] : [];
+    for (const slot of this.pending.listSlots(getMaxFixCount(room))) {
       const fix = this.board.fixOf(slot);
       if (!fix) {
-        this.removePending(slot);
+        this.pending.removeSlot(slot);
       } else if (fix !== selected) {
-        fixes.push(fix);
+        candidates.push(fix);
       }
     }
-    return fixes;
-  }
 
-  private *iteratePendingSlots() {
-    yield* this.pendingSlotsInView;
-    for (const slot of this.pendingSlots) {
-      if (!this.pendingSlotsInView.has(slot)) {
-        yield slot;
+    if (candidates.length > 0) {
+      const packet = fillWithFixes(room, this.watch, candidates);
+      if (selected) {
+        // It went out of turn, so it must not advance the round-robin scan.
+        this.pending.removeSlot(selected.slot);
       }
+      packet.frame.fixes.forEach(({ slot }) => this.pending.markSent(slot));
+      this.host.outlet.send(packet);
     }
+    return !this.pending.isEmpty();
   }
 
   private getPendingSelectedFix(): UnitFix | undefined {
     const slot = this.watch.selectedSlot;
-    return slot !== null && this.pendingSlots.has(slot)
+    return slot !== null && this.pending.hasSlot(slot)
       ? this.board.fixOf(slot)
       : undefined;
   }
 
   private moveBatchToPending() {
-    this.unsentBatch?.forEach(fix => this.addPending(fix));
+    for (const fix of this.unsentBatch ?? []) {
+      this.pending.addSlot(fix.slot, isInView(this.watch, fix));
+    }
     this.unsentBatch = null;
   }
 
@@ -205,20 +192,8 @@ export class MapWatcher implements BoardWatcher, Task {
     for (const slot of slots) {
       const fix = this.board.fixOf(slot);
       if (fix) {
-        this.addPending(fix);
+        this.pending.addSlot(slot, isInView(this.watch, fix));
       }
     }
-  }
-
-  private addPending(fix: UnitFix) {
-    this.pendingSlots.add(fix.slot);
-    if (isInView(this.watch, fix)) {
-      this.pendingSlotsInView.add(fix.slot);
-    }
-  }
-
-  private removePending(slot: number) {
-    this.pendingSlots.delete(slot);
-    this.pendingSlotsInView.delete(slot);
   }
 }
