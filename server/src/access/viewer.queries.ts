@@ -2,6 +2,7 @@ import { seesMap } from '@turnout/contract';
 import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, union } from 'drizzle-orm/pg-core';
 import { conversationMembers as seats } from '../conversations/conversations.tables';
+import { createBatchLoader } from '../database/batch-loader';
 import type { Database, Queryable } from '../database/database';
 import { cacheStatement } from '../database/prepared';
 import { headColumns } from '../events/events.queries';
@@ -41,9 +42,11 @@ async function readPeers(db: Queryable, orgId: string, userId: string) {
 }
 
 // One statement, so that the rights and the head come from the same snapshot.
-const getStandingStatement = cacheStatement(db =>
-  db
+const getStandingLoader = cacheStatement(db => {
+  const statement = db
     .select({
+      userId: memberships.userId,
+      orgId: memberships.orgId,
       role: memberships.role,
       slot: memberships.slot,
       rightsSeq: memberships.rightsSeq,
@@ -57,13 +60,16 @@ const getStandingStatement = cacheStatement(db =>
     .innerJoin(organizations, eq(organizations.id, memberships.orgId))
     .where(
       and(
-        eq(memberships.orgId, sql.placeholder('orgId')),
-        eq(memberships.userId, sql.placeholder('userId')),
+        sql`${memberships.userId} = any(${sql.placeholder('userIds')})`,
         isActive,
       ),
     )
-    .prepare('standing'),
-);
+    .prepare('standing');
+  return createBatchLoader(
+    userIds => statement.execute({ userIds }),
+    row => row.userId,
+  );
+});
 
 /** Null for someone who is not an active member. */
 export async function readStanding(
@@ -71,7 +77,8 @@ export async function readStanding(
   orgId: string,
   userId: string,
 ): Promise<Standing | null> {
-  const [row] = await getStandingStatement(db).execute({ orgId, userId });
+  const rows = await getStandingLoader(db).load(userId);
+  const row = rows.find(candidate => candidate.orgId === orgId);
   if (!row) {
     return null;
   }

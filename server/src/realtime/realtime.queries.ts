@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { signIns } from '../auth/auth.tables';
 import { signedOut } from '../auth/token.service';
+import { createBatchLoader } from '../database/batch-loader';
 import type { Database } from '../database/database';
 import { cacheStatement } from '../database/prepared';
 import { headColumns } from '../events/events.queries';
@@ -10,23 +11,31 @@ import { organizations } from '../orgs/orgs.tables';
 
 const ofSignIn = and(eq(memberships.userId, signIns.userId), isActive);
 
-const getOwnHeadsStatement = cacheStatement(db =>
-  db
-    .select({ orgId: memberships.orgId, head: headColumns })
+const getOwnHeadsLoader = cacheStatement(db => {
+  const statement = db
+    .select({
+      deviceId: signIns.id,
+      orgId: memberships.orgId,
+      head: headColumns,
+    })
     .from(signIns)
     .leftJoin(memberships, ofSignIn)
     .leftJoin(organizations, eq(organizations.id, memberships.orgId))
-    .where(eq(signIns.id, sql.placeholder('deviceId')))
+    .where(sql`${signIns.id} = any(${sql.placeholder('deviceIds')})`)
     .orderBy(memberships.joinedAt)
-    .prepare('own_heads'),
-);
+    .prepare('own_heads');
+  return createBatchLoader(
+    deviceIds => statement.execute({ deviceIds }),
+    row => row.deviceId,
+  );
+});
 
 /** The newest event of each organization that this device's user is in. */
 export async function readOwnHeads(
   db: Database,
   deviceId: string,
 ): Promise<Map<string, Head>> {
-  const rows = await getOwnHeadsStatement(db).execute({ deviceId });
+  const rows = await getOwnHeadsLoader(db).load(deviceId);
   if (rows.length === 0) {
     throw signedOut();
   }
