@@ -1,4 +1,5 @@
 import { startInbox } from '@turnout/dev/src/inbox';
+import { Courier } from '@turnout/server/src/delivery/courier';
 import { readIdentifier } from '@turnout/server/src/delivery/identifier';
 import { buildSmtpOptions } from '@turnout/server/src/delivery/mail';
 import { sendSms } from '@turnout/server/src/delivery/sms';
@@ -7,6 +8,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { startFaultProxy } from '../support/fault-proxy';
+import { startServer } from '../support/server';
 
 it('requires STARTTLS from a mail server that is not on loopback', async () => {
   const inbox = await startInbox();
@@ -21,6 +24,30 @@ it('requires STARTTLS from a mail server that is not on loopback', async () => {
     transport.sendMail({ from: 'a@example.org', to: 'b@example.org' }),
   ).rejects.toThrow(/STARTTLS/);
   expect(inbox.letters).toEqual([]);
+});
+
+it('sends an alert while every connection for sign-in codes is stalled', async () => {
+  const inbox = await startInbox();
+  onTestFinished(inbox.stop);
+  const proxy = await startFaultProxy(() =>
+    Number(new URL(inbox.smtpUrl).port),
+  );
+  const server = await startServer({
+    SMTP_URL: `${proxy.url.replace('http', 'smtp')}?maxConnections=1`,
+    LOG_LEVEL: 'silent',
+  });
+  onTestFinished(server.stop);
+  const courier = server.app.get(Courier);
+  const sendCode = () =>
+    courier.send('a@example.org', { subject: 'Code', text: '' }, 'code');
+  await sendCode();
+  proxy.dropDownstream(60_000);
+  const stalledCode = sendCode().catch(() => {});
+
+  await courier.send('b@example.org', { subject: 'Alert', text: '' }, 'alert');
+
+  expect(await Promise.race([stalledCode, 'pending'])).toBe('pending');
+  await proxy.stop();
 });
 
 describe('sendSms', () => {

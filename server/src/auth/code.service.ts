@@ -70,11 +70,12 @@ export class CodeService {
 
     const code = randomCode();
     const headline = `${code} is your Turnout ${claim.purpose} code`;
+    const notice = {
+      subject: headline,
+      text: `${headline}. It works once, for ten minutes. Give it to nobody.`,
+    };
     try {
-      await this.courier.send(claim.to, {
-        subject: headline,
-        text: `${headline}. It works once, for ten minutes. Give it to nobody.`,
-      });
+      await this.courier.send(claim.to, notice, 'code');
     } catch (error) {
       await this.limiter.refund(allowances);
       throw error;

@@ -14,10 +14,16 @@ export interface Notice {
   text: string;
 }
 
+/** Each kind has its own SMTP pool, so that a burst of sign-in codes cannot delay an alert. */
+type NoticeKind = 'alert' | 'code';
+
 /** Reaches a person outside the app, by e-mail or SMS. */
 @Injectable()
 export class Courier implements OnApplicationShutdown {
-  private readonly mail: ReturnType<typeof createMailTransport>;
+  private readonly mailTransports: Record<
+    NoticeKind,
+    ReturnType<typeof createMailTransport>
+  >;
   private readonly deliveries: Counter<'channel' | 'outcome'>;
 
   constructor(
@@ -25,7 +31,10 @@ export class Courier implements OnApplicationShutdown {
     private readonly log: Log,
     metrics: Metrics,
   ) {
-    this.mail = createMailTransport(settings);
+    this.mailTransports = {
+      alert: createMailTransport(settings),
+      code: createMailTransport(settings),
+    };
     this.deliveries = new Counter({
       name: 'turnout_deliveries_total',
       help: 'Codes and alerts handed to the mail server or the SMS gateway',
@@ -38,11 +47,19 @@ export class Courier implements OnApplicationShutdown {
     return this.settings.SMS_URL !== undefined;
   }
 
-  async send(to: string, { subject, text }: Notice): Promise<void> {
+  async send(
+    to: string,
+    { subject, text }: Notice,
+    kind: NoticeKind = 'alert',
+  ): Promise<void> {
     if (isMailAddress(to)) {
-      return this.watch(
+      return this.trackDelivery(
         'mail',
-        this.mail.sendMail({ to: { name: '', address: to }, subject, text }),
+        this.mailTransports[kind].sendMail({
+          to: { name: '', address: to },
+          subject,
+          text,
+        }),
       );
     }
     if (!this.settings.SMS_URL) {
@@ -52,14 +69,17 @@ export class Courier implements OnApplicationShutdown {
         'This server cannot send text messages. Use an e-mail address.',
       );
     }
-    return this.watch('sms', sendSms(this.settings.SMS_URL, to, text));
+    return this.trackDelivery('sms', sendSms(this.settings.SMS_URL, to, text));
   }
 
   onApplicationShutdown() {
-    this.mail.close();
+    Object.values(this.mailTransports).forEach(transport => transport.close());
   }
 
-  private async watch(channel: 'mail' | 'sms', sending: Promise<unknown>) {
+  private async trackDelivery(
+    channel: 'mail' | 'sms',
+    sending: Promise<unknown>,
+  ) {
     try {
       await sending;
       this.deliveries.inc({ channel, outcome: 'sent' });
