@@ -11,7 +11,7 @@ export function isRecipient(recipients: Recipients, slot: number): boolean {
   let high = recipients.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    const [first, end] = recipients[middle]!;
+    const [first, end] = recipients[middle] as Recipients[number];
     if (slot < first) {
       high = middle;
     } else if (slot >= end) {
