@@ -63,5 +63,11 @@ export function getSectionAction(
         (section === 'Board' || isSectionRoot(route)),
     )
     .lastIndexOf(true);
-  return index < 0 ? pushAction : StackActions.pop(routes.length - 1 - index);
+  if (index < 0) {
+    return pushAction;
+  }
+  // The router does not handle `pop` on a stack of one route, even with a count of 0.
+  return routes.length === 1
+    ? StackActions.popTo('Tabs')
+    : StackActions.pop(routes.length - 1 - index);
 }
