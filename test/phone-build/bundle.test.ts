@@ -33,9 +33,10 @@ describe.each(['android', 'ios'])('%s release bundle', platform => {
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ]);
-    sources = JSON.parse(readText(`${bundlePath}.map`)).sources.map(source =>
-      path.relative(rootDirectory, source),
-    );
+    // Metro's virtual modules, such as __prelude__, have no absolute path.
+    sources = JSON.parse(readText(`${bundlePath}.map`))
+      .sources.filter(path.isAbsolute)
+      .map(source => path.relative(rootDirectory, source));
   });
 
   test('compiles to Hermes bytecode', async () => {

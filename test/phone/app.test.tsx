@@ -84,11 +84,32 @@ test('signs in with a mailed code', async () => {
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
 });
 
+test("opens the server's invite link", async () => {
+  const otherOrg = await server.createOrg();
+  const { code } = await server.callApi(otherOrg.admin, 'createInvite', {
+    body: { role: 'guest' },
+  });
+  await launchAndSignIn(member);
+  await openUrl(`${server.url}/join/${code}`);
+  expect(await screen.findByText('You are invited')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('disables a foreground service that starts while signed out', async () => {
+    client = await launchApp(server.url);
+    await headlessTasks.KeepAlive();
+    expect(
+      nativeModules.ForegroundServiceAndroid.setEnabled,
+    ).toHaveBeenLastCalledWith(false);
+  });
+}
+
 describe('messages', () => {
   beforeEach(() => launchAndSignIn(member));
 
   test('sends a text', async () => {
-    await openUrl(`turnout://comms/${group.id}`);
+    await pressControl('tab', 'Comms');
+    await pressControl('button', /Dock fire/);
     await fillField('Message', 'План 火災 🚒');
     await pressControl('button', 'Send');
     await expectGroupMessages([{ text: 'План 火災 🚒' }]);
@@ -143,6 +164,17 @@ describe('duty', () => {
   });
 
   if (Platform.OS === 'android') {
+    test('tells the foreground service that location is shared', () => {
+      expect(
+        nativeModules.ForegroundServiceAndroid.showStatus,
+      ).toHaveBeenLastCalledWith(
+        'On duty',
+        'Your location is shared.',
+        'Go off duty',
+        true,
+      );
+    });
+
     test('ends from the notification with no screen mounted', async () => {
       await screen.rerenderAsync(<></>);
       await headlessTasks.GoOffDuty();

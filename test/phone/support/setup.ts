@@ -34,8 +34,11 @@ jest
   .mockImplementation(name => name === 'AIRGoogleMap');
 
 // The preset skips InitializeCore, which installs navigator, URL, FormData, XMLHttpRequest and WebSocket.
+/* eslint-disable @react-native/no-deep-imports -- these have no top-level export */
 require('react-native/Libraries/Core/setUpNavigator');
 require('react-native/Libraries/Core/setUpXHR');
+/* eslint-enable @react-native/no-deep-imports */
+
 // Without this hook, react-native-get-random-values assumes a remote debugger and warns.
 globalThis.nativeCallSyncHook = jest.fn();
 require('@turnout/mobile/src/native/polyfills');
