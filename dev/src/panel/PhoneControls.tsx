@@ -40,17 +40,6 @@ export function PhoneControls({ phone }: { phone: Phone }) {
           onChange={kind => phone.setNetwork(kind)}
         />
       </Section>
-      <Section icon="my_location" title="Position">
-        <PositionControl phone={phone} />
-      </Section>
-      <Section icon="lock_open" title="Location permission">
-        <Choice
-          label="Location permission"
-          options={permissions}
-          value={permission}
-          onChange={value => phone.set('locationPermission', value)}
-        />
-      </Section>
       <Section icon="notifications" title="Notifications">
         <Choice
           label="Notification permission"
@@ -61,6 +50,17 @@ export function PhoneControls({ phone }: { phone: Phone }) {
           }
         />
         <Tray phone={phone} />
+      </Section>
+      <Section icon="my_location" title="Position">
+        <PositionControl phone={phone} />
+      </Section>
+      <Section icon="lock_open" title="Location permission">
+        <Choice
+          label="Location permission"
+          options={permissions}
+          value={permission}
+          onChange={value => phone.set('locationPermission', value)}
+        />
       </Section>
     </>
   );

@@ -135,6 +135,7 @@ a {
   gap: 6px;
   &.even > * {
     flex: 1;
+    padding: 0;
   }
 }
 
