@@ -295,6 +295,7 @@ CREATE INDEX "invites_org" ON "invites" USING btree ("org_id","created_at");--> 
 CREATE INDEX "media_unattached" ON "media" USING btree ("created_at") WHERE not "media"."attached";--> statement-breakpoint
 CREATE INDEX "messages_shown" ON "messages" USING btree ("conversation_id","place","created_at","seq");--> statement-breakpoint
 CREATE INDEX "messages_arrived" ON "messages" USING btree ("conversation_id","seq","sender_id");--> statement-breakpoint
+CREATE INDEX "messages_senders" ON "messages" USING btree ("conversation_id","sender_id","place");--> statement-breakpoint
 CREATE INDEX "messages_written" ON "messages" USING btree ("device_id","device_time");--> statement-breakpoint
 CREATE INDEX "messages_media" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "agencies_org" ON "agencies" USING btree ("org_id");--> statement-breakpoint
