@@ -58,6 +58,11 @@ export const messages = pgTable(
       table.seq,
       table.senderId,
     ),
+    index('messages_senders').on(
+      table.conversationId,
+      table.senderId,
+      table.place,
+    ),
     index('messages_written').on(table.deviceId, table.deviceTime),
     index('messages_media').on(table.mediaId).where(isNotNull(table.mediaId)),
   ],
