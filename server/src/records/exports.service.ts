@@ -14,7 +14,7 @@ import { messages } from '../messages/messages.tables';
 import { recordAudit, type Deed } from './audit';
 import { rosterColumns, trailColumns, transcriptColumns } from './columns';
 import { csvStream } from './csv';
-import { pagesOf } from './pages';
+import { readPages } from './pages';
 import { within } from './period';
 import { readTrail, type TrailFilter } from './trail';
 import { archivePath, readTranscript } from './transcript';
@@ -42,10 +42,10 @@ export class ExportsService {
 
   async exportTrail(admin: OrgActor, filter: TrailFilter): Promise<Download> {
     await this.recordExport(admin, { what: 'audit', ...filter });
-    const pages = pagesOf<AuditEntry>((last, limit) =>
-      readTrail(this.db, admin.orgId, filter, {
+    const pages = readPages<AuditEntry>(this.db, (tx, lastRow, limit) =>
+      readTrail(tx, admin.orgId, filter, {
         order: 'oldest_first',
-        pastId: last?.id,
+        pastId: lastRow?.id,
         limit,
       }),
     );

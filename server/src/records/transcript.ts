@@ -1,10 +1,10 @@
 import { and, getTableColumns, type SQL } from 'drizzle-orm';
 import { extname } from 'node:path/posix';
-import type { Queryable } from '../database/database';
+import type { Database, Queryable } from '../database/database';
 import { shown, shownOrder } from '../messages/message-views';
 import { messages } from '../messages/messages.tables';
 import { selectSender } from '../messages/sender';
-import { pagesOf } from './pages';
+import { readPages } from './pages';
 
 function selectLines(db: Queryable) {
   const sender = selectSender(db, messages).as('sender');
@@ -18,10 +18,10 @@ function selectLines(db: Queryable) {
 export type Line = Awaited<ReturnType<typeof selectLines>>[number];
 
 /** Some of a conversation's messages with their senders, in the order in which they show. */
-export const readTranscript = (db: Queryable, which: SQL | undefined) =>
-  pagesOf<Line>((last, limit) =>
-    selectLines(db)
-      .where(and(which, last && shown('>', last)))
+export const readTranscript = (db: Database, condition: SQL | undefined) =>
+  readPages<Line>(db, (tx, lastRow, limit) =>
+    selectLines(tx)
+      .where(and(condition, lastRow && shown('>', lastRow)))
       .orderBy(...shownOrder)
       .limit(limit),
   );
