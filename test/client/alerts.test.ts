@@ -115,6 +115,25 @@ describe('a mayday', () => {
     expect(await fetchAlerts(admin)).toMatchObject([{ kind: 'mayday' }]);
   });
 
+  test('cleared by an admin notifies its sender', async () => {
+    const { admin, phone } = await setUpMemberPhone();
+    phone.client.alerts.raiseMayday();
+    await phone.waitForEmptyOutbox();
+    await endAlert(admin, phone.client.alerts.ownMayday.alert);
+    await expect
+      .poll(phone.notifications)
+      .toMatchObject([{ title: 'Your mayday was cleared' }]);
+  });
+
+  test('cleared by its sender raises no notification', async () => {
+    const { phone } = await setUpMemberPhone();
+    phone.client.alerts.raiseMayday();
+    await phone.waitForEmptyOutbox();
+    phone.client.alerts.clearOwnMayday();
+    await phone.waitForEmptyOutbox();
+    expect(phone.notifications()).toEqual([]);
+  });
+
   test('cleared and raised again offline leaves a new one open', async () => {
     const { admin, phone } = await setUpMemberPhone();
     const { alerts } = phone.client;
@@ -158,15 +177,13 @@ describe('a "Need help" answer', () => {
 
   test('notifies the admin', async () => {
     const { adminPhone, rollCall } = await setUpHelpRequest();
-    await expect
-      .poll(adminPhone.notifications)
-      .toMatchObject([
-        {
-          title: 'Roll call: 1 needs help',
-          sound: true,
-          target: { alertId: rollCall.id },
-        },
-      ]);
+    await expect.poll(adminPhone.notifications).toMatchObject([
+      {
+        title: 'Roll call: 1 needs help',
+        sound: true,
+        target: { alertId: rollCall.id },
+      },
+    ]);
   });
 
   test('changed to "OK" dismisses its notification', async () => {

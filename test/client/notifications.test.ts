@@ -145,6 +145,15 @@ describe('an alert', () => {
     ]);
   });
 
+  test('that arrives late starts its notification with its age', async () => {
+    const phone = await scriptedPhone();
+    const createdAt = new Date(Date.now() - 14.5 * 60_000).toISOString();
+    await receiveAlert(phone, alert({ createdAt }));
+    expect(phone.notifications()).toMatchObject([
+      { body: 'Written 14 min ago. Evacuate' },
+    ]);
+  });
+
   test('notifies once when it is delivered twice', async () => {
     const phone = await scriptedPhone();
     const showLocal = vi.spyOn(phone.client.device.push, 'showLocal');

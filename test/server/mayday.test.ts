@@ -96,12 +96,14 @@ describe('raising a mayday', () => {
       .toMatchObject([{ duty: { userId: sender.userId, maydayId: id } }]);
   });
 
-  test('keeps the time of the hold when it arrives late', async () => {
+  test('records the time of the hold when it arrives late', async () => {
     const createdAt = new Date(Date.now() - 600_000).toISOString();
     const mayday = await sender.call('raiseMayday', {
       body: { clientId: randomUUID(), createdAt },
     });
+    const { entries } = await admin.call('listAudit');
     expect(mayday.createdAt).toBe(createdAt);
+    expect(entries[0].detail.writtenAt).toBe(createdAt);
   });
 
   test('several times at once creates one mayday', async () => {

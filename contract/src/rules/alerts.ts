@@ -12,3 +12,7 @@ export const isOpenFor = (alert: Alert): boolean =>
   awaitsAnswer(alert) ||
   (alert.endedAt === null &&
     (alert.tally !== null || alert.kind === 'roll_call'));
+
+/** Whether an alert or message is old enough at `seenAt` that it must show its age. Times are in milliseconds. */
+export const isLate = (writtenAt: number, seenAt: number): boolean =>
+  seenAt - writtenAt >= 60_000;

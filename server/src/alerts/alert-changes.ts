@@ -30,6 +30,9 @@ export type NewAlert = Pick<
   | 'sentAt'
 >;
 
+/** An alert that was queued for at least this long has its creation time audited too. */
+const minAuditedDelayMs = 10_000;
+
 /** Stores an alert and sounds it. Nothing here grows with the number of recipients. */
 export async function openAlert(
   change: OrgChange,
@@ -58,10 +61,12 @@ export async function openAlert(
   );
   const alert = toAlert(row, only(await selectSender(tx, row)));
   change.append({ type: 'alert_opened', alert }, { alert: scopeOf(row) });
+  const delayMs = row.sentAt.getTime() - row.createdAt.getTime();
   await recordAudit(
     tx,
     deedOn(row, 'opened', row.senderId, {
       recipients: tally.recipients,
+      ...(delayMs >= minAuditedDelayMs && { writtenAt: alert.createdAt }),
       // Every admin reads the trail, so words from a private conversation stay out of it.
       ...(row.text && !row.privateTo && { text: row.text }),
     }),

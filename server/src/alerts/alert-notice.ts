@@ -1,4 +1,4 @@
-import type { Alert } from '@turnout/contract';
+import { isLate, type Alert } from '@turnout/contract';
 import { compact } from 'es-toolkit';
 import type { Notice } from '../delivery/courier';
 
@@ -8,29 +8,34 @@ const titles: Record<Alert['kind'], string> = {
   roll_call: 'Roll call',
 };
 
-/** Keeps an SMS to a few parts, with its link whole. */
-const quotedChars = 300;
+/** Keeps an SMS to a few parts, with its link intact. */
+const maxQuotedChars = 300;
 
-function quote({ kind, senderName, senderCallsign, text }: Alert) {
-  const sender = compact([senderCallsign, senderName]).join(' ');
-  const chars = [...text];
-  const words =
-    chars.length > quotedChars
-      ? `${chars.slice(0, quotedChars).join('')}...`
-      : text;
-  return `${titles[kind]} from ${sender}${words ? `: ${words}` : '.'}`;
+function formatContent(alert: Alert): string {
+  const sender = compact([alert.senderCallsign, alert.senderName]).join(' ');
+  const writtenAt = Date.parse(alert.createdAt);
+  const now = Date.now();
+  const age = isLate(writtenAt, now)
+    ? `, ${Math.floor((now - writtenAt) / 60_000)} min ago`
+    : '';
+  const chars = [...alert.text];
+  const text =
+    chars.length > maxQuotedChars
+      ? `${chars.slice(0, maxQuotedChars).join('')}...`
+      : alert.text;
+  return `${titles[alert.kind]} from ${sender}${age}${text ? `: ${text}` : '.'}`;
 }
 
-/** SMS and e-mail are not private, so who sent an alert and what it says go only where policy allows. */
-export function alertNotice(
+/** SMS and e-mail are not private, so the sender and text are included only if `includeContent` is set. */
+export function buildAlertNotice(
   alert: Alert,
-  withContent: boolean,
+  includeContent: boolean,
   link: string,
 ): Notice {
   const title =
-    titles[withContent || alert.kind !== 'mayday' ? alert.kind : 'critical'];
-  const body = withContent
-    ? quote(alert)
+    titles[includeContent || alert.kind !== 'mayday' ? alert.kind : 'critical'];
+  const body = includeContent
+    ? formatContent(alert)
     : `A ${title.toLowerCase()} is waiting for you.`;
   return {
     subject: `${title} in Turnout`,

@@ -1,11 +1,12 @@
 import { awaitsAnswer, isOpenFor, type Alert } from '@turnout/contract';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { followsAlert, type AlertScope } from '../access/alert-access';
 import { memberOf, type OrgPerson } from '../access/conversation-seat';
 import { isRecipient } from '../access/recipients';
 import { conversationMembers } from '../conversations/conversations.tables';
-import type { Queryable } from '../database/database';
+import type { Database, Queryable } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { holdsSlot } from '../database/slot-runs';
 import { notFound, Refusal } from '../http/refusal';
 import { isActive, memberships } from '../members/members.tables';
@@ -46,7 +47,7 @@ export const toAlert = (
 });
 
 /** A query for the alerts of a person's organizations, to which the caller adds its conditions. */
-export function selectAlerts(db: Queryable, userId: string) {
+export function selectAlerts(db: Queryable, userId: SQLWrapper | string) {
   const sender = selectSender(db, alerts).as('sender');
   const { senderName, senderCallsign } = sender;
   return db
@@ -112,12 +113,10 @@ export async function requireFollowedAlert(
   return { row: selected.row, view };
 }
 
-/** What a person's devices keep in view, in every organization. Those that await an answer come first. */
-export async function openAlertsFor(
-  db: Queryable,
-  userId: string,
-): Promise<Alert[]> {
-  const rows = await selectAlerts(db, userId)
+// Prepared, because it runs for every socket connection and every long poll.
+const getOpenAlertsStatement = cacheStatement(db => {
+  const userId = sql.placeholder('userId');
+  return selectAlerts(db, userId)
     .where(
       and(
         isNull(alerts.endedAt),
@@ -131,6 +130,15 @@ export async function openAlertsFor(
         ),
       ),
     )
-    .orderBy(alerts.sentAt);
+    .orderBy(alerts.sentAt)
+    .prepare('open_alerts');
+});
+
+/** A user's open alerts in every organization, unanswered ones first. */
+export async function openAlertsFor(
+  db: Database,
+  userId: string,
+): Promise<Alert[]> {
+  const rows = await getOpenAlertsStatement(db).execute({ userId });
   return partition(rows.map(toView).filter(isOpenFor), awaitsAnswer).flat();
 }

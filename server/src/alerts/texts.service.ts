@@ -8,7 +8,7 @@ import { Courier, type Notice } from '../delivery/courier';
 import { Log } from '../logging/log';
 import { readOrganization } from '../orgs/orgs.queries';
 import { Settings } from '../settings/settings';
-import { alertNotice } from './alert-notice';
+import { buildAlertNotice } from './alert-notice';
 import { selectAlerts, toView } from './alert-views';
 import { alerts, alertTexts, ofRecipient } from './alerts.tables';
 import { Ticker } from './ticker';
@@ -109,7 +109,7 @@ export class TextsService extends Ticker {
       return { dueAt: null };
     }
     const { policy } = await readOrganization(this.db, alert.orgId);
-    const notice = alertNotice(
+    const notice = buildAlertNotice(
       alert,
       policy.textAlertContent,
       this.settings.PUBLIC_URL,

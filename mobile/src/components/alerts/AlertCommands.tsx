@@ -34,12 +34,14 @@ export function AlertCommands({ alert }: { alert: Alert }) {
 
   return (
     <ButtonRow>
-      {relay && (
+      {/* Stays in place once relayed, so that a double tap cannot hit the next button. */}
+      {kind === 'mayday' && (
         <Button
           compact
           tone="danger"
-          label={t('alerts.mayday.relay')}
-          onPress={relay}
+          label={t(relay ? 'alerts.mayday.relay' : 'alerts.mayday.relayed')}
+          disabled={!relay}
+          onPress={relay ?? undefined}
         />
       )}
       <Button

@@ -1,4 +1,4 @@
-import { awaitsAnswer, isTracked, type Alert } from '@turnout/contract';
+import { awaitsAnswer, isLate, isTracked, type Alert } from '@turnout/contract';
 import { compact } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { AppText } from '../common';
 import { PinCard } from '../comms/PinCard';
 import { useGoTo } from '../comms/useGoTo';
 import { dotted } from '../comms/usePeople';
-import { isLate } from '../conversation/timeline';
 import { getAlertPin, senderOf, wordsOf } from './alertWords';
 import { FullScreenAlert } from './FullScreenAlert';
 import type { AlertAction } from './FullScreenAlertButton';
@@ -129,6 +128,7 @@ function PendingAlert({ alert, queuedCount, onShowOnMap }: PendingAlertProps) {
   const actions = useAlertActions(alert, onShowOnMap);
   const { kind, createdAt, orgId } = alert;
   const pin = getAlertPin(alert);
+  const time = formatTime(createdAt);
   const orgName = useStoreOf(
     'session',
     ({ memberships }) =>
@@ -156,10 +156,9 @@ function PendingAlert({ alert, queuedCount, onShowOnMap }: PendingAlertProps) {
         <AppText>{t('alerts.mayday.noPosition')}</AppText>
       )}
       <AppText tone="muted">
-        {dotted(
-          kind !== 'mayday' && t('alerts.from', { sender: senderOf(alert) }),
-          formatTime(createdAt),
-        )}
+        {kind === 'mayday'
+          ? t('alerts.mayday.raisedAt', { time })
+          : dotted(t('alerts.from', { sender: senderOf(alert) }), time)}
       </AppText>
     </FullScreenAlert>
   );

@@ -24,6 +24,8 @@ const inputDelayMs = 600;
 const maxHeadlineLength = 140;
 /** Window height, in dp at a font scale of 1, below which the icon is omitted. */
 const minIconWindowHeight = 660;
+/** Height of a landscape window, in dp, below which the buttons go beside the text. */
+const minStackedWindowHeight = 500;
 
 interface FullScreenAlertProps {
   kind: keyof typeof alertLooks;
@@ -47,13 +49,14 @@ export function FullScreenAlert({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [isInputEnabled, setInputEnabled] = useState(false);
   const { icon, tone } = alertLooks[kind];
   const backgroundColor = tone === 'danger' ? colors.danger.solid : colors.hero;
   const title = t(`alerts.kind.${kind}`);
   const isHeadline = text.length <= maxHeadlineLength;
   const hasIcon = isHeadline && height / fontScale >= minIconWindowHeight;
+  const isSideBySide = width > height && height < minStackedWindowHeight;
 
   useAnnouncement(compact([title, warning, text]).join('. '));
   useEffect(() => {
@@ -68,6 +71,7 @@ export function FullScreenAlert({
       <View
         style={[
           styles.fill,
+          isSideBySide && styles.row,
           {
             backgroundColor,
             paddingTop: insets.top,
@@ -117,7 +121,13 @@ export function FullScreenAlert({
             {children}
           </Card>
         </ScrollView>
-        <View style={[styles.column, styles.buttons]}>
+        <View
+          style={[
+            styles.column,
+            styles.buttons,
+            isSideBySide && styles.sideButtons,
+          ]}
+        >
           {actions.map(action => (
             <FullScreenAlertButton
               key={action.label}
@@ -133,6 +143,7 @@ export function FullScreenAlert({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   column: {
     width: '100%',
@@ -155,4 +166,5 @@ const styles = StyleSheet.create({
   title: { textTransform: 'uppercase', letterSpacing: 1 },
   card: { padding: 20, borderWidth: 0 },
   buttons: { gap: space.md, paddingTop: space.sm },
+  sideButtons: { width: '42%', paddingLeft: 0 },
 });

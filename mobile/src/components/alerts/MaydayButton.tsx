@@ -119,16 +119,16 @@ function HoldHint({ onPress }: { onPress(): void }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Touchable onPress={onPress} style={styles.popover}>
-      <View role="alert">
+    <View role="alert" style={styles.popover}>
+      <Touchable onPress={onPress} style={styles.hint}>
         <AppText variant="label" tone="danger" maxFontSizeMultiplier={1.3}>
           {t('alerts.mayday.hint')}
         </AppText>
         <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
           {t('alerts.mayday.hintAlternative')}
         </AppText>
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
@@ -159,12 +159,17 @@ const useStyles = themedStyles(colors => ({
     width: 228,
     minHeight: diameter,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
     borderWidth: 2,
     borderRadius: radius.lg,
     borderColor: colors.danger.mark,
     backgroundColor: colors.card,
   },
-  progress: { gap: 6 },
+  progress: { gap: 6, paddingHorizontal: space.md },
+  hint: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg,
+  },
 }));

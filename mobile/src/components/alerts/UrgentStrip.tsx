@@ -21,7 +21,7 @@ interface UrgentStripProps {
   icon: IconName;
   overline: string;
   title: string;
-  action: Action;
+  action?: Action;
 }
 
 /** A solid band under the header, for what its reader must not miss. */
@@ -38,7 +38,7 @@ export function UrgentStrip({
     <View role="alert" aria-label={overline} style={{ backgroundColor: solid }}>
       <View style={styles.strip}>
         <Icon name={icon} color={onSolid} />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <AppText variant="badge" color={onSolid}>
             {overline}
           </AppText>
@@ -46,14 +46,20 @@ export function UrgentStrip({
             {title}
           </AppText>
         </View>
-        <Touchable
-          onPress={action.onPress}
-          style={[styles.action, { borderColor: onSolid }]}
-        >
-          <AppText variant="label" color={onSolid} maxFontSizeMultiplier={1.3}>
-            {action.label}
-          </AppText>
-        </Touchable>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, { borderColor: onSolid }]}
+          >
+            <AppText
+              variant="label"
+              color={onSolid}
+              maxFontSizeMultiplier={1.3}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -68,7 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   action: {
     minHeight: size.touch,
     justifyContent: 'center',

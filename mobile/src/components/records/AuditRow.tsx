@@ -5,9 +5,9 @@ import { space } from '../../theme';
 import { AppText, IconCircle } from '../common';
 import type { TableColumn } from '../desk/Table';
 import {
-  categoryIcons,
   formatActor,
   formatDetail,
+  getEntryIcon,
   getSubjectName,
 } from './auditFormat';
 import { formatExactDateTime, formatExactTime } from './exactTime';
@@ -21,7 +21,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
 
   return (
     <View accessible role="article" style={styles.row}>
-      <IconCircle square size={36} {...categoryIcons[entry.category]} />
+      <IconCircle square size={36} {...getEntryIcon(entry)} />
       <View style={styles.fill}>
         <View style={styles.line}>
           <AppText variant="label" style={styles.fill}>
@@ -56,11 +56,11 @@ export function useAuditColumns(): TableColumn<AuditEntry>[] {
     {
       title: t('records.columns.event'),
       flex: 1.3,
-      render: ({ category, action }) => (
+      render: entry => (
         <View style={styles.line}>
-          <IconCircle square size={32} {...categoryIcons[category]} />
+          <IconCircle square size={32} {...getEntryIcon(entry)} />
           <AppText variant="label" style={styles.fill}>
-            {t(`records.action.${action}`)}
+            {t(`records.action.${entry.action}`)}
           </AppText>
         </View>
       ),

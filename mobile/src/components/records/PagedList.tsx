@@ -8,6 +8,9 @@ import { space } from '../../theme';
 import { Button, ErrorBanner, QueryState } from '../common';
 import { Table, type TableColumn } from '../desk/Table';
 
+/** The prefix of every `PagedList`'s query key. */
+export const recordsQueryKey = ['records'];
+
 interface PagedListProps<Item extends { id: string | number }> {
   queryKey: QueryKey;
   /** Fetches the page older than the item `before`, or the newest page. */
@@ -40,7 +43,7 @@ export function PagedList<Item extends { id: string | number }>({
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const query = useInfiniteQuery({
-    queryKey,
+    queryKey: [...recordsQueryKey, ...queryKey],
     queryFn: ({ pageParam }) => fetchPage(pageParam.before),
     initialPageParam: {} as { before?: Item['id'] },
     getNextPageParam: ({ items, hasMore }) =>
@@ -57,53 +60,57 @@ export function PagedList<Item extends { id: string | number }>({
     onEndReached: () => query.isError || fetchNextPage(),
   };
   const footer = query.hasNextPage ? (
-    <View style={styles.footer}>
-      <ErrorBanner error={query.error} />
-      <Button
-        variant="text"
-        label={t('records.more')}
-        busy={query.isFetchingNextPage}
-        onPress={fetchNextPage}
-      />
-    </View>
+    <Button
+      variant="text"
+      label={t('records.more')}
+      busy={query.isFetchingNextPage}
+      onPress={fetchNextPage}
+    />
   ) : null;
 
   return (
-    <QueryState query={query}>
-      {items =>
-        isDesk ? (
-          <View style={styles.table}>
-            <Table
-              {...table}
+    <>
+      {query.data && query.error && (
+        <View style={styles.error}>
+          <ErrorBanner error={query.error} />
+        </View>
+      )}
+      <QueryState query={query}>
+        {items =>
+          isDesk ? (
+            <View style={styles.table}>
+              <Table
+                {...table}
+                {...scrollProps}
+                rows={items}
+                getRowKey={getKey}
+                empty={empty}
+                footer={footer}
+              />
+            </View>
+          ) : (
+            <FlashList
               {...scrollProps}
-              rows={items}
-              getRowKey={getKey}
-              empty={empty}
-              footer={footer}
+              data={items}
+              tabIndex={0}
+              keyExtractor={getKey}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={styles.list}
+              ListEmptyComponent={empty}
+              ListFooterComponent={footer}
+              renderItem={({ item, index }) =>
+                renderItem(item, items[index - 1], items[index + 1])
+              }
             />
-          </View>
-        ) : (
-          <FlashList
-            {...scrollProps}
-            data={items}
-            tabIndex={0}
-            keyExtractor={getKey}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={empty}
-            ListFooterComponent={footer}
-            renderItem={({ item, index }) =>
-              renderItem(item, items[index - 1], items[index + 1])
-            }
-          />
-        )
-      }
-    </QueryState>
+          )
+        }
+      </QueryState>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   table: { flex: 1, padding: space.lg, paddingTop: space.md },
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  error: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

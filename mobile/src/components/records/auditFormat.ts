@@ -12,10 +12,12 @@ import type { Tone } from '../../theme';
 import type { IconName } from '../common';
 import { formatExactDateTime } from './exactTime';
 
-export const categoryIcons: Record<
-  AuditCategory,
-  { name: IconName; tone: Tone }
-> = {
+interface EntryIcon {
+  name: IconName;
+  tone: Tone;
+}
+
+const categoryIcons: Record<AuditCategory, EntryIcon> = {
   alert: { name: 'warning', tone: 'warning' },
   mayday: { name: 'sos', tone: 'danger' },
   duty: { name: 'badge', tone: 'success' },
@@ -24,6 +26,11 @@ export const categoryIcons: Record<
   policy: { name: 'policy', tone: 'neutral' },
   export: { name: 'file-download', tone: 'neutral' },
 };
+
+export const getEntryIcon = ({ action, category }: AuditEntry): EntryIcon =>
+  action.startsWith('roll_call')
+    ? { name: 'fact-check', tone: 'primary' }
+    : categoryIcons[category];
 
 const isKeyOf = <Table extends object>(
   table: Table,
@@ -38,14 +45,14 @@ const isUserText = ({ action }: AuditEntry, key: string) =>
 
 /** Translates an enum value or a timestamp. Any other string is returned unchanged. */
 function formatServerValue(value: string): string {
+  if (isKeyOf(records.trail.values, value)) {
+    return i18n.t(`records.trail.values.${value}`);
+  }
   const role = Role.safeParse(value).data;
   const status = UnitStatus.safeParse(value).data;
   const answer = RollCallAnswer.safeParse(value).data;
   const category = AuditCategory.safeParse(value).data;
   const time = instant.safeParse(value).data;
-  if (isKeyOf(records.trail.values, value)) {
-    return i18n.t(`records.trail.values.${value}`);
-  }
   return (
     (role && i18n.t(`common.role.${role}`)) ??
     (status && i18n.t(`duty.status.${status}`)) ??

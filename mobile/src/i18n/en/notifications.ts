@@ -17,6 +17,11 @@ export default {
       body: 'This is how a critical alert sounds. Nobody else gets this one.',
     },
   },
+  late: '{{age}}. {{text}}',
+  maydayCleared: {
+    title: 'Your mayday was cleared',
+    body: 'If you still need help, send another.',
+  },
   needHelp: {
     title_one: 'Roll call: {{count}} needs help',
     title_other: 'Roll call: {{count}} need help',

@@ -103,6 +103,7 @@ export default {
     text: 'Text',
     to: 'To',
     what: 'Record',
+    writtenAt: 'Queued since',
     forceSharingOnDuty: 'Sharing required',
     guestsSeeMap: 'Guests see the map',
     updateIntervalSec: 'Update interval (s)',
@@ -125,6 +126,7 @@ export default {
     attachmentsHint: 'Packs them with the CSV in one ZIP',
   },
   more: 'Load more',
+  refresh: 'Refresh',
   export: {
     csv: 'Export CSV',
     zip: 'Export ZIP',

@@ -1,9 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Header, Screen, Touchable } from '../../components/common';
+import {
+  AppText,
+  Header,
+  IconButton,
+  Screen,
+  Touchable,
+} from '../../components/common';
 import { AuditTrail } from '../../components/records/AuditTrail';
 import { ExportProgress } from '../../components/records/ExportProgress';
+import { recordsQueryKey } from '../../components/records/PagedList';
 import { PastAlerts } from '../../components/records/PastAlerts';
 import { Transcripts } from '../../components/records/Transcripts';
 import { useExport } from '../../components/records/useExport';
@@ -17,12 +25,28 @@ export function RecordsScreen() {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof tabs)[number]>('trail');
   const isDesk = useIsDesk();
+  const queryClient = useQueryClient();
   const job = useExport();
 
   return (
     <Screen
       layout={isDesk ? 'full' : 'column'}
-      header={<Header title={t('records.title')} />}
+      header={
+        <Header
+          title={t('records.title')}
+          right={
+            tab !== 'conversations' && (
+              <IconButton
+                icon="refresh"
+                label={t('records.refresh')}
+                onPress={() =>
+                  queryClient.resetQueries({ queryKey: recordsQueryKey })
+                }
+              />
+            )
+          }
+        />
+      }
       footer={job.running && <ExportProgress job={job} />}
     >
       <View role="tablist" aria-label={t('records.title')} style={styles.tabs}>

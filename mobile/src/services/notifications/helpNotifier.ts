@@ -1,44 +1,70 @@
 import type { Alert } from '@turnout/contract';
 import { noop } from 'es-toolkit';
 import { i18n } from '../../i18n';
-import type { Context, Runner } from '../context';
+import type { AlertsState } from '../../stores/alertsStore';
+import { alertsOf, getOwnMayday } from '../../stores/views/alerts';
+import { ownId, type Context, type Runner } from '../context';
 
 const countNeedHelp = (alert: Alert | undefined) => alert?.tally?.needHelp ?? 0;
 
-/** Notifies the admins who follow a roll call, even an ended one, when someone answers "Need help". */
+const getNotificationId = (alert: Alert) => `help-${alert.id}`;
+
+/**
+ * Notifies admins when someone answers a roll call, even an ended one, with "Need help", and the
+ * sender of a mayday when it is cleared from another device. No mute or preference applies.
+ */
 export class HelpNotifier implements Runner {
   constructor(private readonly context: Context) {}
 
   run() {
     return [
-      this.context.stores.alerts.subscribe(({ byId }, previous) => {
-        for (const alert of Object.values(byId)) {
-          this.updateNotification(
-            alert,
-            countNeedHelp(previous.byId[alert.id]),
-          );
+      this.context.stores.alerts.subscribe((state, previous) => {
+        for (const alert of Object.values(state.byId)) {
+          this.checkRollCall(alert, countNeedHelp(previous.byId[alert.id]));
         }
+        this.checkOwnMayday(state, previous);
       }),
     ];
   }
 
-  private updateNotification(alert: Alert, previousCount: number) {
-    const { push, tray } = this.context.device;
-    const id = `help-${alert.id}`;
+  private checkRollCall(alert: Alert, previousCount: number) {
     const count = countNeedHelp(alert);
     if (count > previousCount) {
-      push
-        .showLocal({
-          id,
-          channel: 'message',
-          sound: true,
-          title: i18n.t('notifications.needHelp.title', { count }),
-          body: i18n.t('notifications.needHelp.body'),
-          target: { orgId: alert.orgId, alertId: alert.id },
-        })
-        .catch(noop);
+      this.showNotification(
+        alert,
+        i18n.t('notifications.needHelp.title', { count }),
+        i18n.t('notifications.needHelp.body'),
+      );
     } else if (count === 0 && previousCount > 0) {
-      tray.dismiss(id).catch(noop);
+      this.context.device.tray.dismiss(getNotificationId(alert)).catch(noop);
     }
+  }
+
+  private checkOwnMayday(state: AlertsState, previous: AlertsState) {
+    // A clear made on this device is still in the outbox, so it hides the mayday in both states.
+    const { items } = this.context.stores.outbox.getState();
+    const findMayday = ({ byId }: AlertsState) =>
+      getOwnMayday(alertsOf(byId, items), items, ownId(this.context));
+    const previousAlert = findMayday(previous)?.alert;
+    if (previousAlert && !findMayday(state)) {
+      this.showNotification(
+        previousAlert,
+        i18n.t('notifications.maydayCleared.title'),
+        i18n.t('notifications.maydayCleared.body'),
+      );
+    }
+  }
+
+  private showNotification(alert: Alert, title: string, body: string) {
+    this.context.device.push
+      .showLocal({
+        id: getNotificationId(alert),
+        channel: 'message',
+        sound: true,
+        title,
+        body,
+        target: { orgId: alert.orgId, alertId: alert.id },
+      })
+      .catch(noop);
   }
 }

@@ -1,14 +1,25 @@
-import { awaitsAnswer, type Alert } from '@turnout/contract';
+import { awaitsAnswer, isLate, type Alert } from '@turnout/contract';
 import { noop } from 'es-toolkit';
 import type { LocalNotification } from '../../device/push';
 import { i18n } from '../../i18n';
+import { formatAgo } from '../../utils/time';
 import type { Alerts } from '../alerts';
 import type { Connection } from '../connection/connection';
 import { activeOrgId, type Context, type Runner } from '../context';
 
 const urgent = { channel: 'critical', sound: true } as const;
 
-function notificationFor(alert: Alert): LocalNotification {
+function formatBody({ kind, text, createdAt }: Alert, now: number): string {
+  const body = text || i18n.t(`notifications.alert.${kind}.body`);
+  if (!isLate(Date.parse(createdAt), now)) {
+    return body;
+  }
+  const ago = formatAgo(createdAt, now);
+  const age = i18n.t('alerts.late', { ago, context: kind });
+  return i18n.t('notifications.late', { age, text: body });
+}
+
+function buildNotification(alert: Alert, now: number): LocalNotification {
   const sender = [alert.senderCallsign, alert.senderName]
     .filter(Boolean)
     .join(' ');
@@ -16,7 +27,7 @@ function notificationFor(alert: Alert): LocalNotification {
     ...urgent,
     id: alert.id,
     title: i18n.t(`notifications.alert.${alert.kind}.title`, { sender }),
-    body: alert.text || i18n.t(`notifications.alert.${alert.kind}.body`),
+    body: formatBody(alert, now),
     target: {
       orgId: alert.orgId,
       alertId: alert.id,
@@ -63,8 +74,10 @@ export class Ringer implements Runner {
   }
 
   private update() {
-    const { stores, device } = this.context;
-    const waiting = this.alerts.all.filter(awaitsAnswer).map(notificationFor);
+    const { stores, device, clock } = this.context;
+    const waiting = this.alerts.all
+      .filter(awaitsAnswer)
+      .map(alert => buildNotification(alert, clock.now()));
     if (stores.alerts.getState().testing) {
       waiting.push({
         ...urgent,
