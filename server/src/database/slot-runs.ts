@@ -4,18 +4,16 @@ import { customType } from 'drizzle-orm/pg-core';
 /** Ascending runs of whole numbers, each `[first, last + 1]`. */
 export type SlotRuns = [number, number][];
 
-const parse = (text: string): SlotRuns =>
-  [...text.matchAll(/(\d+),(\d+)/g)].map(([, first, end]) => [
-    Number(first),
-    Number(end),
-  ]);
+/** Converts PostgreSQL's `{[1,3),[5,6)}` to `[[1,3],[5,6]]`. */
+const parseRuns = (text: string) =>
+  JSON.parse(`[${text.slice(1, -1).replaceAll(')', ']')}]`) as SlotRuns;
 
 const print = (runs: SlotRuns) =>
   `{${runs.map(([first, end]) => `[${first},${end})`).join()}}`;
 
 export const slotRuns = customType<{ data: SlotRuns; driverData: string }>({
   dataType: () => 'int4multirange',
-  fromDriver: parse,
+  fromDriver: parseRuns,
   toDriver: print,
 });
 
@@ -28,5 +26,5 @@ export const holdsSlot = (runs: SQLWrapper, slot: SQLWrapper | number): SQL =>
 /** An aggregate: the runs of the selected rows' slots. */
 export const runsOf = (slot: SQLWrapper): SQL<SlotRuns> =>
   sql`coalesce(range_agg(int4range(${slot}, ${slot} + 1)), '{}')`.mapWith(
-    parse,
+    parseRuns,
   );
