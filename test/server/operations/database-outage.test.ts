@@ -5,7 +5,7 @@ import { apiOf, createOrg } from '../../support/api';
 import { openDirect, send } from '../../support/comms';
 import { freePort } from '../../support/deployment';
 import { startFaultProxy } from '../../support/fault-proxy';
-import { outcomeOf, refused } from '../../support/refusals';
+import { refused } from '../../support/refusals';
 import { startServer } from '../../support/server';
 import { connect } from '../../support/socket';
 
