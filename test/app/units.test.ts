@@ -227,8 +227,8 @@ describe('clusterUnits', () => {
       {},
       mayday,
     ]);
-    const groups = clusterUnits(placed, viewport, ['user-0']).map(
-      ({ members }) => getCallsigns(members.map(({ unit }) => unit)).join(),
+    const groups = clusterUnits(placed, viewport, 'user-0').map(({ members }) =>
+      getCallsigns(members.map(({ unit }) => unit)).join(),
     );
     expect(groups.sort()).toEqual(['U-0', 'U-1,U-2', 'U-3']);
   });

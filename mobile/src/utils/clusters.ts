@@ -60,20 +60,19 @@ function mergeClusters(
     });
 }
 
-/** The markers in and around a viewport. Maydays and the units in `unclusteredIds` always have their own. */
+/** The markers in and around a viewport. Maydays and the selected unit always have their own. */
 export function clusterUnits(
   units: PlacedUnit[],
   { bounds, zoom }: { bounds: Bounds; zoom: number },
-  unclusteredIds: (string | undefined)[] = [],
+  selectedId?: string,
 ): Cluster[] {
   const area = withMargin(bounds, 0.2);
   const [unclustered, others] = partition(
     units,
-    ({ unit }) =>
-      unit.duty.maydayId !== null || unclusteredIds.includes(unit.id),
+    ({ unit }) => unit.duty.maydayId !== null || unit.id === selectedId,
   );
   const standalone = unclustered
-    .filter(({ fix }) => isWithin(fix, area))
+    .filter(({ unit, fix }) => unit.id === selectedId || isWithin(fix, area))
     .map(unit => createCluster([unit]));
   const budget = Math.max(markerBudget - standalone.length, markerBudget / 2);
 

@@ -77,17 +77,16 @@ export function UnitMap({
 
   const drawn = useMemo(
     () =>
-      (viewport
-        ? clusterUnits(placed, viewport, [selected?.id, ownId])
-        : []
-      ).map(cluster => {
-        const [first, second] = cluster.members;
-        const marker =
-          first && !second
-            ? createUnitMarker(first, first.unit.id === selected?.id, ownId)
-            : createClusterMarker(cluster);
-        return { cluster, marker };
-      }),
+      (viewport ? clusterUnits(placed, viewport, selected?.id) : []).map(
+        cluster => {
+          const [first, second] = cluster.members;
+          const marker =
+            first && !second
+              ? createUnitMarker(first, first.unit.id === selected?.id, ownId)
+              : createClusterMarker(cluster);
+          return { cluster, marker };
+        },
+      ),
     [placed, viewport, selected?.id, ownId],
   );
   const markers = drawn.map(({ marker }) => marker);

@@ -29,18 +29,14 @@ function formatMarkerAge(ageMs: number): string {
 }
 
 /** Clusters are at 3 and a pin at 5. */
-function getZIndex(
-  { unit, stale }: PlacedUnit,
-  selected: boolean,
-  ownId: string,
-) {
+function getZIndex({ unit, stale }: PlacedUnit, selected: boolean) {
   if (unit.duty.maydayId) {
     return selected ? 7 : 6;
   }
   if (selected) {
     return 4;
   }
-  return stale || unit.id === ownId ? 1 : 2;
+  return stale ? 1 : 2;
 }
 
 export function createUnitMarker(
@@ -80,7 +76,7 @@ export function createUnitMarker(
     width: 2 * Math.ceil((letters * 9 + (stale ? 58 : 44)) / 2),
     height,
     anchor: { x: 0.5, y: head / 2 / height },
-    zIndex: getZIndex(placed, selected, ownId),
+    zIndex: getZIndex(placed, selected),
     draw: () => <UnitPin {...{ placed, text, age, heading, selected }} />,
   };
 }
