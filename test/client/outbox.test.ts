@@ -250,3 +250,18 @@ test('a mayday that could not be stored survives a reconnect', async () => {
   await pass();
   expect(phone.calls('raiseMayday')).toHaveLength(2);
 });
+
+test('a mayday behind the clear of an earlier one is sent within two seconds of an outage ending', async () => {
+  const phone = await scriptedPhone();
+  phone.client.alerts.raiseMayday();
+  await pass();
+  phone.script.answer = () => failing(503);
+  phone.client.alerts.clearOwnMayday();
+  await pass(300_000);
+  phone.client.alerts.raiseMayday();
+
+  phone.script.answer = () => undefined;
+  await pass(2100);
+
+  expect(phone.calls('raiseMayday')).toHaveLength(2);
+});

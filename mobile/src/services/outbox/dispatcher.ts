@@ -9,6 +9,7 @@ import { Timer } from '../timer';
 import { deliver } from './deliver';
 import type { Outbox } from './outbox';
 import {
+  isInMaydayLane,
   maxAttempts,
   needsUpload,
   nextDue,
@@ -106,8 +107,8 @@ export class Dispatcher implements Runner {
     const candidates = unblocked(this.outbox.items, mediaHeld)
       // A mayday does not wait for the socket: HTTPS may work where that does not.
       .filter(
-        ({ route }) =>
-          isLinked(link) || (link.network.connected && route === 'raiseMayday'),
+        item =>
+          isLinked(link) || (link.network.connected && isInMaydayLane(item)),
       )
       .map(item =>
         this.free.has(item.clientId) ? { ...item, nextTryAt: 0 } : item,
@@ -178,7 +179,7 @@ export class Dispatcher implements Runner {
         });
       }
     } else {
-      const waitMs = retryDelayMs(route === 'raiseMayday' ? 1 : attempts);
+      const waitMs = retryDelayMs(isInMaydayLane(item) ? 1 : attempts);
       const nextTryAt = clock.now() + waitMs;
       this.outbox.update(clientId, {
         state: 'queued',

@@ -41,6 +41,10 @@ export const placingOf = <Name extends SocketRouteName>({
 }: Pick<OutboxItem<Name>, 'route' | 'payload'>): Placing =>
   placings[route](payload);
 
+/** A mayday, or an item that a mayday cannot overtake and that therefore must not wait either. */
+export const isInMaydayLane = ({ priority }: OutboxItem): boolean =>
+  priority === lanes.mayday;
+
 export const needsUpload = ({ file, payload }: OutboxItem): boolean =>
   file !== undefined && !('attachment' in payload && payload.attachment);
 
