@@ -223,3 +223,25 @@ describe('removal from one of two organizations', () => {
       .not.toMatch(/Confidential|Lakeside/);
   });
 });
+
+describe('unreadable storage', () => {
+  test('a corrupt cache is replaced by a fresh snapshot', async () => {
+    const { phone } = await createMemberPhone();
+    const relaunched = await relaunchPhone(phone, ({ disk }) =>
+      disk.entries.set('v1:cache:1000', JSON.stringify('{"directory":')),
+    );
+    await waitUntil(() => isLive(relaunched));
+    expect(Object.keys(relaunched.getState('directory').byOrg)).toHaveLength(1);
+  });
+
+  test('signing in overwrites a keystore entry that cannot be read', async () => {
+    const { member, phone } = await createMemberPhone();
+    await phone.client.session.signOut();
+    await waitUntil(async () => (await phone.disk.keystore.read()) === null);
+    await phone.disk.keystore.write('not JSON');
+
+    await signInPhone(phone, fixture.server.inbox, member.identifier);
+
+    await expect.poll(() => isLive(phone)).toBe(true);
+  });
+});

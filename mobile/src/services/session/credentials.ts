@@ -42,13 +42,22 @@ export class Credentials {
 
   /** Stores a new sign-in, or none. The one that it replaces is ended when the server can be told. */
   async replace(signIn: SignIn | null) {
-    await this.change(held => ({
-      signIn,
-      ended: [
-        ...held.ended,
-        ...(held.signIn ? [held.signIn.refreshToken] : []),
-      ],
-    }));
+    try {
+      await this.change(stored => ({
+        signIn,
+        ended: [
+          ...stored.ended,
+          ...(stored.signIn ? [stored.signIn.refreshToken] : []),
+        ],
+      }));
+    } catch (error) {
+      if (!signIn) {
+        throw error;
+      }
+      // An entry that can no longer be decrypted would otherwise fail every sign-in.
+      const secret: Secret = { signIn, ended: [] };
+      await this.keystore.write(JSON.stringify(secret));
+    }
   }
 
   /** Rejects while any is left to tell. */

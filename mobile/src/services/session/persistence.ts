@@ -60,8 +60,9 @@ export class Persistence implements Runner {
       vault.read<SavedClock>('clock'),
       vault.read<StateOf<'duty'>>('duty'),
       vault.read<StateOf<'drafts'>>('drafts'),
-      vault.readLarge<Cache>('cache'),
-      vault.readLarge<SavedPositions>('positions'),
+      // The server can send these again, so an unreadable copy must not stop the app from starting.
+      vault.readLarge<Cache>('cache').catch(() => undefined),
+      vault.readLarge<SavedPositions>('positions').catch(() => undefined),
     ]);
     if (savedClock) {
       clock.restore(savedClock);
