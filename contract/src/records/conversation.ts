@@ -36,12 +36,30 @@ export type Conversation = z.infer<typeof Conversation>;
 export const memberIds = z.array(id).max(limits.groupMembers);
 export const agencyIds = z.array(id).max(limits.agencies);
 
-export const NewConversation = z.object({
-  type: ConversationInfo.shape.type,
-  title: line(limits.titleChars).nullish(),
-  memberIds: memberIds.optional(),
-  agencyIds: agencyIds.optional(),
-  /** Makes a repeated request for a group return the first. */
-  clientId: id.optional(),
-});
+export const NewConversation = z
+  .object({
+    type: ConversationInfo.shape.type,
+    title: line(limits.titleChars).nullish(),
+    memberIds: memberIds.optional(),
+    agencyIds: agencyIds.optional(),
+    /** Makes a repeated request for a group return the first. */
+    clientId: id.optional(),
+  })
+  // Ignoring either field would give the conversation a different audience than the caller named.
+  .refine(
+    request => request.type !== 'broadcast' || !request.memberIds?.length,
+    {
+      path: ['memberIds'],
+      message:
+        'A broadcast goes to agencyIds, or to everyone. To reach chosen people, create a group.',
+    },
+  )
+  .refine(
+    request => request.type === 'broadcast' || !request.agencyIds?.length,
+    {
+      path: ['agencyIds'],
+      message:
+        'Only a broadcast goes to agencies. List the people in memberIds.',
+    },
+  );
 export type NewConversation = z.infer<typeof NewConversation>;

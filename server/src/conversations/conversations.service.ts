@@ -10,6 +10,7 @@ import { orderBy, uniq, without } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireAudience } from '../access/audiences';
+import { requireSeat } from '../access/conversation-seat';
 import { Database, type Tx } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
@@ -77,20 +78,19 @@ async function findGroupId(tx: Tx, actor: OrgActor, clientId: string) {
 
 const openGroup: Opener = async (change, actor, request) => {
   const { title, clientId, memberIds = [] } = request;
-  if (!title) {
-    throw new Refusal(400, 'title_required', 'title: A group needs a name.');
-  }
   // The organization's lock serializes concurrent requests with the same clientId.
   const existingId =
     clientId && (await findGroupId(change.tx, actor, clientId));
   if (existingId) {
+    // The reply holds the latest message, and the creator may have left since.
+    await requireSeat(change.tx, actor, existingId);
     return existingId;
   }
   const id = randomUUID();
   await insertConversation(change, actor, {
     id,
     type: 'group',
-    title,
+    title: title ?? 'Unnamed group',
     clientId,
   });
   await bringIn(change, actor, id, [actor.userId, ...memberIds]);

@@ -41,7 +41,7 @@ export async function acceptMessage(
   const { conversationId } = draft;
   const critical = isCritical(draft);
   const { conversation } = await requireSeat(tx, actor, conversationId);
-  requireSendingRight(actor, conversation, critical);
+  requireSendingRight(actor, conversation, critical || draft.kind === 'alert');
   if (conversation.type === 'direct') {
     await requireBothPresent(change, conversationId);
   }
