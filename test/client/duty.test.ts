@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { createOrg, join } from '../support/api';
-import { isLive, waitUntil } from '../support/headless';
+import { isLive, signInPhone, waitUntil } from '../support/headless';
 import { relaunchPhone, setUpServerFixture } from './support/server-fixture';
 
 const fixture = setUpServerFixture();
@@ -126,4 +126,35 @@ test("tracking stops when an admin ends the member's duty", async () => {
   expect(phone.isWatched()).toBe(true);
   await admin.call('endMemberDuty', { params: { userId: member.userId } });
   await expect.poll(() => phone.isWatched()).toBe(false);
+});
+
+test('going off duty offline, after moving duty to another organization, also ends the first shift', async () => {
+  const { member, phone, fetchUnits } = await createOnDutyMember();
+  const other = await createOrg(fixture.server);
+  await join(other.admin, member);
+  await waitUntil(() => phone.getState('session').memberships.length === 2);
+
+  phone.setNetwork({ connected: false });
+  await phone.client.duty.goOnDuty(other.org.id);
+  phone.client.duty.goOffDuty();
+  phone.setNetwork();
+  await phone.waitForEmptyOutbox();
+
+  expect(await fetchUnits()).toEqual([]);
+});
+
+test('a permission prompt answered after sign-out starts no tracking at the next sign-in', async () => {
+  const { member, phone } = await createMemberAtStation();
+  phone.setPermission('unasked');
+  phone.client.device.location.requestPermission = async () => {
+    await phone.client.session.signOut();
+    phone.setPermission('precise');
+    return 'precise';
+  };
+  const watch = vi.spyOn(phone.client.device.location, 'watch');
+
+  await phone.client.duty.goOnDuty();
+  await signInPhone(phone, fixture.server.inbox, member.identifier);
+
+  expect(watch).not.toHaveBeenCalled();
 });

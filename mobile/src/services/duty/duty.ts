@@ -58,19 +58,35 @@ export class Duty implements Runner {
 
   /** Also takes over reporting from another device. It asks for the permission, and works without. */
   async goOnDuty(orgId = activeOrgId(this.context)) {
+    const { session } = this.context.stores;
+    const { deviceId } = session.getState();
     await this.askIfWanted(orgId);
-    const seenAt = this.newestChange();
-    this.begin({ orgId, seenAt, sharing: this.sharingIn(orgId) });
+    // The sign-in can end while the permission prompt is open.
+    if (session.getState().deviceId === deviceId) {
+      const seenAt = this.newestChange();
+      this.begin({ orgId, seenAt, sharing: this.sharingIn(orgId) });
+    }
   }
 
   /** Tracking stops before this returns, whatever the network. */
   goOffDuty() {
     const { orgId } = this.current;
-    if (orgId !== null) {
-      const seenAt = this.newestChange();
-      this.setShift(null);
-      this.request(orgId, { onDuty: false, sharing: false, seenAt });
+    if (orgId === null) {
+      return;
     }
+    // Until a move to `orgId` is confirmed, the server can have a shift in another organization.
+    const orgIds = new Set([
+      ...this.states.filter(state => state.onDuty).map(state => state.orgId),
+      ...this.pending.map(item => item.orgId),
+      orgId,
+    ]);
+    const change = {
+      onDuty: false,
+      sharing: false,
+      seenAt: this.newestChange(),
+    };
+    this.setShift(null);
+    orgIds.forEach(id => this.request(id, change));
   }
 
   async setSharing(shareLocation: boolean) {
