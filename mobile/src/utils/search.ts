@@ -9,7 +9,7 @@ const wordsOf = (text: string): string[] =>
     .filter(Boolean);
 
 /** Text less its case, accents, spaces and punctuation. */
-export const foldText = (text: string): string => wordsOf(text).join('');
+const foldText = (text: string): string => wordsOf(text).join('');
 
 /**
  * A test of whether each word of a query is in one of some texts, so that "e12" finds "E-12"

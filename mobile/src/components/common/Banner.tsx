@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 
-export const toneIcons: Record<Tone, IconName> = {
+const toneIcons: Record<Tone, IconName> = {
   primary: 'info',
   neutral: 'info',
   success: 'check-circle',

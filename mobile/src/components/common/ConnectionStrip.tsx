@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useStoreOf } from '../../hooks/useClient';
+import { useLasting } from '../../hooks/useLasting';
 import { space, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
 /** An ordinary reconnection is over sooner than this, and is not worth a flicker. */
-const patienceMs = 2000;
+const showDelayMs = 2000;
 
 const looks = {
   offline: { icon: 'cloud-off', tone: 'warning' },
@@ -24,15 +24,10 @@ function useTrouble(): keyof typeof looks | null {
     'connection',
     state => state.network.constrained,
   );
-  const [overdue, setOverdue] = useState(false);
-  const live = phase === 'live';
+  const isLive = phase === 'live';
+  const isOverdue = useLasting(!isLive, showDelayMs);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setOverdue(!live), live ? 0 : patienceMs);
-    return () => clearTimeout(timer);
-  }, [live]);
-
-  if (!live && (overdue || looks[phase].tone === 'warning')) {
+  if (!isLive && (isOverdue || looks[phase].tone === 'warning')) {
     return phase;
   }
   return constrained ? 'constrained' : null;

@@ -19,7 +19,7 @@ export function SectionLabel({ children }: { children: string }) {
   );
 }
 
-export function Rule() {
+function Rule() {
   return <View style={useStyles().rule} />;
 }
 

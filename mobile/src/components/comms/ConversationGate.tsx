@@ -8,7 +8,7 @@ import type { ConversationView } from '../../stores/views/conversations';
 import { EmptyState, Header, LoadingState, Screen } from '../common';
 
 /** Why a conversation cannot be shown: it is on its way, in another organization, or not this person's. */
-export function MissingConversation({ orgId }: { orgId?: string }) {
+function MissingConversation({ orgId }: { orgId?: string }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();

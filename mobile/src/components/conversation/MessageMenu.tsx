@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useClient, useScreenDevice } from '../../hooks/useClient';
+import { useClient } from '../../hooks/useClient';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useMembers } from '../../hooks/useOrg';
 import { useCoordinateText } from '../../hooks/usePlaceText';
 import { nameOf } from '../../stores/views/names';
 import { formatDateTime } from '../../utils/time';
-import { LinkRow, Row, Sheet, showError, showToast } from '../common';
+import { LinkRow, Row, Sheet } from '../common';
 import type { Entry } from './timeline';
 import { useReaders } from './useReaders';
 
@@ -18,16 +19,12 @@ export function MessageMenu({ entry, onClose }: MessageMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useClient();
-  const screen = useScreenDevice();
+  const copyText = useCopyText();
   const members = useMembers();
   const coordinateText = useCoordinateText();
   const readers = useReaders(entry);
   const { text, pin, source } = entry;
 
-  const copy = (words: string) =>
-    screen.text
-      .copy(words)
-      .then(() => showToast(t('common.copied')), showError);
   const acting = (act: () => unknown) => ({
     chevron: false,
     onPress() {
@@ -42,7 +39,7 @@ export function MessageMenu({ entry, onClose }: MessageMenuProps) {
         <LinkRow
           icon="content-copy"
           title={t('comms.message.copyText')}
-          {...acting(() => copy(text))}
+          {...acting(() => copyText(text))}
         />
       )}
       {pin && (
@@ -50,7 +47,7 @@ export function MessageMenu({ entry, onClose }: MessageMenuProps) {
           <LinkRow
             icon="content-copy"
             title={t('comms.message.copyPlace')}
-            {...acting(() => copy(coordinateText(pin)))}
+            {...acting(() => copyText(coordinateText(pin)))}
           />
           <LinkRow
             icon="share-location"

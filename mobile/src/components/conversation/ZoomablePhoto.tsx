@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -14,6 +13,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useMeasured } from '../../hooks/useMeasured';
 
 const maxScale = 5;
 const doubleTapScale = 2.5;
@@ -27,7 +27,7 @@ function inFrame(offset: number, length: number, scale: number) {
 
 /** A picture that fills its parent, and follows a pinch, a drag and a double tap. */
 export function ZoomablePhoto({ uri, label }: { uri: string; label: string }) {
-  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
+  const [{ width, height }, onLayout] = useMeasured();
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -66,11 +66,7 @@ export function ZoomablePhoto({ uri, label }: { uri: string; label: string }) {
     // Android draws a modal in a window of its own, outside the app's gesture root.
     <GestureHandlerRootView style={styles.frame}>
       <GestureDetector gesture={gestures}>
-        <View
-          collapsable={false}
-          onLayout={event => setFrame(event.nativeEvent.layout)}
-          style={styles.frame}
-        >
+        <View collapsable={false} onLayout={onLayout} style={styles.frame}>
           <Animated.View style={[styles.frame, zoomed]}>
             <Image
               aria-label={label}

@@ -3,8 +3,9 @@ import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useOwnId } from '../../hooks/useOrg';
 import type { ConversationView } from '../../stores/views/conversations';
 import { buildTimeline } from './timeline';
-import { useReceiptSync, useUnreadRange } from './useReadTracking';
+import { useReceiptSync } from './useReceiptSync';
 import { useThread } from './useThread';
+import { useUnreadRange } from './useUnreadRange';
 
 export type Timeline = ReturnType<typeof useTimeline>;
 

@@ -1,14 +1,14 @@
 import type { Fix, OrgPolicy } from '@turnout/contract';
 import { metresBetween } from '../../utils/distance';
 
-export const sendAfterMetres = 50;
-export const skipWithinMetres = 25;
+const sendAfterMetres = 50;
+const skipWithinMetres = 25;
 
 /** How recent a fix must be to vouch that a unit is still where it was. */
 const vouchesForMs = 30_000;
 const longestMarginMs = 45_000;
 
-export interface SendQuestion {
+interface SendQuestion {
   /** The fix last sent on this connection. */
   last: Fix | null;
   fix: Fix;

@@ -1,23 +1,21 @@
 import type { Point } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useScreenDevice } from '../../../hooks/useClient';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useCoordinateText } from '../../../hooks/usePlaceText';
 import { radius, size, space } from '../../../theme';
-import { AppText, Icon, showError, showToast, Touchable } from '../../common';
+import { AppText, Icon, Touchable } from '../../common';
 
 /** A point in the user's format. A press copies it. */
 export function CoordinateLine({ point }: { point: Point }) {
   const { t } = useTranslation();
-  const device = useScreenDevice();
+  const copyText = useCopyText();
   const text = useCoordinateText()(point);
-  const copy = () =>
-    device.text.copy(text).then(() => showToast(t('common.copied')), showError);
 
   return (
     <Touchable
       aria-label={t('map.card.copy', { text })}
-      onPress={copy}
+      onPress={() => copyText(text)}
       style={styles.line}
     >
       <AppText style={styles.text}>{text}</AppText>
