@@ -151,6 +151,22 @@ describe('connecting', () => {
       { userId: guest.userId },
     ]);
   });
+
+  test('hides from a guest someone who wrote and left before the guest joined', async () => {
+    const { admin, members } = await createOrg(server, { members: 1 });
+    const { id } = await openGroup(admin, members);
+    await send(members[0], { id }, 'Leaving now');
+    await members[0].call('leaveGroup', { params: { id } });
+    const guest = await join(admin, await signIn(server), {
+      role: 'guest',
+      conversationId: id,
+    });
+
+    const socket = await connect(server, guest);
+    expect(new Set(socket.members().map(({ userId }) => userId))).toEqual(
+      new Set([guest.userId, admin.userId]),
+    );
+  });
 });
 
 describe('while connected', () => {

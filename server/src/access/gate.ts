@@ -1,49 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import type { Audience } from '@turnout/contract';
-import { and, eq, sql } from 'drizzle-orm';
-import { signIns } from '../auth/auth.tables';
 import { signedOut, TokenService } from '../auth/token.service';
 import { Database } from '../database/database';
 import { Refusal } from '../http/refusal';
-import { isActive, memberships } from '../members/members.tables';
-import { organizations } from '../orgs/orgs.tables';
 import type { Actor, OrgActor } from './actor';
 import { notAMember, requireAudience, type OrgAudience } from './audiences';
-
-const lastSeenPrecisionMs = 5 * 60_000;
-
-const prepareLookup = (db: Database) =>
-  db
-    .select({
-      userId: signIns.userId,
-      lastSeenAt: signIns.lastSeenAt,
-      membership: {
-        orgId: memberships.orgId,
-        role: memberships.role,
-        agencyId: memberships.agencyId,
-        slot: memberships.slot,
-      },
-      policy: organizations.policy,
-    })
-    .from(signIns)
-    .leftJoin(
-      memberships,
-      and(eq(memberships.userId, signIns.userId), isActive),
-    )
-    .leftJoin(organizations, eq(organizations.id, memberships.orgId))
-    .where(eq(signIns.id, sql.placeholder('deviceId')))
-    .prepare('gate');
+import { createSignInLoader, type SignInLoader } from './sign-in-loader';
 
 /** Decides, from the database as it is now, whether a caller may use a route. */
 @Injectable()
 export class Gate {
-  private readonly lookup: ReturnType<typeof prepareLookup>;
+  private readonly signIns: SignInLoader;
 
   constructor(
-    private readonly db: Database,
+    db: Database,
     private readonly tokens: TokenService,
   ) {
-    this.lookup = prepareLookup(db);
+    this.signIns = createSignInLoader(db);
   }
 
   /** Whose access token this is, provided that its sign-in has not ended. */
@@ -55,16 +28,10 @@ export class Gate {
   admit(who: OrgAudience, deviceId: string, orgId?: string): Promise<OrgActor>;
   admit(who: Audience, deviceId: string, orgId?: string): Promise<Actor>;
   async admit(who: Audience, deviceId: string, orgId?: string): Promise<Actor> {
-    const rows = await this.lookup.execute({ deviceId });
+    const rows = await this.signIns.load(deviceId);
     const [signIn] = rows;
     if (!signIn) {
       throw signedOut();
-    }
-    if (Date.now() - signIn.lastSeenAt.getTime() > lastSeenPrecisionMs) {
-      await this.db
-        .update(signIns)
-        .set({ lastSeenAt: new Date() })
-        .where(eq(signIns.id, deviceId));
     }
 
     const actor = { userId: signIn.userId, deviceId };

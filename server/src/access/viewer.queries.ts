@@ -1,13 +1,12 @@
 import { seesMap } from '@turnout/contract';
-import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
-import { alias, union } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { conversationMembers as seats } from '../conversations/conversations.tables';
 import { createBatchLoader } from '../database/batch-loader';
 import type { Database, Queryable } from '../database/database';
 import { cacheStatement } from '../database/prepared';
 import { headColumns } from '../events/events.queries';
 import type { Head } from '../events/stored-event';
-import { isActive, membershipOf, memberships } from '../members/members.tables';
+import { isActive, memberships } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { organizations } from '../orgs/orgs.tables';
 import type { Viewer } from './viewer';
@@ -23,21 +22,28 @@ export interface Standing {
 const seatsOf = (orgId: SQLWrapper | string, userId: SQLWrapper | string) =>
   and(eq(seats.orgId, orgId), eq(seats.userId, userId));
 
-/** Those in a guest's conversations, and those who left messages there for the guest to read. */
+/**
+ * The members of a guest's conversations, and the senders of messages that the
+ * guest can read. `senders` is an index skip scan: one row per sender, not per message.
+ */
 async function readPeers(db: Queryable, orgId: string, userId: string) {
-  const others = alias(seats, 'others');
-  const rows = await union(
-    db
-      .select({ id: others.userId })
-      .from(seats)
-      .innerJoin(others, eq(others.conversationId, seats.conversationId))
-      .where(seatsOf(orgId, userId)),
-    db
-      .select({ id: messages.senderId })
-      .from(seats)
-      .innerJoin(messages, eq(messages.conversationId, seats.conversationId))
-      .where(and(seatsOf(orgId, userId), gt(messages.place, seats.joinedSeq))),
-  );
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with recursive own as (
+      select conversation_id, joined_seq from ${seats} where ${seatsOf(orgId, userId)}
+    ), senders as (
+      select own.*, latest.* from own, lateral (
+        select sender_id, place from ${messages}
+        where conversation_id = own.conversation_id
+        order by sender_id desc, place desc limit 1) as latest
+      union all
+      select senders.conversation_id, joined_seq, latest.* from senders, lateral (
+        select sender_id, place from ${messages}
+        where conversation_id = senders.conversation_id and sender_id < senders.sender_id
+        order by sender_id desc, place desc limit 1) as latest
+    )
+    select sender_id as id from senders where place > joined_seq
+    union
+    select user_id from ${seats} join own using (conversation_id)`);
   return new Set([userId, ...rows.map(({ id }) => id)]);
 }
 
