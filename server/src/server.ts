@@ -50,7 +50,12 @@ export async function createServer(
   });
 
   await app
-    .listen(settings.PORT, settings.HOST)
+    .listen({
+      port: settings.PORT,
+      host: settings.HOST,
+      // After a restart the default of 511 overflows, and TCP then backs off for minutes.
+      backlog: settings.MAX_SOCKETS,
+    })
     .catch(async (error: unknown) => {
       await close();
       throw error;

@@ -9,6 +9,20 @@ export interface BoardWatcher {
 }
 
 /**
+ * V8 can give each object built by spreading its own hidden class, which makes
+ * encoding many times slower. Copies made by one literal share theirs.
+ */
+const copyFix = (fix: UnitFix): UnitFix => ({
+  slot: fix.slot,
+  lat: fix.lat,
+  lng: fix.lng,
+  accuracyM: fix.accuracyM,
+  headingDeg: fix.headingDeg,
+  speedMps: fix.speedMps,
+  at: fix.at,
+});
+
+/**
  * One organization's latest fixes, held while someone on this instance watches.
  * Fixes and duty events travel apart and can cross, so both carry an event
  * number: a fix that was stored before a duty ended never outlives that end.
@@ -47,11 +61,13 @@ export class PositionBoard implements Follower {
   }
 
   accept({ seq, fixes }: StoredFixes): void {
-    const current = fixes.filter(
-      ({ slot, at }) =>
-        seq >= (this.clearedAt.get(slot) ?? 0) &&
-        at >= (this.fixOf(slot)?.at ?? -Infinity),
-    );
+    const current = fixes
+      .filter(
+        ({ slot, at }) =>
+          seq >= (this.clearedAt.get(slot) ?? 0) &&
+          at >= (this.fixOf(slot)?.at ?? -Infinity),
+      )
+      .map(copyFix);
     for (const fix of current) {
       this.units.set(fix.slot, { fix, seq });
     }

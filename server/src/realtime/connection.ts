@@ -7,12 +7,13 @@ import {
   type ClientFrame,
   type Fix,
 } from '@turnout/contract';
-import { attempt, type Semaphore } from 'es-toolkit';
+import { attempt } from 'es-toolkit';
 import type { RawData, WebSocket } from 'ws';
 import type { Gate } from '../access/gate';
 import type { Bus } from '../events/bus';
 import type { Log } from '../logging/log';
 import type { PositionsService } from '../positions/positions.service';
+import type { HandshakeQueue } from './handshake-queue';
 import { Link } from './link';
 import { Packet } from './packet';
 import type { Session } from './session';
@@ -21,7 +22,7 @@ import type { SocketCalls } from './socket-calls';
 
 export interface ConnectionServices {
   gate: Gate;
-  handshakes: Semaphore;
+  handshakes: HandshakeQueue;
   sessions: Sessions;
   calls: SocketCalls;
   positions: PositionsService;
@@ -144,16 +145,13 @@ export class Connection {
 
   private async greet({ token, ...resume }: FrameOf<'hello'>) {
     const { gate, sessions, handshakes } = this.services;
-    await handshakes.acquire();
-    try {
+    await handshakes.runHandshake(async () => {
       const actor = await gate.identify(token);
       if (!this.closed) {
         this.session = sessions.open(actor, resume, this.link);
         await this.session.refresh();
       }
-    } finally {
-      handshakes.release();
-    }
+    });
   }
 
   private async answer({ actor }: Session, call: FrameOf<'call'>) {

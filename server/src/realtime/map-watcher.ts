@@ -19,6 +19,8 @@ export interface MapHost {
 const overtakeEveryMs = 5000;
 /** A low estimate. Smaller fixes only leave part of a frame unused. */
 const minBytesPerFix = 11;
+/** Keeps one step well inside a time slice. */
+const maxFixesPerStep = 2000;
 
 const sharedPackets = new WeakMap<readonly UnitFix[], Packet[]>();
 
@@ -153,7 +155,8 @@ export class MapWatcher implements BoardWatcher, Task {
   private sendPending(room: number): boolean {
     const selected = this.getPendingSelectedFix();
     const candidates = selected ? [selected] : [];
-    for (const slot of this.pending.listSlots(getMaxFixCount(room))) {
+    const limit = Math.min(getMaxFixCount(room), maxFixesPerStep);
+    for (const slot of this.pending.listSlots(limit)) {
       const fix = this.board.fixOf(slot);
       if (!fix) {
         this.pending.removeSlot(slot);

@@ -5,7 +5,6 @@ import {
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { closeCodes, limits, socketPath } from '@turnout/contract';
-import { Semaphore } from 'es-toolkit';
 import type { Server } from 'node:http';
 import { Gauge } from 'prom-client';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -16,20 +15,19 @@ import { Metrics } from '../metrics/metrics';
 import { PositionsService } from '../positions/positions.service';
 import { Settings } from '../settings/settings';
 import { Connection, type ConnectionServices } from './connection';
+import { HandshakeQueue } from './handshake-queue';
 import { Sessions } from './sessions';
 import { SocketCalls } from './socket-calls';
 
 const sweepEveryMs = 2500;
 const goodbyeMs = 1000;
-/** After a restart every client reconnects at once. An alert must not queue behind all of their queries. */
-const maxConcurrentHandshakes = 32;
 
 /** Accepts the WebSocket on the HTTP server's port. */
 @Injectable()
 export class SocketServer
   implements ConnectionServices, OnModuleInit, OnModuleDestroy
 {
-  readonly handshakes = new Semaphore(maxConcurrentHandshakes);
+  readonly handshakes = new HandshakeQueue();
   private readonly connections = new Map<WebSocket, Connection>();
   private readonly server = new WebSocketServer({
     noServer: true,
