@@ -1,4 +1,5 @@
 import { defaultPolicy, Organization } from '@turnout/contract';
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { apiOf, createOrg, join, signIn } from '../support/api';
 import { outcomeOf, refused } from '../support/refusals';
@@ -24,6 +25,30 @@ describe('an organization', () => {
     expect(await ann.call('listUnits')).toEqual({ units: [] });
     expect(await ann.call('listConversations')).toEqual({ conversations: [] });
     expect(await ann.call('listAgencies')).toEqual({ agencies: [] });
+  });
+
+  it('is created once when the request is repeated with its clientId', async () => {
+    const ann = await signIn(server);
+    const body = { name: 'Lakeside Fire', clientId: randomUUID() };
+
+    const [first, second] = await Promise.all([
+      ann.call('createOrg', { body }),
+      ann.call('createOrg', { body }),
+    ]);
+
+    expect(second).toEqual(first);
+    expect((await ann.call('getMe')).memberships).toHaveLength(1);
+  });
+
+  it('refuses a non-member who sends its id as the clientId', async () => {
+    const { org } = await createOrg(server);
+    const nonMember = await signIn(server);
+
+    const response = await nonMember.attempt('createOrg', {
+      body: { name: org.name, clientId: org.id },
+    });
+
+    expect(response).toMatchObject(refused(403, 'not_a_member'));
   });
 
   it('can be limited to listed addresses, domains and numbers', async () => {

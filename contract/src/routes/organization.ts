@@ -33,7 +33,10 @@ export const organizationRoutes = {
     path: '/orgs',
     who: 'signed_in',
     summary: 'Create an organization, with the caller as its admin',
-    body: named,
+    body: named.extend({
+      /** A random id that becomes the organization's, so that a repeated request returns the first. */
+      clientId: id.optional(),
+    }),
     reply: Organization,
   },
   getOrg: {

@@ -121,9 +121,9 @@ export async function requireGroup(
 export function requireSendingRight(
   actor: OrgActor,
   conversation: ConversationRow,
-  critical: boolean,
+  isAlert: boolean,
 ): void {
-  if (critical || conversation.type === 'broadcast') {
+  if (isAlert || conversation.type === 'broadcast') {
     requireAudience('admin', actor);
   }
 }

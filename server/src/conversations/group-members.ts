@@ -82,12 +82,6 @@ export async function addMembers(
   await resetGuests(change, people);
 }
 
-export const joinGroup = (
-  change: OrgChange,
-  conversationId: string,
-  userId: string,
-) => addMembers(change, conversationId, [userId]);
-
 /** Takes a person out of the groups that `which` selects, or out of all of them. */
 export async function leaveGroups(
   change: OrgChange,
@@ -122,8 +116,3 @@ export async function leaveGroups(
   }
   await resetGuests(change, people);
 }
-
-export const leaveAllGroups = (
-  change: OrgChange,
-  { userId }: { orgId: string; userId: string },
-) => leaveGroups(change, userId);

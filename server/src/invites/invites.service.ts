@@ -13,7 +13,7 @@ import { pick } from 'es-toolkit';
 import { randomInt } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireGroup } from '../access/conversation-seat';
-import { requireStillAdmin } from '../access/still-admin';
+import { requireStillAdmin } from '../access/current-membership';
 import { day, now, secondsAgo, thisInstant } from '../database/clock';
 import { Database, type Tx } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';

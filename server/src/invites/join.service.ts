@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Membership, ReplyOf, Routes } from '@turnout/contract';
 import { pick } from 'es-toolkit';
 import { holdUser } from '../accounts/accounts.queries';
-import { joinGroup } from '../conversations/group-members';
+import { addMembers } from '../conversations/group-members';
 import { day, minute } from '../database/clock';
 import { Database } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
@@ -83,7 +83,7 @@ export class JoinService {
       await changeRole(change, member, role, userId);
     }
     if (groupId) {
-      await joinGroup(change, groupId, userId);
+      await addMembers(change, groupId, [userId]);
     }
     if (takesAUse) {
       await tx.insert(inviteUses).values({ code, userId });

@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import type { InputOf, Membership, ReplyOf, Routes } from '@turnout/contract';
 import { eq } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireStillAdmin } from '../access/still-admin';
+import { requireStillAdmin } from '../access/current-membership';
 import { users } from '../accounts/accounts.tables';
 import { dropFromOpenAlerts } from '../alerts/alert-changes';
-import { leaveAllGroups } from '../conversations/group-members';
+import { leaveGroups } from '../conversations/group-members';
 import { thisInstant } from '../database/clock';
 import { Database } from '../database/database';
 import { DutyService } from '../duty/duty.service';
@@ -122,7 +122,7 @@ export class MembersService {
       formerName: displayName,
       formerCallsign: callsign,
     });
-    await leaveAllGroups(change, { orgId, userId });
+    await leaveGroups(change, userId);
     await dropFromOpenAlerts(change, { userId, slot });
     await recordAudit(tx, {
       orgId,

@@ -13,7 +13,7 @@ export class OrgsController {
     @Caller() actor: Actor,
     @Input() { body }: InputOf<Routes['createOrg']>,
   ) {
-    return this.orgs.create(actor, body.name);
+    return this.orgs.create(actor, body);
   }
 
   @Serve(routes.getOrg)

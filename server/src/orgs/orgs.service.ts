@@ -1,14 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import {
   defaultPolicy,
+  type InputOf,
   type Organization,
   type OrgPolicy,
+  type Routes,
 } from '@turnout/contract';
 import { eq } from 'drizzle-orm';
 import { pickBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Actor, OrgActor } from '../access/actor';
 import { mayCreateOrg } from '../access/org-creators';
+import { requireActiveMembership } from '../access/current-membership';
 import { holdUser } from '../accounts/accounts.queries';
 import { Database, type Tx } from '../database/database';
 import { DutyService } from '../duty/duty.service';
@@ -52,8 +55,11 @@ export class OrgsService {
     private readonly duty: DutyService,
   ) {}
 
-  create({ userId }: Actor, name: string): Promise<Organization> {
-    const orgId = randomUUID();
+  create(
+    { userId }: Actor,
+    { name, clientId }: InputOf<Routes['createOrg']>['body'],
+  ): Promise<Organization> {
+    const orgId = clientId ?? randomUUID();
     const prepare = async (tx: Tx) => {
       const { phoneOrEmail } = await holdUser(tx, userId);
       if (!mayCreateOrg(this.settings, phoneOrEmail)) {
@@ -65,18 +71,24 @@ export class OrgsService {
       }
       await tx
         .insert(organizations)
-        .values({ id: orgId, name, policy: defaultPolicy });
+        .values({ id: orgId, name, policy: defaultPolicy })
+        .onConflictDoNothing();
     };
     return this.log.transact(
       orgId,
       async change => {
-        await enrol(change, userId, 'admin');
-        await recordAudit(change.tx, {
-          orgId,
-          action: 'org_created',
-          actorId: userId,
-          detail: { name },
-        });
+        const isNew = change.org.eventSeq === 0;
+        if (isNew) {
+          await enrol(change, userId, 'admin');
+          await recordAudit(change.tx, {
+            orgId,
+            action: 'org_created',
+            actorId: userId,
+            detail: { name },
+          });
+        } else {
+          await requireActiveMembership(change.tx, orgId, userId);
+        }
         return toOrganization(change.org);
       },
       { prepare },

@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { limits, routes } from '@turnout/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { Button, ErrorBanner, FormField } from '../../components/common';
 import { JoinPage } from '../../components/join/JoinPage';
 import { useClient } from '../../hooks/useClient';
@@ -13,9 +15,10 @@ export function CreateOrgScreen({
 }: NativeStackScreenProps<StackParams, 'CreateOrg'>) {
   const { t } = useTranslation();
   const { account } = useClient();
+  const [clientId] = useState(() => uuid());
   const form = useZodForm(routes.createOrg.body, { name: '' });
   const { submit, busy, error } = useSubmit(form, ({ name }) =>
-    account.createOrg(name),
+    account.createOrg(name, clientId),
   );
 
   return (

@@ -10,10 +10,6 @@ export class Account {
     private readonly sync: Sync,
   ) {}
 
-  async refresh() {
-    this.adopt(await this.context.api.getMe());
-  }
-
   async updateProfile(body: RequestOf<Routes['updateMe']>['body']) {
     this.adopt(await this.context.api.updateMe({ body }));
   }
@@ -26,8 +22,9 @@ export class Account {
     this.adopt(await this.context.api.removePhone());
   }
 
-  async createOrg(name: string) {
-    const org = await this.context.api.createOrg({ body: { name } });
+  /** A retry with the same `clientId` creates no second organization. */
+  async createOrg(name: string, clientId?: string) {
+    const org = await this.context.api.createOrg({ body: { name, clientId } });
     this.adopt(await this.context.api.getMe(), org.id);
     return org;
   }
