@@ -8,6 +8,9 @@ import { readFixes, writeFixes } from './positions';
 const kinds = { json: 1, fixes: 2, heartbeat: 3, confirm: 4 } as const;
 const confirmFlag = 64;
 
+/** Reused for every client frame, which is safe because decoding is synchronous. */
+const inflateBuffer = new Uint8Array(limits.clientFrameBytes);
+
 const begin = (kind: number) => protobuf.Writer.create().uint32(kind);
 
 const encodeJson = (frame: object) =>
@@ -96,7 +99,7 @@ export function decodeClientFrame(bytes: Uint8Array): ClientFrame {
       return { t: 'fix', fix };
     }
     case kinds.json:
-      return ClientJsonFrame.parse(readJson(reader, limits.clientFrameBytes));
+      return ClientJsonFrame.parse(readJson(reader, inflateBuffer));
     default:
       throw new RangeError(`Unknown frame kind ${kind}`);
   }

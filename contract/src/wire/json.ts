@@ -52,11 +52,16 @@ export function writeJson(writer: Writer, frame: object): Writer {
   return writer;
 }
 
-/** Throws if the JSON would be longer than `mostBytes`. */
-export function readJson(reader: Reader, mostBytes?: number): unknown {
-  // What inflates past the end of this is cut there, and so fails to parse.
-  const out = mostBytes ? new Uint8Array(mostBytes) : undefined;
-  const marked = strFromU8(inflateSync(reader.bytes(), { dictionary, out }));
+/** With `outputBuffer`, it inflates into that buffer and throws if the JSON does not fit. */
+export function readJson(reader: Reader, outputBuffer?: Uint8Array): unknown {
+  // Output past the end of the buffer is truncated, so JSON.parse fails.
+  const inflated = inflateSync(reader.bytes(), {
+    dictionary,
+    out: outputBuffer,
+  });
+  const marked = strFromU8(inflated);
+  // `outputBuffer` is shared between clients, and a frame may hold a token.
+  inflated.fill(0);
   const lifted: string[] = [];
   const text = marked.replace(anyMark, mark => {
     if (mark.startsWith(marks.again)) {
@@ -66,8 +71,8 @@ export function readJson(reader: Reader, mostBytes?: number): unknown {
     lifted.push(value);
     return `"${value}"`;
   });
-  if (text.length > (mostBytes ?? Infinity)) {
-    throw new RangeError('The frame is too large');
+  if (outputBuffer && text.length > outputBuffer.length) {
+    throw new RangeError(`The frame exceeds ${outputBuffer.length} bytes`);
   }
   return JSON.parse(text);
 }
