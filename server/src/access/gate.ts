@@ -52,9 +52,9 @@ export class Gate {
       throw notAMember();
     }
     const member: OrgActor = {
+      policy: row.policy,
       ...actor,
       ...row.membership,
-      policy: row.policy,
     };
     requireAudience(who, member);
     return member;

@@ -37,7 +37,7 @@ export class PositionsService {
     const at = Math.min(fix.at, Date.now());
     const { reports, stored } = this.gathering.get(orgId) ?? this.gather(orgId);
     if (at >= (reports.get(deviceId)?.at ?? -Infinity)) {
-      reports.set(deviceId, { ...fix, at, userId, deviceId });
+      reports.set(deviceId, { userId, deviceId, ...fix, at });
     }
     return (await stored).has(deviceId);
   }
@@ -63,7 +63,7 @@ export class PositionsService {
     const rows = await storeReports(this.db, orgId, [...reports.values()]);
     const fixes = rows.flatMap(({ deviceId, slot }): UnitFix[] => {
       const report = reports.get(deviceId);
-      return report ? [{ ...report, slot }] : [];
+      return report ? [{ slot, ...report }] : [];
     });
     if (rows[0]) {
       this.boards.publish(orgId, { seq: rows[0].seq, fixes });
