@@ -3,7 +3,14 @@ import { openAlertsFor } from '@turnout/server/src/alerts/alert-views';
 import { ResponsesService } from '@turnout/server/src/alerts/responses.service';
 import { Database } from '@turnout/server/src/database/database';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import { createAgency } from '../support/alerts';
 import { createOrg, join, signIn, type Person } from '../support/api';
 import {
@@ -66,13 +73,22 @@ describe('a broadcast', () => {
     expect(await listed(guest, broadcast)).toBeUndefined();
   });
 
+  test('is not listed for a member outside its audience', async () => {
+    const medic = await join(admin, await signIn(server));
+    onTestFinished(() => removeMember(admin, medic));
+    const toMedics = await openBroadcast(admin, [
+      await createAgency(admin, 'EMS', [medic]),
+    ]);
+
+    await send(admin, toMedics, 'Restock at the station');
+
+    expect(await listed(medic, toMedics)).toBeDefined();
+    expect(await listed(bob, toMedics)).toBeUndefined();
+  });
+
   test('keeps the recipients that it had when it was accepted', async () => {
     const toFire = await openBroadcast(admin, [fireId]);
     await send(admin, toFire, 'First');
-    expect(await listed(bob, toFire)).toMatchObject({
-      lastMessage: null,
-      unreadCount: 0,
-    });
     await Promise.all([assign(ann, null), assign(bob, fireId)]);
     await send(admin, toFire, 'Second');
     await Promise.all([assign(ann, fireId), assign(bob, null)]);

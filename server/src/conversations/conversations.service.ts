@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   broadcastConversationId,
   directConversationId,
+  isInAudience,
   type Conversation,
   type NewConversation,
 } from '@turnout/contract';
@@ -125,6 +126,13 @@ const openers = {
   broadcast: openBroadcast,
 };
 
+/** A member's list omits a broadcast to other agencies, unless they once received a message in it. */
+const isListedFor = (actor: OrgActor, conversation: Conversation) =>
+  conversation.type !== 'broadcast' ||
+  conversation.lastMessage !== null ||
+  actor.role === 'admin' ||
+  isInAudience({ ...actor, status: 'active' }, conversation.agencyIds);
+
 @Injectable()
 export class ConversationsService {
   constructor(
@@ -146,6 +154,7 @@ export class ConversationsService {
 
   async list(actor: OrgActor): Promise<Conversation[]> {
     const all = await pageConversations(this.db, actor);
-    return orderBy(all, ['lastMessageAt', 'lastSeq'], ['desc', 'desc']);
+    const listed = all.filter(conversation => isListedFor(actor, conversation));
+    return orderBy(listed, ['lastMessageAt', 'lastSeq'], ['desc', 'desc']);
   }
 }
