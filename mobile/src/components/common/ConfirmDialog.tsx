@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import {
   radius,
   shadow,
@@ -52,7 +52,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const run = useMutation({
+  const run = useExclusiveMutation({
     mutationFn: async () => action?.(),
     onSuccess: () => onAnswer(true),
   });

@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Toasts } from './Toasts';
 import { useIsLayerShown } from './useIsLayerShown';
 
 interface LayerProps {
@@ -29,10 +30,13 @@ export function Layer({
   if (!isShown) {
     return null;
   }
+  // A toast must not cover an alert.
+  const toasts = !urgent && <Toasts />;
   if (Platform.OS === 'ios') {
     return (
       <WindowLayer label={label} onClose={onClose}>
         {children}
+        {toasts}
       </WindowLayer>
     );
   }
@@ -45,6 +49,7 @@ export function Layer({
       onRequestClose={() => onClose?.()}
     >
       {children}
+      {toasts}
     </Modal>
   );
 }

@@ -3,7 +3,6 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { Pin, type Point } from '@turnout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import {
 } from '../../components/common';
 import { PointChooser } from '../../components/map/PointChooser';
 import { useClient } from '../../hooks/useClient';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useCoordinateText } from '../../hooks/usePlaceText';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { PinParams } from '../../types/navigation';
@@ -31,7 +31,7 @@ export function PickPinScreen() {
   const coordinateText = useCoordinateText();
   const [point, setPoint] = useState<Point | null>(null);
   const form = useZodForm(Labelled, { label: '' });
-  const send = useMutation({
+  const send = useExclusiveMutation({
     mutationFn: (pin: Pin) => messages.sendPin(conversationId, pin),
     onSuccess: () => navigation.goBack(),
   });
