@@ -227,8 +227,10 @@ describe('removal from one of two organizations', () => {
 describe('unreadable storage', () => {
   test('a corrupt cache is replaced by a fresh snapshot', async () => {
     const { phone } = await createMemberPhone();
+    const cacheKey = `v1:cache:${phone.getState('session').deviceId}:1000`;
+    await waitUntil(() => phone.disk.entries.has(cacheKey));
     const relaunched = await relaunchPhone(phone, ({ disk }) =>
-      disk.entries.set('v1:cache:1000', JSON.stringify('{"directory":')),
+      disk.entries.set(cacheKey, JSON.stringify('{"directory":')),
     );
     await waitUntil(() => isLive(relaunched));
     expect(Object.keys(relaunched.getState('directory').byOrg)).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createOrg } from '../support/api';
+import { isLive, signInPhone, waitUntil } from '../support/headless';
 import { openSecondTab, setUpServerFixture } from './support/server-fixture';
 
 const fixture = setUpServerFixture();
@@ -43,4 +44,23 @@ test('a message withdrawn in one tab is not sent by another', async () => {
 
   secondTab.setNetwork();
   await expect.poll(fetchStoredTexts).toEqual(['Kept']);
+});
+
+test("a user who signs in from another tab does not get the first user's cached conversations", async () => {
+  const { admin, members } = await createOrg(fixture.server, { members: 2 });
+  const firstTab = await fixture.createPhone(members[0]);
+  await firstTab.client.session.signOut();
+  const secondTab = await openSecondTab(firstTab);
+  await signInPhone(firstTab, fixture.server.inbox, members[0].identifier);
+  const conversationId = firstTab.client.conversations.direct(admin.userId);
+  await firstTab.client.messages.sendText(conversationId, 'Private');
+  await waitUntil(
+    () => firstTab.getState('conversations').byId[conversationId]?.lastMessage,
+  );
+  firstTab.setActive(false);
+
+  await signInPhone(secondTab, fixture.server.inbox, members[1].identifier);
+  await waitUntil(() => isLive(secondTab));
+
+  expect(secondTab.getTexts(conversationId)).toEqual([]);
 });

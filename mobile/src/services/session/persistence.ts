@@ -59,10 +59,12 @@ export class Persistence implements Runner {
     const [savedClock, duty, drafts, cache, positions] = await Promise.all([
       vault.read<SavedClock>('clock'),
       vault.read<StateOf<'duty'>>('duty'),
-      vault.read<StateOf<'drafts'>>('drafts'),
+      vault.read<StateOf<'drafts'>>(this.getKey('drafts')),
       // The server can send these again, so an unreadable copy must not stop the app from starting.
-      vault.readLarge<Cache>('cache').catch(() => undefined),
-      vault.readLarge<SavedPositions>('positions').catch(() => undefined),
+      vault.readLarge<Cache>(this.getKey('cache')).catch(() => undefined),
+      vault
+        .readLarge<SavedPositions>(this.getKey('positions'))
+        .catch(() => undefined),
     ]);
     if (savedClock) {
       clock.restore(savedClock);
@@ -134,15 +136,20 @@ export class Persistence implements Runner {
     ]);
   }
 
+  /** Scoped to the sign-in, because a browser tab keeps saving until it learns that its own has ended. */
+  private getKey(part: keyof typeof waitMs) {
+    return `${part}:${this.context.stores.session.getState().deviceId}`;
+  }
+
   /** A failed write leaves the earlier copy, from which the app catches up. */
   private save(part: keyof typeof waitMs) {
     const { stores, vault, clock } = this.context;
     if (part === 'drafts') {
-      vault.write(part, stores.drafts.getState()).catch(noop);
+      vault.write(this.getKey(part), stores.drafts.getState()).catch(noop);
       return;
     }
     const value = part === 'cache' ? this.cache() : this.positions();
-    vault.writeLarge(part, value).catch(noop);
+    vault.writeLarge(this.getKey(part), value).catch(noop);
     vault.write('clock', clock.save()).catch(noop);
   }
 

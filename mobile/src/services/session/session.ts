@@ -85,6 +85,8 @@ export class Session {
     };
     await this.leaving;
     await credentials.replace(signIn);
+    // Another browser tab may have stored a different sign-in's data.
+    await this.persistence.erase();
     await vault.write('session', saved);
     this.attemptId = uuid();
     await this.enter(saved);
