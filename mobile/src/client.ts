@@ -10,6 +10,7 @@ import { Location } from './services/duty/location';
 import { Tracking } from './services/duty/tracking';
 import { Media } from './services/media';
 import { Messages } from './services/messages';
+import { FailureNotifier } from './services/notifications/failureNotifier';
 import { HelpNotifier } from './services/notifications/helpNotifier';
 import { MessageNotifier } from './services/notifications/messageNotifier';
 import { ReadinessMonitor } from './services/notifications/readiness';
@@ -67,6 +68,7 @@ export function createClient(device: Device) {
     new Tracking(context, connection, location, duty),
     new MessageNotifier(context, connection),
     new HelpNotifier(context),
+    new FailureNotifier(context),
     ...Object.values(services),
   ]);
 

@@ -1,7 +1,11 @@
 import { createOrg, join, signIn } from '../support/api';
-import { listed } from '../support/comms';
-import { button, expect, field, test } from './support';
-import { createGroup, getDialogButton } from './support/conversation';
+import { byId, listed } from '../support/comms';
+import { button, expect, field, sendText, test } from './support';
+import {
+  createGroup,
+  getDialogButton,
+  waitUntilLive,
+} from './support/conversation';
 
 test('a member creates a group with the people they select', async ({
   server,
@@ -71,4 +75,24 @@ test('leaving a group removes it from Comms', async ({ server, openPhone }) => {
 
   await expect(page.getByText('No conversations yet')).toBeVisible();
   expect(await listed(member, group)).toBeUndefined();
+});
+
+test('a text queued for a group that was left on another device is shown as not sent', async ({
+  server,
+  openPhone,
+}) => {
+  const { member, group, path } = await createGroup(server);
+  const phone = await openPhone(member, { path });
+  const { page } = phone;
+  await waitUntilLive(page);
+  await phone.set({ network: 'airplane' });
+  await sendText(page, 'Water on the fire');
+
+  await member.call('leaveGroup', byId(group));
+  await phone.set({ network: 'good' });
+
+  const dialog = page.getByRole('dialog', { name: 'Message not sent' });
+  await expect(dialog).toContainText('Water on the fire');
+  await getDialogButton(page, 'Delete').click();
+  await expect(dialog).toBeHidden();
 });

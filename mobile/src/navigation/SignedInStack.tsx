@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertOverlay } from '../components/alerts/AlertOverlay';
+import { OrphanedMessagesDialog } from '../components/comms/OrphanedMessagesDialog';
 import { SessionNotices } from '../components/settings/SessionNotices';
 import { useClient } from '../hooks/useClient';
 import { useMembership } from '../hooks/useOrg';
@@ -64,6 +65,7 @@ export function SignedInStack({ getFirstLink }: SignedInStackProps) {
       </CrashBoundary>
       {ready && <NotificationTaps />}
       <SessionNotices />
+      <OrphanedMessagesDialog />
       <AlertOverlay />
     </Container>
   );

@@ -37,3 +37,10 @@ export const mediaHold = ({ stores }: Context) =>
 /** Whether every byte counts, by the user's choice or by measure. */
 export const narrowLink = (context: Context): boolean =>
   lowBandwidth(context) || context.stores.connection.getState().slow;
+
+export const isOnScreen = (
+  { stores }: Context,
+  conversationId: string,
+): boolean =>
+  stores.presence.getState().viewing === conversationId &&
+  stores.connection.getState().active;

@@ -130,6 +130,12 @@ export default {
     sendNow: 'Send now',
     alwaysMetered: 'Always on mobile data',
   },
+  notSent: {
+    title_one: 'Message not sent',
+    title_other: '{{count}} messages not sent',
+    orphaned_one: 'You are no longer in the conversation that it was for.',
+    orphaned_other: 'You are no longer in the conversation that they were for.',
+  },
   composer: {
     label: 'Message',
     send: 'Send',

@@ -49,3 +49,15 @@ export const conversationListOf = (
     .map(conversation => conversationViewOf(conversation, outbox))
     .filter(c => c.type === 'group' || c.lastMessage || c.unsent.length > 0)
     .sort((a, b) => b.activeAt - a.activeAt);
+
+/** Unsent messages whose conversation is gone. Excludes queued ones that will create theirs. */
+export function findOrphanedMessages(
+  { byId, unopened }: ConversationsState,
+  outbox: OutboxItem[],
+): OutboxItem<'sendMessage'>[] {
+  return itemsFor(outbox, 'sendMessage').filter(
+    ({ payload: { conversationId }, state, opens }) =>
+      !(conversationId in byId || conversationId in unopened) &&
+      (state === 'failed' || !opens),
+  );
+}
