@@ -1,7 +1,7 @@
 import { Role, type Member } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../hooks/useClient';
-import { useDirectory, useOwnId } from '../../hooks/useOrg';
+import { useOwnId } from '../../hooks/useOrg';
 import { nameOf } from '../../stores/views/names';
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   showError,
   useConfirm,
 } from '../common';
+import { useIsOnDuty } from '../comms/usePeople';
 import { AgencySelect } from '../settings/AgencySelect';
 
 /** What an admin can change about one person. */
@@ -25,9 +26,7 @@ export function MemberControls({
   const { api } = useClient();
   const confirm = useConfirm();
   const isSelf = useOwnId() === member.userId;
-  const onDuty = useDirectory(
-    directory => directory?.duties[member.userId]?.onDuty,
-  );
+  const onDuty = useIsOnDuty(member.userId);
   const params = { userId: member.userId };
   const name = nameOf(member);
 

@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   useAgencies,
-  useIsAdmin,
   useMembers,
+  useMembership,
   useOrgLoaded,
   useOwnId,
 } from '../../hooks/useOrg';
 import { nameOf } from '../../stores/views/names';
 import { radius, space } from '../../theme';
+import { canStartConversation } from '../../utils/roles';
 import { searchMatcher, sortByName } from '../../utils/search';
 import {
   AppText,
@@ -76,7 +77,8 @@ export function PeoplePicker({
   const members = useMembers();
   const agencies = useAgencies();
   const ownId = useOwnId();
-  const isAdmin = useIsAdmin();
+  const ownRole = useMembership()?.role;
+  const isAdmin = ownRole === 'admin';
   const loaded = useOrgLoaded();
   const [query, setQuery] = useState('');
 
@@ -87,11 +89,11 @@ export function PeoplePicker({
         ({ userId, status, role }) =>
           status === 'active' &&
           !hiddenIds.has(userId) &&
-          (isAdmin || role !== 'guest'),
+          canStartConversation(ownRole, role),
       ),
       nameOf,
     );
-  }, [members, ownId, excludedIds, isAdmin]);
+  }, [members, ownId, excludedIds, ownRole]);
   const results = useMemo(() => {
     const matches = searchMatcher(query);
     return candidates.filter(({ displayName, callsign, agencyId }) =>

@@ -15,6 +15,7 @@ import type { ConversationView } from '../../stores/views/conversations';
 import { nameOf } from '../../stores/views/names';
 import { space } from '../../theme';
 import type { StackParams } from '../../types/navigation';
+import { canStartConversation } from '../../utils/roles';
 import { sortByName } from '../../utils/search';
 
 function Person({ member }: { member: Member }) {
@@ -25,10 +26,7 @@ function Person({ member }: { member: Member }) {
   if (member.userId === own?.userId) {
     return <Row {...row} title={t('comms.group.you', { name: row.title })} />;
   }
-  const reachable =
-    own?.role === 'admin' ||
-    (own?.role === 'member' && member.role !== 'guest');
-  return reachable ? (
+  return canStartConversation(own?.role, member.role) ? (
     <LinkRow {...row} onPress={() => goTo.direct(member.userId)} />
   ) : (
     <Row {...row} />

@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { directConversationId } from '@turnout/contract';
 import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useClient, useStoreOf } from '../../../hooks/useClient';
+import { useStoreOf } from '../../../hooks/useClient';
 import { useSighting } from '../../../hooks/useFixes';
 import { useNow } from '../../../hooks/useNow';
 import { useMembership, useOwnId } from '../../../hooks/useOrg';
 import { useDistanceText } from '../../../hooks/usePlaceText';
 import { space } from '../../../theme';
 import { compassPoint } from '../../../utils/distanceText';
+import { canStartConversation } from '../../../utils/roles';
 import { formatAgo, formatTime } from '../../../utils/time';
 import type { MapUnit } from '../../../utils/units';
 import { Banner, Button, ButtonRow, Pill } from '../../common';
+import { useGoTo } from '../../comms/useGoTo';
 import { statusLooks } from '../../duty/statusLooks';
 import { UnitDisc } from '../UnitDisc';
 import { statusText, titleOf, whoIs } from '../unitWords';
@@ -22,17 +23,16 @@ import { Fact, Facts, FromMe } from './Facts';
 import { PlaceCard } from './PlaceCard';
 import { SharePinButton } from './SharePinButton';
 
-/** A guest starts no conversation, and only an admin starts one with a guest. */
 function useMayMessage({ id, member, duty }: MapUnit) {
   const ownId = useOwnId();
   const role = useMembership()?.role;
-  const begun = useStoreOf(
+  const hasConversation = useStoreOf(
     'conversations',
     state => directConversationId(duty.orgId, ownId, id) in state.byId,
   );
-  const mayBegin =
-    role === 'admin' || (role === 'member' && member.role !== 'guest');
-  return id !== ownId && (begun || mayBegin);
+  return (
+    id !== ownId && (hasConversation || canStartConversation(role, member.role))
+  );
 }
 
 export function UnitCard({
@@ -43,8 +43,7 @@ export function UnitCard({
   onClose(): void;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { conversations } = useClient();
+  const goTo = useGoTo();
   const ownId = useOwnId();
   const now = useNow(1000);
   const distanceText = useDistanceText();
@@ -53,11 +52,6 @@ export function UnitCard({
   const { callsign, duty } = unit;
   const label = t('map.card.unit', { callsign });
   useAnnouncement(label);
-
-  const message = () =>
-    navigation.navigate('Conversation', {
-      conversationId: conversations.direct(unit.id),
-    });
 
   return (
     <PlaceCard
@@ -120,7 +114,7 @@ export function UnitCard({
             compact
             icon="chat"
             label={t('map.card.message')}
-            onPress={message}
+            onPress={() => goTo.direct(unit.id)}
           />
         )}
         {fix && (
