@@ -19,7 +19,7 @@ async function expireAccessToken(page: Page) {
       }),
     { times: 1 },
   );
-  await page.evaluate(() => window.client.account.refresh());
+  await page.evaluate(() => window.client.api.getMe());
 }
 
 test('two tabs stay signed in while both rotate the refresh token', async ({

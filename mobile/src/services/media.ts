@@ -17,7 +17,7 @@ export type MediaSize = 'full' | 'thumbnail';
 
 type Carrier = Message | OutboxItem;
 type Watching = Pick<Download, 'signal' | 'onProgress'>;
-type ExportName = 'exportAudit' | 'exportRoster' | 'exportConversation';
+export type ExportName = Extract<keyof Routes, `export${string}`>;
 
 function keyOf(carrier: Carrier, size: MediaSize) {
   const senderId = 'senderId' in carrier ? carrier.senderId : carrier.userId;

@@ -1,12 +1,11 @@
 import type { MapMarker } from '@turnout/mobile/src/device/mapView';
+import { areMarkersEqual } from '@turnout/mobile/src/utils/areMarkersEqual';
 import { sortBy } from 'es-toolkit';
 import type { Point, ZoomAnimEvent } from 'leaflet';
 import { memo, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import { useMap } from 'react-leaflet';
 import { nearestCopy } from './camera';
-
-const comparedProps = ['lat', 'lng', 'look', 'label', 'zIndex'] as const;
 
 const MarkerContent = memo(
   ({ draw }: Pick<MapMarker, 'look' | 'draw'>) => draw(),
@@ -69,9 +68,7 @@ function PositionedMarker({
   );
 }
 
-const Marker = memo(PositionedMarker, (previous, next) =>
-  comparedProps.every(name => previous[name] === next[name]),
-);
+const Marker = memo(PositionedMarker, areMarkersEqual);
 
 /** The id of the marker that contains an event's target, if any. */
 export const findMarkerId = ({ target }: Event): string | undefined =>

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useOwnId } from '../../hooks/useOrg';
+import { formatAlertSender } from '../../stores/views/names';
 import { space } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import {
   formatAgo,
   formatDateTime,
@@ -14,8 +16,7 @@ import {
 import { AppText, Card, Icon, Pill } from '../common';
 import { PinCard } from '../comms/PinCard';
 import { useGoTo } from '../comms/useGoTo';
-import { dotted } from '../comms/usePeople';
-import { alertLooks, getAlertPin, senderOf, wordsOf } from './alertWords';
+import { alertLooks, getAlertPin, wordsOf } from './alertWords';
 import { PersonActions } from './PersonActions';
 
 interface AlertCardProps {
@@ -36,7 +37,7 @@ export function AlertCard({ alert, expanded, children }: AlertCardProps) {
   const names = alert.tally?.acknowledgedBy.join(', ');
   const byline = isMayday
     ? names && t('alerts.mayday.phase.acknowledged', { names })
-    : t('alerts.from', { sender: senderOf(alert) });
+    : t('alerts.from', { sender: formatAlertSender(alert) });
 
   return (
     <Card
@@ -49,7 +50,7 @@ export function AlertCard({ alert, expanded, children }: AlertCardProps) {
         <AppText variant="caption" tone="muted">
           {endedAt
             ? formatDateTime(createdAt)
-            : dotted(formatTime(createdAt), formatAgo(createdAt, now))}
+            : joinDetails(formatTime(createdAt), formatAgo(createdAt, now))}
         </AppText>
       </View>
       <View style={styles.row}>

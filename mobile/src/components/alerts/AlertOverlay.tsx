@@ -6,12 +6,13 @@ import { useAlertList } from '../../hooks/useAlertList';
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useNow } from '../../hooks/useNow';
 import { useDirectory } from '../../hooks/useOrg';
+import { formatAlertSender } from '../../stores/views/names';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatAgo, formatTime } from '../../utils/time';
 import { AppText } from '../common';
 import { PinCard } from '../comms/PinCard';
 import { useGoTo } from '../comms/useGoTo';
-import { dotted } from '../comms/usePeople';
-import { getAlertPin, senderOf, wordsOf } from './alertWords';
+import { getAlertPin, wordsOf } from './alertWords';
 import { FullScreenAlert } from './FullScreenAlert';
 import type { AlertAction } from './FullScreenAlertButton';
 import { useRelay } from './useRelay';
@@ -139,7 +140,7 @@ function PendingAlert({ alert, queuedCount, onShowOnMap }: PendingAlertProps) {
   return (
     <FullScreenAlert
       kind={kind}
-      subtitle={dotted(
+      subtitle={joinDetails(
         orgName,
         queuedCount > 0 && t('alerts.more', { count: queuedCount }),
       )}
@@ -158,7 +159,10 @@ function PendingAlert({ alert, queuedCount, onShowOnMap }: PendingAlertProps) {
       <AppText tone="muted">
         {kind === 'mayday'
           ? t('alerts.mayday.raisedAt', { time })
-          : dotted(t('alerts.from', { sender: senderOf(alert) }), time)}
+          : joinDetails(
+              t('alerts.from', { sender: formatAlertSender(alert) }),
+              time,
+            )}
       </AppText>
     </FullScreenAlert>
   );

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useOrgLoaded } from '../../hooks/useOrg';
 import { useCoordinateText } from '../../hooks/usePlaceText';
 import { space, type Tone } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatAgo } from '../../utils/time';
 import { AppText } from '../common';
 import { PersonAvatar } from '../comms/Avatars';
-import { dotted, useIsOnDuty, useMember } from '../comms/usePeople';
+import { useIsOnDuty, useMember } from '../comms/usePeople';
 import { formatExactTime } from '../records/exactTime';
 import { PersonActions } from './PersonActions';
 
@@ -34,7 +35,7 @@ export function RosterRow({
   const isOnDuty = useIsOnDuty(userId);
   const isOffDuty = useOrgLoaded() && !isOnDuty;
   const stateTime = entry.ackAt ?? entry.reachedAt;
-  const notes = dotted(
+  const notes = joinDetails(
     isAlertOpen && isOffDuty && t('alerts.roster.offDuty'),
     textedAt && t('alerts.roster.texted', { time: formatExactTime(textedAt) }),
   );
@@ -44,7 +45,7 @@ export function RosterRow({
       <PersonAvatar member={member} size={36} />
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>
-          {dotted(callsign, displayName)}
+          {joinDetails(callsign, displayName)}
         </AppText>
         <AppText variant="small" tone={tone}>
           {t(`alerts.roster.state.${answer ?? state}`, {
@@ -59,7 +60,10 @@ export function RosterRow({
         {isAlertOpen && isRollCall && (
           <AppText variant="caption" tone="muted">
             {fix
-              ? dotted(formatCoordinates(fix), formatAgo(fix.recordedAt, now))
+              ? joinDetails(
+                  formatCoordinates(fix),
+                  formatAgo(fix.recordedAt, now),
+                )
               : t('alerts.roster.noPosition')}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import type { Alert, Pin } from '@turnout/contract';
 import { i18n } from '../../i18n';
+import { formatAlertSender } from '../../stores/views/names';
 import type { Tone } from '../../theme';
 import type { IconName } from '../common';
 
@@ -13,14 +14,11 @@ export const alertLooks: Record<
   test: { icon: 'notifications-active', tone: 'danger' },
 };
 
-export const senderOf = ({ senderCallsign, senderName }: Alert) =>
-  `${senderCallsign} ${senderName}`.trim();
-
 /** What an alert says. A mayday has no text of its own, and a roll call needs none. */
 export function wordsOf(alert: Alert): string {
   const standard = {
     critical: i18n.t('alerts.kind.critical'),
-    mayday: i18n.t('alerts.mayday.words', { sender: senderOf(alert) }),
+    mayday: i18n.t('alerts.mayday.words', { sender: formatAlertSender(alert) }),
     roll_call: i18n.t('alerts.rollCall.words'),
   };
   return alert.text || standard[alert.kind];

@@ -1,10 +1,11 @@
 import type { Alert } from '@turnout/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useClient, useStoreOf } from '../../hooks/useClient';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { itemsFor } from '../../stores/outboxStore';
+import { formatAlertSender } from '../../stores/views/names';
 import { showError, showToast } from '../common';
-import { getAlertPin, senderOf } from './alertWords';
+import { getAlertPin } from './alertWords';
 
 /**
  * Returns a function that relays a mayday to its whole organization as a critical alert.
@@ -13,7 +14,9 @@ import { getAlertPin, senderOf } from './alertWords';
 export function useRelay(mayday: Alert): (() => void) | null {
   const { t } = useTranslation();
   const { conversations, messages } = useClient();
-  const text = t('alerts.mayday.relayText', { sender: senderOf(mayday) });
+  const text = t('alerts.mayday.relayText', {
+    sender: formatAlertSender(mayday),
+  });
   const isQueued = useStoreOf('outbox', ({ items }) =>
     itemsFor(items, 'sendMessage').some(({ payload }) => payload.text === text),
   );
@@ -22,7 +25,7 @@ export function useRelay(mayday: Alert): (() => void) | null {
       alert => alert.text === text && alert.sentAt >= mayday.sentAt,
     ),
   );
-  const relay = useMutation({
+  const relay = useExclusiveMutation({
     mutationFn() {
       const conversationId = conversations.broadcast([], mayday.orgId);
       const pin = getAlertPin(mayday);

@@ -7,6 +7,7 @@ import { useClient } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import type { ConversationView } from '../../stores/views/conversations';
 import { space } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import {
   AppText,
   Button,
@@ -18,7 +19,7 @@ import {
 } from '../common';
 import { ConversationAvatar } from './Avatars';
 import { GroupNameSheet } from './GroupNameSheet';
-import { dotted, useTitle } from './usePeople';
+import { useTitle } from './usePeople';
 
 interface GroupSummaryProps {
   group: ConversationView;
@@ -74,7 +75,7 @@ export function GroupSummary({ group, people }: GroupSummaryProps) {
           {title}
         </AppText>
         <AppText tone="muted">
-          {dotted(
+          {joinDetails(
             t('comms.group.count', { count: people.length }),
             guestCount > 0 && t('comms.group.guests', { count: guestCount }),
           )}

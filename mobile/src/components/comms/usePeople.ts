@@ -2,10 +2,7 @@ import type { ConversationInfo, Member } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { useAgencies, useDirectory, useOwnId } from '../../hooks/useOrg';
 import { titleOf } from '../../stores/views/names';
-
-/** Short facts on one line, less those that do not apply. */
-export const dotted = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');
+import { joinDetails } from '../../utils/joinDetails';
 
 export const useMember = (userId: string | undefined) =>
   useDirectory(directory => directory?.members[userId ?? '']);
@@ -21,7 +18,7 @@ export function usePersonFacts(member: Member | undefined) {
   const { t } = useTranslation();
   const agency = useAgencyOf(member);
   const onDuty = useIsOnDuty(member?.userId);
-  return dotted(
+  return joinDetails(
     member?.callsign,
     agency?.name,
     onDuty && t('comms.group.onDuty'),

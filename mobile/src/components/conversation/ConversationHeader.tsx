@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreOf } from '../../hooks/useClient';
 import { nameOf } from '../../stores/views/names';
 import { radius, size, space } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Header, Touchable } from '../common';
 import { ConversationAvatar } from '../comms/Avatars';
 import {
-  dotted,
   useMember,
   usePeer,
   usePersonFacts,
@@ -41,7 +41,7 @@ function Identity({ conversation }: { conversation: Conversation }) {
     broadcast: t('comms.conversation.fromAdmins'),
   }[conversation.type];
   const subtitle =
-    typing ?? dotted(about, conversation.muted && t('comms.list.muted'));
+    typing ?? joinDetails(about, conversation.muted && t('comms.list.muted'));
 
   return (
     <View style={styles.identity}>

@@ -4,9 +4,9 @@ import { useStoreOf } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import { isLinked } from '../../stores/connectionStore';
 import { radius, size, space, themedStyles, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatDay } from '../../utils/time';
 import { AppText, Button } from '../common';
-import { dotted } from '../comms/usePeople';
 import type { Entry } from './timeline';
 
 export function DayMarker({ day }: { day: string }) {
@@ -76,7 +76,7 @@ export function HistoryEdge({
         loadingState
       ) : (
         <AppText variant="caption" tone="muted" centred>
-          {dotted(
+          {joinDetails(
             !firstEntry.startsDay && formatDay(firstEntry.at, today),
             t(`comms.conversation.${hasEarlier ? 'earlierOffline' : start}`),
           )}

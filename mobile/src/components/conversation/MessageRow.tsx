@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { nameOf } from '../../stores/views/names';
 import { readableColumn, size, space } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatDay } from '../../utils/time';
 import { AppText, IconButton } from '../common';
 import { PersonAvatar } from '../comms/Avatars';
-import { dotted, useMember } from '../comms/usePeople';
+import { useMember } from '../comms/usePeople';
 import { Bubble } from './Bubble';
 import { DayMarker, UnreadMarker } from './Markers';
 import type { Entry } from './timeline';
@@ -53,7 +54,7 @@ function Row({ entry, showsSenders, today, onMenu, onPhoto }: MessageRowProps) {
             numberOfLines={2}
             style={styles.name}
           >
-            {dotted(
+            {joinDetails(
               nameOf(sender),
               sender?.status === 'active' && sender.callsign,
               sender?.role === 'guest' && t('common.role.guest'),

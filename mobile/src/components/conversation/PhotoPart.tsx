@@ -4,6 +4,7 @@ import type { FileInfo } from '../../device/files';
 import { useMediaHold } from '../../hooks/useLink';
 import { radius, space, themedStyles } from '../../theme';
 import { formatBytes } from '../../utils/bytes';
+import { joinDetails } from '../../utils/joinDetails';
 import {
   AppText,
   Icon,
@@ -12,7 +13,6 @@ import {
   showError,
   Touchable,
 } from '../common';
-import { dotted } from '../comms/usePeople';
 import type { MessageSource } from './timeline';
 import { useMediaFile } from './useMediaFile';
 
@@ -70,7 +70,7 @@ export function PhotoPart({
           <View style={[styles.overlay, styles.downloadLabel]}>
             <Icon name="file-download" size={20} />
             <AppText variant="label">
-              {dotted(t('comms.media.photo'), size)}
+              {joinDetails(t('comms.media.photo'), size)}
             </AppText>
           </View>
         )}

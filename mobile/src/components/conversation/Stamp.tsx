@@ -1,9 +1,9 @@
 import { isLate } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatTime, formatWhen } from '../../utils/time';
 import { AppText, Icon } from '../common';
-import { dotted } from '../comms/usePeople';
 import type { Entry } from './timeline';
 import { useReaders } from './useReaders';
 
@@ -39,7 +39,7 @@ export function Stamp({ entry, inGroup, color, onMenu }: StampProps) {
       style={styles.stamp}
     >
       <AppText variant="caption" color={color} style={styles.time}>
-        {dotted(
+        {joinDetails(
           isLate(writtenAt, at) &&
             t('comms.message.written', { time: formatWhen(writtenAt, at) }),
           formatTime(at),

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStoreOf } from '../../hooks/useClient';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useMembership } from '../../hooks/useOrg';
 import { space, themedStyles } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { MaydayButton } from '../alerts/MaydayButton';
 import { AppText, Button, IconButton } from '../common';
 import { DutyToggle } from '../duty/DutyToggle';
@@ -61,11 +61,11 @@ export function TopBar() {
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
         >
-          {compact([
+          {joinDetails(
             user?.callsign,
             user?.displayName,
             membership && t(`common.role.${membership.role}`),
-          ]).join(' · ')}
+          )}
         </AppText>
       </View>
       <DeskCounts includeStatuses={width >= minWidths.statusCounts} />

@@ -9,6 +9,7 @@ import type { Selection } from '../../hooks/useUnitBoard';
 import { space, themedStyles } from '../../theme';
 import { bearingBetween, metresBetween } from '../../utils/distance';
 import { compassPoint } from '../../utils/distanceText';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatAgo } from '../../utils/time';
 import type { MapUnit } from '../../utils/units';
 import { AppText, Icon, Touchable } from '../common';
@@ -45,12 +46,10 @@ export const UnitRow = memo(function Row({
   const title = titleOf(unit, ownId);
   const who = whoIs(unit);
   const status = mayday ? t('map.mayday') : statusText(unit.duty, now);
-  const seen = [
+  const seen = joinDetails(
     state !== 'fresh' && t(`map.sighting.${state}`),
     marked && formatAgo(marked.at, now),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const metres =
     from && marked && unit.id !== ownId && metresBetween(from, marked);
   const away =

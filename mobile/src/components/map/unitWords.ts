@@ -1,6 +1,7 @@
 import type { DutyState } from '@turnout/contract';
 import { i18n } from '../../i18n';
 import { swatches } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatAge } from '../../utils/time';
 import type { MapUnit } from '../../utils/units';
 
@@ -12,9 +13,10 @@ export const titleOf = ({ id, callsign }: MapUnit, ownId: string): string =>
 
 /** "José Ortiz · Fire". */
 export const whoIs = ({ callsign, member, agency }: MapUnit): string =>
-  [member.displayName !== callsign && member.displayName, agency?.name]
-    .filter(Boolean)
-    .join(' · ');
+  joinDetails(
+    member.displayName !== callsign && member.displayName,
+    agency?.name,
+  );
 
 /** "En route · 4 min". */
 export function statusText(duty: DutyState, now: number): string {

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAlertList } from '../../hooks/useAlertList';
 import { useClient } from '../../hooks/useClient';
 import { mergeAlerts } from '../../stores/alertsStore';
+import { formatAlertSender } from '../../stores/views/names';
 import { space } from '../../theme';
 import { AlertCard, AlertKindPill } from '../alerts/AlertCard';
-import { formatTally, senderOf, wordsOf } from '../alerts/alertWords';
+import { formatTally, wordsOf } from '../alerts/alertWords';
 import { TallyLink } from '../alerts/TallyLink';
 import { EmptyState, Pill } from '../common';
 import type { TableColumn } from '../desk/Table';
@@ -43,7 +44,7 @@ export function PastAlerts() {
       render: alert => <AlertKindPill alert={applyLiveState(alert)} />,
     },
     { title: t('records.detail.text'), flex: 2, render: wordsOf },
-    { title: t('records.columns.actor'), render: senderOf },
+    { title: t('records.columns.actor'), render: formatAlertSender },
     {
       title: t('records.columns.answers'),
       render: alert => formatTally(applyLiveState(alert)),

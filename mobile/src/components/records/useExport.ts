@@ -3,11 +3,10 @@ import { format } from 'date-fns';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../hooks/useClient';
+import type { ExportName } from '../../services/media';
 import { showError, showToast } from '../common';
 
 const mimes = { csv: 'text/csv', zip: 'application/zip' };
-
-type ExportName = Extract<keyof Routes, `export${string}`>;
 
 /** One export at a time, with how much of it has come. Leaving the screen cancels it. */
 export function useExport() {

@@ -1,9 +1,9 @@
 import type { Member } from '@turnout/contract';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAgencies } from '../../hooks/useOrg';
 import { radius, shadow, space, themedStyles, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { HeroRings } from '../auth/HeroRings';
 import { AppText, Avatar, RolePill } from '../common';
 
@@ -19,7 +19,7 @@ export function PersonHero({ person, details, corner }: PersonHeroProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const agency = useAgencies()[person.agencyId ?? ''];
-  const unit = compact([person.callsign, agency?.name]).join(' · ');
+  const unit = joinDetails(person.callsign, agency?.name);
 
   return (
     <View style={styles.hero}>

@@ -2,12 +2,8 @@ import { memo, useEffect, useRef, type ComponentRef } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../../device/mapView';
+import { areMarkersEqual } from '../../utils/areMarkersEqual';
 import { toLatLng } from './camera';
-
-const comparedProps = ['lat', 'lng', 'look', 'label', 'zIndex'] as const;
-
-const arePropsEqual = (previous: MapMarker, next: MapMarker) =>
-  comparedProps.every(key => previous[key] === next[key]);
 
 /**
  * Google Maps shows a bitmap of the marker's view. `tracksViewChanges` would redraw it
@@ -41,4 +37,4 @@ function BitmapMarkerView(marker: MapMarker) {
   );
 }
 
-export const BitmapMarker = memo(BitmapMarkerView, arePropsEqual);
+export const BitmapMarker = memo(BitmapMarkerView, areMarkersEqual);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Role, type Member } from '@turnout/contract';
-import { compact, countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,18 +20,15 @@ import {
   Screen,
   SearchBox,
 } from '../../components/common';
+import { useIsOnDuty } from '../../components/comms/usePeople';
 import { MembersTable } from '../../components/desk/MembersTable';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useMemberDetails } from '../../hooks/useMemberDetails';
-import {
-  useAgencies,
-  useDirectory,
-  useMembers,
-  useOrgLoaded,
-} from '../../hooks/useOrg';
+import { useAgencies, useMembers, useOrgLoaded } from '../../hooks/useOrg';
 import { nameOf } from '../../stores/views/names';
 import { radius, space } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { searchMatcher, sortByName } from '../../utils/search';
 
 export function MembersScreen() {
@@ -162,18 +159,18 @@ function MemberCard({ member, onPress }: MemberCardProps) {
   const { t } = useTranslation();
   const { userId, callsign, agencyId, role } = member;
   const agency = useAgencies()[agencyId ?? ''];
-  const onDuty = useDirectory(directory => directory?.duties[userId]?.onDuty);
+  const onDuty = useIsOnDuty(userId);
 
   return (
     <Card flush style={styles.card}>
       <LinkRow
         left={<Avatar name={member.displayName} color={agency?.color} />}
         title={nameOf(member)}
-        subtitle={compact([
+        subtitle={joinDetails(
           callsign,
           agency?.name,
           onDuty && t('admin.members.onDuty'),
-        ]).join(' · ')}
+        )}
         right={role !== 'member' && <RolePill role={role} />}
         onPress={onPress}
       />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Membership } from '@turnout/contract';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -15,6 +14,7 @@ import {
 import { useClient, useStoreOf } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import { useOwnDuty } from '../../hooks/useOwnDuty';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function OrganizationsScreen() {
   const { t } = useTranslation();
@@ -48,11 +48,11 @@ export function OrganizationsScreen() {
             key={membership.orgId}
             left={<Avatar name={membership.orgName} icon="domain" size={38} />}
             title={membership.orgName}
-            subtitle={compact([
+            subtitle={joinDetails(
               t(`common.role.${membership.role}`),
               duty.orgId === membership.orgId &&
                 t('settings.organizations.onDuty'),
-            ]).join(' · ')}
+            )}
             selected={membership === active}
             onPress={() => membership !== active && switchOrg(membership)}
           />

@@ -5,7 +5,7 @@ import { i18n } from '../../i18n';
 import { conversationViewOf } from '../../stores/views/conversations';
 import { previewOf, senderNameOf, titleOf } from '../../stores/views/names';
 import type { Connection } from '../connection/connection';
-import { ownId, type Context, type Runner } from '../context';
+import { isOnScreen, ownId, type Context, type Runner } from '../context';
 import { Timer } from '../timer';
 
 type Wording = Pick<LocalNotification, 'id' | 'title' | 'body' | 'target'>;
@@ -77,13 +77,12 @@ export class MessageNotifier implements Runner {
   }
 
   private isWorthTelling(held: Conversation, message: Message) {
-    const { settings, presence, connection, outbox } = this.context.stores;
+    const { settings, outbox } = this.context.stores;
     const { id, type, muted, unreadCount, lastMessage } = conversationViewOf(
       held,
       outbox.getState().items,
     );
-    const inView =
-      presence.getState().viewing === id && connection.getState().active;
+    const inView = isOnScreen(this.context, id);
     // An overtaken "Enter" must not pop up after "Evacuate".
     const overtakenByAlert =
       lastMessage?.critical && message.place < message.seq;

@@ -2,6 +2,7 @@ import { awaitsAnswer, isLate, type Alert } from '@turnout/contract';
 import { noop } from 'es-toolkit';
 import type { LocalNotification } from '../../device/push';
 import { i18n } from '../../i18n';
+import { formatAlertSender } from '../../stores/views/names';
 import { formatAgo } from '../../utils/time';
 import type { Alerts } from '../alerts';
 import type { Connection } from '../connection/connection';
@@ -20,9 +21,7 @@ function formatBody({ kind, text, createdAt }: Alert, now: number): string {
 }
 
 function buildNotification(alert: Alert, now: number): LocalNotification {
-  const sender = [alert.senderCallsign, alert.senderName]
-    .filter(Boolean)
-    .join(' ');
+  const sender = formatAlertSender(alert);
   return {
     ...urgent,
     id: alert.id,

@@ -1,4 +1,9 @@
-import type { ConversationInfo, Member, NewMessage } from '@turnout/contract';
+import type {
+  Alert,
+  ConversationInfo,
+  Member,
+  NewMessage,
+} from '@turnout/contract';
 import { i18n } from '../../i18n';
 import type { Directory } from '../directoryStore';
 
@@ -16,6 +21,9 @@ export function nameOf(member: Member | undefined): string {
 
 export const senderNameOf = (directory: Directory | undefined, id: string) =>
   nameOf(directory?.members[id]);
+
+export const formatAlertSender = ({ senderCallsign, senderName }: Alert) =>
+  `${senderCallsign} ${senderName}`.trim();
 
 export function titleOf(
   { type, title, memberIds, agencyIds }: ConversationInfo,
