@@ -10,6 +10,7 @@ import type { Realtime } from '../device/realtime';
 /** What React Native's, a browser's and the `ws` package's WebSocket have in common. */
 interface Socket {
   binaryType?: string;
+  readonly readyState: number;
   onopen: ((event: never) => void) | null;
   onerror: ((event: never) => void) | null;
   onclose: ((event: never) => void) | null;
@@ -17,6 +18,8 @@ interface Socket {
   send(data: Uint8Array<ArrayBuffer>): void;
   close(): void;
 }
+
+const openReadyState = 1;
 
 export function createSocketRealtime(
   serverUrl: string,
@@ -27,7 +30,12 @@ export function createSocketRealtime(
     connect(listener) {
       const socket = new WebSocketClass(url);
       const link: ReturnType<Realtime['connect']> = {
-        send: frame => socket.send(new Uint8Array(encodeClientFrame(frame))),
+        send(frame) {
+          // A closing socket cannot send. Its close event follows, and fails any pending call.
+          if (socket.readyState === openReadyState) {
+            socket.send(new Uint8Array(encodeClientFrame(frame)));
+          }
+        },
         close() {
           socket.onopen = socket.onmessage = socket.onclose = null;
           socket.close();
