@@ -1,5 +1,5 @@
 import { routes } from '@turnout/contract';
-import { openAlertsFor } from '@turnout/server/src/alerts/alert-views';
+import { readOpenAlerts } from '@turnout/server/src/alerts/alert-views';
 import { ResponsesService } from '@turnout/server/src/alerts/responses.service';
 import { Database } from '@turnout/server/src/database/database';
 import { randomUUID } from 'node:crypto';
@@ -38,7 +38,7 @@ const assign = ({ userId }: Person, agencyId: string | null) =>
   admin.call('updateMember', { params: { userId }, body: { agencyId } });
 
 async function openFor({ userId }: Person, { id }: { id: string }) {
-  const open = await openAlertsFor(server.app.get(Database), userId);
+  const open = await readOpenAlerts(server.app.get(Database), userId);
   return open.find(alert => alert.id === id);
 }
 

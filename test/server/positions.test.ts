@@ -20,10 +20,10 @@ const ago = (ms: number) => ({
   recordedAt: new Date(Date.now() - ms).toISOString(),
 });
 const freshness = ({ at }) => freshnessOf(Date.now() - at, defaultPolicy);
-const seen = (desk, lat) =>
+const waitForFix = (desk, lat) =>
   desk.until(() => desk.fixes().find(fix => fix.lat === lat));
 
-async function patrol() {
+async function createWatchedUnit() {
   const { admin, members } = await createOrg(server, { members: 1 });
   const [unit] = members;
   await setDuty(unit, true);
@@ -35,18 +35,18 @@ async function patrol() {
 
 describe('a fix', () => {
   test('reaches a watcher from HTTP and from the socket, and nobody who shows no map', async () => {
-    const { unit, desk } = await patrol();
+    const { unit, desk } = await createWatchedUnit();
     const phone = await connect(server, unit);
     const { slot } = phone.members()[0];
     await report(unit, 41.1, { headingDeg: 90, speedMps: 12.5 });
-    expect(await seen(desk, 41.1)).toMatchObject({
+    expect(await waitForFix(desk, 41.1)).toMatchObject({
       slot,
       lng: -87.6298,
       headingDeg: 90,
       speedMps: 12.5,
     });
     phone.send({ t: 'fix', fix: toFix(fixAt(41.2)) });
-    await seen(desk, 41.2);
+    await waitForFix(desk, 41.2);
 
     desk.send({ t: 'watch', watch: null });
     await report(unit, 41.3);
@@ -56,9 +56,9 @@ describe('a fix', () => {
   });
 
   test('is sent again, no younger, for each new watch', async () => {
-    const { unit, desk } = await patrol();
+    const { unit, desk } = await createWatchedUnit();
     await report(unit, 41.1, ago(20 * minute));
-    const first = await seen(desk, 41.1);
+    const first = await waitForFix(desk, 41.1);
     expect(freshness(first)).toBe('stale');
     expect(Math.round((Date.now() - first.at) / minute)).toBe(20);
 
@@ -70,31 +70,31 @@ describe('a fix', () => {
   });
 
   test('dated next year does not pin the marker or keep it fresh', async () => {
-    const { unit, desk, stored } = await patrol();
+    const { unit, desk, stored } = await createWatchedUnit();
     await report(unit, 41.1, ago(-365 * 1440 * minute));
-    expect((await seen(desk, 41.1)).at).toBeLessThanOrEqual(Date.now());
+    expect((await waitForFix(desk, 41.1)).at).toBeLessThanOrEqual(Date.now());
     await report(unit, 41.1045);
-    await seen(desk, 41.1045);
+    await waitForFix(desk, 41.1045);
     expect((await stored())?.lat).toBe(41.1045);
   });
 
   test('loses to a newer one that came first, in its own batch or an earlier one', async () => {
-    const { unit, desk, stored } = await patrol();
+    const { unit, desk, stored } = await createWatchedUnit();
     const phone = await connect(server, unit);
     await report(unit, 41.1, ago(minute));
     await report(unit, 40.1, ago(2 * minute));
     phone.send({ t: 'fix', fix: toFix(fixAt(41.2)) });
     phone.send({ t: 'fix', fix: toFix(fixAt(40.2, ago(1000))) });
-    await seen(desk, 41.2);
+    await waitForFix(desk, 41.2);
     expect((await stored())?.lat).toBe(41.2);
     expect(desk.fixes().filter(({ lat }) => lat < 41)).toEqual([]);
   });
 
   test('repeated with a new time keeps a parked unit fresh, and the unit stays listed once its link is cut', async () => {
-    const { unit, desk, stored } = await patrol();
+    const { unit, desk, stored } = await createWatchedUnit();
     const phone = await connect(server, unit, { lowBandwidth: true });
     await report(unit, 41.1, ago(90 * minute));
-    expect(freshness(await seen(desk, 41.1))).toBe('hidden');
+    expect(freshness(await waitForFix(desk, 41.1))).toBe('hidden');
     phone.send({ t: 'fix', fix: toFix(fixAt(41.1)) });
     await desk.until(() => desk.fixes().map(freshness).includes('fresh'));
     phone.ws.terminate();
@@ -103,7 +103,7 @@ describe('a fix', () => {
   });
 
   test('that is impossible is refused with its cause, and the last good one stays', async () => {
-    const { unit, desk, stored } = await patrol();
+    const { unit, desk, stored } = await createWatchedUnit();
     const phone = await connect(server, unit);
     await report(unit, 0, { lng: 32.5 });
     for (const [change, reason] of [
@@ -127,7 +127,7 @@ describe('a fix', () => {
   });
 
   test('keeps its side of the antimeridian', async () => {
-    const { admin, unit, desk } = await patrol();
+    const { admin, unit, desk } = await createWatchedUnit();
     await setDuty(admin, true);
     await report(unit, 52, { lng: 179.999 });
     await report(admin, 52, { lng: -179.999 });
@@ -139,7 +139,7 @@ describe('a fix', () => {
   });
 
   test('counts only from the device that last went on duty', async () => {
-    const { unit, stored } = await patrol();
+    const { unit, stored } = await createWatchedUnit();
     const tablet = await signIn(server, { identifier: unit.identifier });
     await expect(report(tablet, 41.15)).rejects.toThrow('not_reporting_device');
     await setDuty(tablet, true);
@@ -155,25 +155,25 @@ describe('a fix', () => {
   });
 
   test("from a new reporting device replaces the old device's newer fix", async () => {
-    const { unit, desk, stored } = await patrol();
+    const { unit, desk, stored } = await createWatchedUnit();
     await report(unit, 41.1);
-    await seen(desk, 41.1);
+    await waitForFix(desk, 41.1);
 
     const tablet = await signIn(server, { identifier: unit.identifier });
     await setDuty(tablet, true);
     await report(tablet, 41.15, ago(minute));
-    await seen(desk, 41.15);
+    await waitForFix(desk, 41.15);
     expect((await stored())?.lat).toBe(41.15);
   });
 
   test('on the socket goes to the organization in which its sender is on duty', async () => {
-    const { unit, desk } = await patrol();
-    const away = await patrol();
+    const { unit, desk } = await createWatchedUnit();
+    const away = await createWatchedUnit();
     await join(away.admin, unit, { role: 'guest' });
     const phone = await connect(server, unit);
     void phone.call('setDuty', { onDuty: true, sharing: true });
     phone.send({ t: 'fix', fix: toFix(fixAt(41.7)) });
-    await seen(away.desk, 41.7);
+    await waitForFix(away.desk, 41.7);
     await desk.flush();
     expect(desk.fixes()).toEqual([]);
   });
@@ -181,7 +181,7 @@ describe('a fix', () => {
 
 describe('tracking', () => {
   test('follows sharing and the policy, and each stop erases the fix', async () => {
-    const { admin, unit, desk, stored } = await patrol();
+    const { admin, unit, desk, stored } = await createWatchedUnit();
     const force = (forceSharingOnDuty: boolean) =>
       admin.call('updatePolicy', { body: { forceSharingOnDuty } });
     await report(unit, 41.1);
@@ -191,7 +191,7 @@ describe('tracking', () => {
 
     await force(true);
     await report(unit, 41.3);
-    await seen(desk, 41.3);
+    await waitForFix(desk, 41.3);
     await force(false);
     expect(await stored()).toBeNull();
     desk.frames.length = 0;
@@ -202,7 +202,7 @@ describe('tracking', () => {
   });
 
   test('shows a guest the map only while the policy allows', async () => {
-    const { admin, unit } = await patrol();
+    const { admin, unit } = await createWatchedUnit();
     const guest = await join(admin, await signIn(server), { role: 'guest' });
     const allow = (guestsSeeMap: boolean) =>
       admin.call('updatePolicy', { body: { guestsSeeMap } });
@@ -213,7 +213,7 @@ describe('tracking', () => {
     expect(phone.fixes()).toEqual([]);
 
     await allow(true);
-    await seen(phone, 41.1);
+    await waitForFix(phone, 41.1);
     await allow(false);
     await report(unit, 41.2);
     await phone.until(() => phone.of('synced').length === 3);
@@ -222,7 +222,7 @@ describe('tracking', () => {
   });
 
   test('tells a watcher who was away that the unit went off duty, and gives no fix', async () => {
-    const { admin, unit, desk } = await patrol();
+    const { admin, unit, desk } = await createWatchedUnit();
     await report(unit, 41.1);
     const cursors = desk.cursors();
     await setDuty(unit, false);
@@ -257,7 +257,7 @@ describe('going off duty with a fix in flight', () => {
   const coordinatePattern = /71\.2345|156\.7891/;
 
   test('leaves the position in no table', async () => {
-    const { unit } = await patrol();
+    const { unit } = await createWatchedUnit();
     await report(unit, 71.23451, { lng: 156.78911 });
     expect(await dumpAllTables()).toMatch(coordinatePattern);
 
@@ -266,7 +266,7 @@ describe('going off duty with a fix in flight', () => {
   });
 
   test('leaves the position in no log line, even at debug level', async () => {
-    const { unit } = await patrol();
+    const { unit } = await createWatchedUnit();
     await report(unit, 71.23451, { lng: 156.78911 });
     await goOffDutyBetweenFixes(unit);
 
@@ -275,9 +275,9 @@ describe('going off duty with a fix in flight', () => {
   });
 
   test('sends a watcher no fix after the duty event', async () => {
-    const { unit, desk } = await patrol();
+    const { unit, desk } = await createWatchedUnit();
     await report(unit, 71.23451);
-    await seen(desk, 71.23451);
+    await waitForFix(desk, 71.23451);
     await goOffDutyBetweenFixes(unit);
     await desk.until(() => desk.events('duty').length > 0);
     await desk.flush();

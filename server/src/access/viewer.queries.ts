@@ -19,8 +19,10 @@ export interface Standing {
   rightsSeq: number;
 }
 
-const seatsOf = (orgId: SQLWrapper | string, userId: SQLWrapper | string) =>
-  and(eq(seats.orgId, orgId), eq(seats.userId, userId));
+const matchConversationMembers = (
+  orgId: SQLWrapper | string,
+  userId: SQLWrapper | string,
+) => and(eq(seats.orgId, orgId), eq(seats.userId, userId));
 
 /**
  * The members of a guest's conversations, and the senders of messages that the
@@ -29,7 +31,7 @@ const seatsOf = (orgId: SQLWrapper | string, userId: SQLWrapper | string) =>
 async function readPeers(db: Queryable, orgId: string, userId: string) {
   const { rows } = await db.execute<{ id: string }>(sql`
     with recursive own as (
-      select conversation_id, joined_seq from ${seats} where ${seatsOf(orgId, userId)}
+      select conversation_id, joined_seq from ${seats} where ${matchConversationMembers(orgId, userId)}
     ), senders as (
       select own.*, latest.* from own, lateral (
         select sender_id, place from ${messages}
@@ -60,7 +62,7 @@ const getStandingLoader = cacheStatement(db => {
       asOf: headColumns,
       joined: sql<Record<string, number> | null>`(
         select json_object_agg(${seats.conversationId}, ${seats.joinedSeq})
-        from ${seats} where ${seatsOf(memberships.orgId, memberships.userId)})`,
+        from ${seats} where ${matchConversationMembers(memberships.orgId, memberships.userId)})`,
     })
     .from(memberships)
     .innerJoin(organizations, eq(organizations.id, memberships.orgId))

@@ -135,7 +135,7 @@ const getOpenAlertsStatement = cacheStatement(db => {
 });
 
 /** A user's open alerts in every organization, unanswered ones first. */
-export async function openAlertsFor(
+export async function readOpenAlerts(
   db: Database,
   userId: string,
 ): Promise<Alert[]> {

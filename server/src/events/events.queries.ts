@@ -1,4 +1,5 @@
 import { and, between, eq, lt, notExists, sql } from 'drizzle-orm';
+import { day, secondsAgo } from '../database/clock';
 import type { Queryable } from '../database/database';
 import { organizations } from '../orgs/orgs.tables';
 import { events } from './events.tables';
@@ -52,7 +53,7 @@ export async function isInHistory(
 export const pruneEvents = (db: Queryable, keepDays: number) =>
   db.delete(events).where(
     and(
-      lt(events.createdAt, sql`now() - make_interval(days => ${keepDays})`),
+      lt(events.createdAt, secondsAgo(keepDays * day)),
       notExists(
         db
           .select({ id: organizations.id })

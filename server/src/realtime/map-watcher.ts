@@ -24,7 +24,7 @@ const maxFixesPerStep = 2000;
 
 const sharedPackets = new WeakMap<readonly UnitFix[], Packet[]>();
 
-function sharedPacket(fixes: readonly UnitFix[], watchId: number): Packet {
+function getSharedPacket(fixes: readonly UnitFix[], watchId: number): Packet {
   let byWatchId = sharedPackets.get(fixes);
   if (!byWatchId) {
     sharedPackets.set(fixes, (byWatchId = []));
@@ -120,7 +120,7 @@ export class MapWatcher implements BoardWatcher, Task {
     if (!batch || !this.pending.isEmpty() || !this.board.isCurrent(batch)) {
       return false;
     }
-    const packet = sharedPacket(batch, this.watch.watchId);
+    const packet = getSharedPacket(batch, this.watch.watchId);
     if (packet.bytes.length > room) {
       return false;
     }
@@ -144,7 +144,7 @@ export class MapWatcher implements BoardWatcher, Task {
       return false;
     }
     this.overtook = { fix, at: now };
-    this.host.outlet.send(sharedPacket([fix], this.watch.watchId));
+    this.host.outlet.send(getSharedPacket([fix], this.watch.watchId));
     return true;
   }
 

@@ -1,6 +1,6 @@
 import type { Resume, Watch } from '@turnout/contract';
 import type { Actor } from '../access/actor';
-import { openAlertsFor } from '../alerts/alert-views';
+import { readOpenAlerts } from '../alerts/alert-views';
 import type { Database } from '../database/database';
 import type { EventStream } from '../events/event-stream';
 import type { PositionBoards } from '../positions/position-boards';
@@ -150,7 +150,7 @@ export class Session implements FeedHost, MapHost {
     const feedOf = (orgId: string) =>
       opened.find(feed => feed.orgId === orgId && feed.state !== 'stopped');
     const { urgent, others, closedAlertIds } = await this.alerts.reconcile(
-      () => openAlertsFor(this.db, this.userId),
+      () => readOpenAlerts(this.db, this.userId),
       orgId => feedOf(orgId)?.startsOver ?? false,
     );
     if (this.closed) {
