@@ -60,6 +60,7 @@ export function MessageList({ conversation, visible }: MessageListProps) {
   const { t } = useTranslation();
   const today = startOfDay(useNow(60_000)).getTime();
   const list = useRef<FlashListRef<Entry>>(null);
+  const previousOffset = useRef(Infinity);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const [photoKey, setPhotoKey] = useState<string | null>(null);
@@ -88,12 +89,25 @@ export function MessageList({ conversation, visible }: MessageListProps) {
       scrollToEnd();
     }
   });
-  // A list on a covered screen cannot scroll to the messages that arrive meanwhile.
-  useChangeEffect(visible, () => {
+  // FlashList's autoscroll falls behind in a burst of messages, and on a covered screen.
+  function followLastEntry() {
     if (visible && isAtEnd) {
       scrollToEnd();
     }
-  });
+  }
+  useChangeEffect(entries.at(-1)?.key, followLastEntry);
+  useChangeEffect(visible, followLastEntry);
+
+  /** Only scrolling up leaves the end. Content that grows below the viewport does not. */
+  function handleScroll(event: NativeScrollEvent) {
+    const offset = event.contentOffset.y;
+    if (isNearEnd(event)) {
+      setIsAtEnd(true);
+    } else if (offset < previousOffset.current) {
+      setIsAtEnd(false);
+    }
+    previousOffset.current = offset;
+  }
 
   const showsSenders = conversation.type !== 'direct';
   const renderItem = useCallback<ListRenderItem<Entry>>(
@@ -140,7 +154,7 @@ export function MessageList({ conversation, visible }: MessageListProps) {
         onStartReached={loadPage}
         onStartReachedThreshold={1}
         onViewableItemsChanged={onViewableItemsChanged}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <HistoryEdge
