@@ -1,6 +1,7 @@
 import { isOpenFor, type UnitFix } from '@turnout/contract';
 import { noop, pick, pickBy } from 'es-toolkit';
 import type { StateOf } from '../../stores';
+import { isLinked } from '../../stores/connectionStore';
 import { newestOf } from '../../stores/threadsStore';
 import type { SavedClock } from '../clock';
 import type { Context, Runner } from '../context';
@@ -111,9 +112,13 @@ export class Persistence implements Runner {
         (now, before) =>
           countKeys(now.byId) > countKeys(before.byId) && saveCacheNow(),
       ),
-      stores.connection.subscribe(
-        (now, before) => before.active && !now.active && this.flush(),
-      ),
+      stores.connection.subscribe((current, previous) => {
+        const hasBackgrounded = previous.active && !current.active;
+        const hasDisconnected = isLinked(previous) && !isLinked(current);
+        if (hasBackgrounded || hasDisconnected) {
+          this.flush();
+        }
+      }),
       () => Object.values(this.timers).forEach(timer => timer.clear()),
     ];
   }
