@@ -30,7 +30,9 @@ test('two new users get from sign-in to a conversation that survives a server re
     await adminPhone.signIn(newAddress());
     await finishFirstRun(adminPage, 'Ann Reyes', 'BC-1');
     await createOrgOnScreen(adminPage, 'Harbor Fire District');
-    await expect(adminPage.getByText('No units on duty')).toBeVisible();
+    await expect(
+      adminPage.getByRole('heading', { name: 'No units on duty' }),
+    ).toBeVisible();
     await tab(adminPage, 'Comms').click();
     await expect(adminPage.getByText('No conversations yet')).toBeVisible();
   });
@@ -47,7 +49,9 @@ test('two new users get from sign-in to a conversation that survives a server re
     await memberPhone.signIn(memberPhoneNumber);
     await finishFirstRun(memberPage, 'Ben Okafor', 'E-12');
     await joinByCode(memberPage, qrLabel!.slice(-6));
-    await expect(memberPage.getByText('No units on duty')).toBeVisible();
+    await expect(
+      memberPage.getByRole('heading', { name: 'No units on duty' }),
+    ).toBeVisible();
   });
 
   await test.step('the admin sees the member’s marker only while the member is on duty', async () => {
