@@ -92,6 +92,7 @@ CREATE TABLE "conversation_members" (
 	"user_id" uuid NOT NULL,
 	"org_id" uuid NOT NULL,
 	"joined_seq" bigint NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "conversation_members_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
 );
 --> statement-breakpoint

@@ -75,6 +75,63 @@ describe('direct conversations', () => {
   });
 });
 
+describe("a removed member's direct conversation", () => {
+  async function removeAndReinvite(peer: Person, role: 'guest' | 'member') {
+    const returned = await newMember();
+    const direct = await openDirect(peer, returned);
+    await send(peer, direct, 'Before');
+    await removeMember(admin, returned);
+    await join(admin, returned, { role });
+    return { returned, direct };
+  }
+
+  test('is not accessible when they return as a guest', async () => {
+    const { returned, direct } = await removeAndReinvite(ann, 'guest');
+    const notFound = refusal(404, 'not_found');
+    expect(await listed(returned, direct)).toBeUndefined();
+    await expect(textsIn(returned, direct)).rejects.toMatchObject(notFound);
+    await expect(send(returned, direct, 'After')).rejects.toMatchObject(
+      notFound,
+    );
+  });
+
+  test('still identifies that guest to the other person', async () => {
+    const { returned, direct } = await removeAndReinvite(ann, 'guest');
+    expect((await listed(ann, direct))?.memberIds).toContain(returned.userId);
+  });
+
+  test("refuses a member's message to that guest", async () => {
+    const { direct } = await removeAndReinvite(ann, 'guest');
+    await expect(send(ann, direct, 'After')).rejects.toMatchObject(
+      refusal(403, 'admin_only'),
+    );
+  });
+
+  test('is empty for that guest when an admin opens it', async () => {
+    const { returned, direct } = await removeAndReinvite(admin, 'guest');
+    await openDirect(admin, returned);
+    expect(await textsIn(returned, direct)).toEqual([]);
+  });
+
+  test("starts for that guest at an admin's next message", async () => {
+    const { returned, direct } = await removeAndReinvite(admin, 'guest');
+    await send(admin, direct, 'After');
+    expect(await textsIn(returned, direct)).toEqual(['After']);
+  });
+
+  test('is restored when that guest becomes a member', async () => {
+    const { returned, direct } = await removeAndReinvite(ann, 'guest');
+    await join(admin, returned, { role: 'member' });
+    expect(await textsIn(returned, direct)).toEqual(['Before']);
+  });
+
+  test('is reused when they return as a member', async () => {
+    const { returned, direct } = await removeAndReinvite(ann, 'member');
+    await send(returned, await openDirect(returned, ann), 'After');
+    expect(await textsIn(returned, direct)).toEqual(['Before', 'After']);
+  });
+});
+
 describe('groups', () => {
   test('a repeated request makes one group', async () => {
     const body = {

@@ -3,6 +3,7 @@ import {
   eq,
   gt,
   isNull,
+  not,
   or,
   sql,
   type SQL,
@@ -33,7 +34,7 @@ export interface Seat {
   visible: SQL | undefined;
 }
 
-/** Selects one person's row among a conversation's members. */
+/** Selects one person's row among a conversation's members, unless it is suspended. */
 export const memberOf = (
   conversationId: SQLWrapper | string,
   userId: SQLWrapper | string,
@@ -41,6 +42,18 @@ export const memberOf = (
   and(
     eq(conversationMembers.conversationId, conversationId),
     eq(conversationMembers.userId, userId),
+    not(conversationMembers.suspended),
+  );
+
+/** Selects the rows of all groups and direct conversations that a person has access to. */
+export const matchConversationMembers = (
+  orgId: SQLWrapper | string,
+  userId: SQLWrapper | string,
+) =>
+  and(
+    eq(conversationMembers.orgId, orgId),
+    eq(conversationMembers.userId, userId),
+    not(conversationMembers.suspended),
   );
 
 /** The place after which a person's part of a conversation starts. Null for a broadcast that never went to them. */

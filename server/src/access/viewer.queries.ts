@@ -1,5 +1,5 @@
 import { seesMap } from '@turnout/contract';
-import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { conversationMembers as seats } from '../conversations/conversations.tables';
 import { createBatchLoader } from '../database/batch-loader';
 import type { Database, Queryable } from '../database/database';
@@ -9,6 +9,7 @@ import type { Head } from '../events/stored-event';
 import { isActive, memberships } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { organizations } from '../orgs/orgs.tables';
+import { matchConversationMembers } from './conversation-seat';
 import type { Viewer } from './viewer';
 
 export interface Standing {
@@ -18,11 +19,6 @@ export interface Standing {
   /** A cursor before this event was gathered under other rights. */
   rightsSeq: number;
 }
-
-const matchConversationMembers = (
-  orgId: SQLWrapper | string,
-  userId: SQLWrapper | string,
-) => and(eq(seats.orgId, orgId), eq(seats.userId, userId));
 
 /**
  * The members of a guest's conversations, and the senders of messages that the

@@ -14,6 +14,7 @@ import {
 import { unionAll } from 'drizzle-orm/pg-core';
 import {
   historyStart,
+  matchConversationMembers,
   memberOf,
   messagesSeenBy,
   type OrgPerson,
@@ -163,8 +164,7 @@ export function pageConversations(
     .from(conversationMembers)
     .where(
       and(
-        eq(conversationMembers.userId, person.userId),
-        eq(conversationMembers.orgId, person.orgId),
+        matchConversationMembers(person.orgId, person.userId),
         after(conversationMembers.conversationId),
       ),
     );

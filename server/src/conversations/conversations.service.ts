@@ -23,6 +23,7 @@ import {
 } from './conversation-views';
 import { conversations } from './conversations.tables';
 import { bringIn } from './invitees';
+import { readmitSuspendedGuest } from './suspension';
 
 type Draft = Omit<typeof conversations.$inferInsert, 'orgId' | 'createdBy'>;
 
@@ -58,6 +59,8 @@ const openDirect: Opener = async (change, actor, { memberIds = [] }) => {
   const id = directConversationId(actor.orgId, actor.userId, otherId);
   if (await insertConversation(change, actor, { id, type: 'direct' })) {
     await bringIn(change, actor, id, [actor.userId, otherId]);
+  } else if (actor.role === 'admin') {
+    await readmitSuspendedGuest(change, actor, id);
   }
   return id;
 };

@@ -75,6 +75,11 @@ export const conversationMembers = pgTable(
     orgId: uuid().notNull(),
     /** The event that added them. */
     joinedSeq: eventNumber().notNull(),
+    /**
+     * Set on the direct conversations of someone who left and returned as a guest.
+     * The row then grants no access, and only identifies them to the other person.
+     */
+    suspended: boolean().notNull().default(false),
   },
   table => [
     primaryKey({ columns: [table.conversationId, table.userId] }),

@@ -1,5 +1,6 @@
 import type { Role } from '@turnout/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { setConversationsSuspended } from '../conversations/suspension';
 import type { Queryable } from '../database/database';
 import type { OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
@@ -85,6 +86,8 @@ export async function enrol(change: OrgChange, userId: string, role: Role) {
       target: [memberships.userId, memberships.orgId],
       set: afresh,
     });
+  // A former member has left all groups, so only direct conversations remain.
+  await setConversationsSuspended(change, userId, role === 'guest');
   await announceMember(change, userId);
   await change.resetRights([userId]);
 }
@@ -106,6 +109,9 @@ export async function changeRole(
     role: to,
     restrictedAt: to === 'guest' ? thisInstant : undefined,
   });
+  if (from === 'guest') {
+    await setConversationsSuspended(change, userId, false);
+  }
   await change.resetRights([userId]);
   await recordAudit(tx, {
     orgId: org.id,

@@ -9,6 +9,7 @@ import { isInAgencies, requireRecipients } from '../alerts/audience';
 import { broadcastStarts } from '../conversations/conversations.tables';
 import { isInConversation } from '../conversations/group-members';
 import { requireBothPresent } from '../conversations/invitees';
+import { readmitSuspendedGuest } from '../conversations/suspension';
 import type { Tx } from '../database/database';
 import { runsValue } from '../database/slot-runs';
 import type { OrgChange } from '../events/event-log';
@@ -44,6 +45,7 @@ export async function acceptMessage(
   requireSendingRight(actor, conversation, critical || draft.kind === 'alert');
   if (conversation.type === 'direct') {
     await requireBothPresent(change, conversationId);
+    await readmitSuspendedGuest(change, actor, conversationId);
   }
 
   const recipients =
