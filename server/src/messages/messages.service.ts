@@ -4,6 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
 import { requireSeat } from '../access/conversation-seat';
 import { Database } from '../database/database';
+import { readInIndexOrder } from '../database/index-order';
 import { EventLog } from '../events/event-log';
 import { notFound } from '../http/refusal';
 import { acceptMessage } from './accept-message';
@@ -53,12 +54,14 @@ export class MessagesService {
     if (before && !edge) {
       throw notFound('message');
     }
-    const rows = await this.db
-      .select()
-      .from(messages)
-      .where(and(visible, edge && shown('<', edge)))
-      .orderBy(...shownOrder.map(column => desc(column)))
-      .limit(limit + 1);
+    const rows = await readInIndexOrder(this.db, tx =>
+      tx
+        .select()
+        .from(messages)
+        .where(and(visible, edge && shown('<', edge)))
+        .orderBy(...shownOrder.map(column => desc(column)))
+        .limit(limit + 1),
+    );
     return {
       messages: rows.slice(0, limit).reverse().map(toMessage),
       hasMore: rows.length > limit,
