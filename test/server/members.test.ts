@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
-import { createOrg, type Person } from '../support/api';
+import { createOrg, join, signIn, type Person } from '../support/api';
 import { outcomeOf, refused } from '../support/refusals';
 import { startServer } from '../support/server';
 
@@ -44,6 +44,8 @@ describe('the last admin', () => {
   ])('remains when two admins %s at once', async (_, act) => {
     const [first, second] = await adminAndMember();
     await setRole(first, second, 'admin');
+    // With no third member, both admins would be allowed to leave.
+    await join(first, await signIn(server));
 
     await Promise.all([act(first, second), act(second, first)]);
 
@@ -53,6 +55,16 @@ describe('the last admin', () => {
     expect(
       standing.map(outcomeOf).filter(outcome => outcome === 'ok'),
     ).toHaveLength(1);
+  });
+});
+
+describe('the only member', () => {
+  it('can leave', async () => {
+    const { admin } = await createOrg(server);
+
+    await admin.call('leaveOrg');
+
+    expect((await admin.call('getMe')).memberships).toEqual([]);
   });
 });
 

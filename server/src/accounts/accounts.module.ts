@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { DevicesModule } from '../devices/devices.module';
-import { InvitesModule } from '../invites/invites.module';
 import { MembersModule } from '../members/members.module';
 import { AccountsController } from './accounts.controller';
 import { AlertPhoneService } from './alert-phone.service';
@@ -9,7 +8,7 @@ import { DeletionService } from './deletion.service';
 import { ProfileService } from './profile.service';
 
 @Module({
-  imports: [AuthModule, DevicesModule, InvitesModule, MembersModule],
+  imports: [AuthModule, DevicesModule, MembersModule],
   controllers: [AccountsController],
   providers: [AlertPhoneService, DeletionService, ProfileService],
 })

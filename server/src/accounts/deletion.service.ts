@@ -1,41 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import type { Membership } from '@turnout/contract';
-import { eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { signIns } from '../auth/auth.tables';
-import { Database, type Queryable } from '../database/database';
+import { Database } from '../database/database';
 import { DevicesService } from '../devices/devices.service';
-import { EventLog } from '../events/event-log';
 import { Refusal } from '../http/refusal';
-import { InvitesService } from '../invites/invites.service';
-import { requireAnotherAdmin } from '../members/member-changes';
-import { activeIn } from '../members/members.queries';
+import { checkDeparture } from '../members/departure';
 import { MembersService } from '../members/members.service';
-import { memberships } from '../members/members.tables';
 import { readOwnMemberships } from './accounts.queries';
 import { users } from './accounts.tables';
-
-/** Nobody may leave others without an admin. Someone who is alone may go. */
-async function checkExit(
-  db: Queryable,
-  { orgId, orgName, userId }: Membership,
-) {
-  const others = await db.$count(
-    memberships,
-    activeIn(orgId, ne(memberships.userId, userId)),
-  );
-  if (others > 0) {
-    await requireAnotherAdmin(db, { id: orgId, name: orgName }, userId);
-  }
-  return { isAlone: others === 0 };
-}
 
 @Injectable()
 export class DeletionService {
   constructor(
     private readonly db: Database,
-    private readonly log: EventLog,
     private readonly members: MembersService,
-    private readonly invites: InvitesService,
     private readonly devices: DevicesService,
   ) {}
 
@@ -44,19 +22,13 @@ export class DeletionService {
    * Each organization keeps the user's messages, under the membership's `formerName`.
    */
   async delete(userId: string): Promise<void> {
-    const held = await readOwnMemberships(this.db, userId);
+    const memberships = await readOwnMemberships(this.db, userId);
     // All are checked first, so that a refusal changes nothing.
-    for (const membership of held) {
-      await checkExit(this.db, membership);
+    for (const { orgId, orgName } of memberships) {
+      await checkDeparture(this.db, { id: orgId, name: orgName }, userId);
     }
-    for (const membership of held) {
-      await this.log.transact(membership.orgId, async change => {
-        const { isAlone } = await checkExit(change.tx, membership);
-        if (isAlone) {
-          await this.invites.revokeAll(change, userId);
-        }
-        await this.members.depart(change, userId, userId);
-      });
+    for (const membership of memberships) {
+      await this.members.leave(membership);
     }
     await this.erase(userId);
   }

@@ -11,7 +11,9 @@ import { Database } from '../database/database';
 import { DutyService } from '../duty/duty.service';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { notFound } from '../http/refusal';
+import { InvitesService } from '../invites/invites.service';
 import { recordAudit } from '../records/audit';
+import { checkDeparture } from './departure';
 import {
   changeAgency,
   changeRole,
@@ -33,6 +35,7 @@ export class MembersService {
     private readonly db: Database,
     private readonly log: EventLog,
     private readonly duty: DutyService,
+    private readonly invites: InvitesService,
   ) {}
 
   async list(orgId: string): Promise<ReplyOf<Routes['listMembers']>> {
@@ -93,15 +96,23 @@ export class MembersService {
     });
   }
 
-  leave({ orgId, userId }: OrgActor): Promise<void> {
+  leave({ orgId, userId }: Pick<OrgActor, 'orgId' | 'userId'>): Promise<void> {
     return this.log.transact(orgId, async change => {
-      await requireAnotherAdmin(change.tx, change.org, userId);
+      const { isOnlyMember } = await checkDeparture(
+        change.tx,
+        change.org,
+        userId,
+      );
+      if (isOnlyMember) {
+        // Anyone who joined later would have no admin.
+        await this.invites.revokeAll(change, userId);
+      }
       await this.depart(change, userId, userId);
     });
   }
 
   /** The one way out of an organization: by removal, by leaving, or by deleting the account. */
-  async depart(
+  private async depart(
     change: OrgChange,
     userId: string,
     actorId: string,

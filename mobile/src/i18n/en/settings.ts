@@ -148,10 +148,16 @@ export default {
     leaveTitle: 'Leave {{name}}?',
     leaveBody:
       'You go off duty there, and its conversations and unsent messages leave this device. Coming back takes a new invite.',
+    leaveOnlyMemberBody:
+      'You are its only member, so leaving closes it for good. Its invites stop working, and nobody can open its conversations or records again.',
     leaveConfirm: 'Leave',
     removed: 'You were removed from {{name}}',
     removedBody:
       'Its map and conversations are gone from this device. To come back, ask an admin for a new invite.',
+    removedUnsent_one:
+      '1 message was not sent, and was deleted from this device with the map and conversations. To come back, ask an admin for a new invite.',
+    removedUnsent_other:
+      '{{count}} messages were not sent, and were deleted from this device with the map and conversations. To come back, ask an admin for a new invite.',
   },
   devices: {
     title: 'Devices',

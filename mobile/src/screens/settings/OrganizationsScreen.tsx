@@ -12,7 +12,7 @@ import {
   useConfirm,
 } from '../../components/common';
 import { useClient, useStoreOf } from '../../hooks/useClient';
-import { useMembership } from '../../hooks/useOrg';
+import { useMembers, useMembership } from '../../hooks/useOrg';
 import { useOwnDuty } from '../../hooks/useOwnDuty';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -24,6 +24,10 @@ export function OrganizationsScreen() {
   const memberships = useStoreOf('session', state => state.memberships);
   const active = useMembership();
   const duty = useOwnDuty();
+  const activeMemberCount = Object.values(useMembers()).filter(
+    member => member.status === 'active',
+  ).length;
+  const isOnlyMember = active?.role === 'admin' && activeMemberCount === 1;
 
   const switchOrg = ({ orgId, orgName }: Membership) => {
     account.switchOrg(orgId);
@@ -35,7 +39,9 @@ export function OrganizationsScreen() {
       icon: 'exit-to-app',
       tone: 'danger',
       title: t('settings.organizations.leaveTitle', { name: orgName }),
-      body: t('settings.organizations.leaveBody'),
+      body: isOnlyMember
+        ? t('settings.organizations.leaveOnlyMemberBody')
+        : t('settings.organizations.leaveBody'),
       confirmLabel: t('settings.organizations.leaveConfirm'),
       action: () => account.leaveOrg(orgId),
     });
