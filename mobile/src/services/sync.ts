@@ -10,6 +10,7 @@ import { groupBy, keyBy, mapValues, omit } from 'es-toolkit';
 import { withAlertEvents } from '../stores/alertsStore';
 import { withConversationEvents } from '../stores/conversationsStore';
 import { withEvents, withPage } from '../stores/directoryStore';
+import { itemsFor } from '../stores/outboxStore';
 import { withMemberships } from '../stores/sessionStore';
 import { withMessages } from '../stores/threadsStore';
 import { lowBandwidth, ownId, type Context } from './context';
@@ -81,10 +82,13 @@ export class Sync {
   }
 
   forgetOrg(orgId: string) {
-    const { session, directory, conversations, alerts, drafts } =
+    const { session, directory, conversations, alerts, drafts, outbox } =
       this.context.stores;
     const { byId: opened, unopened } = conversations.getState();
     const conversationIds = idsIn({ ...opened, ...unopened }, orgId);
+    const unsentCount = itemsFor(outbox.getState().items, 'sendMessage').filter(
+      item => item.orgId === orgId,
+    ).length;
     session.setState(({ memberships, activeOrgId, notice }) => {
       const lost = memberships.find(m => m.orgId === orgId);
       return {
@@ -94,7 +98,7 @@ export class Sync {
         ),
         notice:
           lost && !this.leaving.has(orgId)
-            ? { kind: 'removed', orgName: lost.orgName }
+            ? { kind: 'removed', orgName: lost.orgName, unsentCount }
             : notice,
       };
     });

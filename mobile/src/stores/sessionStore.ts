@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 export type Notice =
   | { kind: 'signedOut' }
   | { kind: 'joined' }
-  | { kind: 'removed'; orgName: string }
+  | { kind: 'removed'; orgName: string; unsentCount: number }
   | { kind: 'refused'; error: ErrorReply };
 
 export interface SessionState {

@@ -29,7 +29,12 @@ export function SessionNotices() {
         icon: 'person-off',
         tone: 'warning',
         title: t('settings.organizations.removed', { name: notice.orgName }),
-        body: t('settings.organizations.removedBody'),
+        body:
+          notice.unsentCount > 0
+            ? t('settings.organizations.removedUnsent', {
+                count: notice.unsentCount,
+              })
+            : t('settings.organizations.removedBody'),
         confirmLabel: t('common.ok'),
         cancelLabel: null,
       });
