@@ -188,6 +188,53 @@ describe('sign-out by the server', () => {
   });
 });
 
+describe('the signed-out notification', () => {
+  async function revokeDevice({ isForeground }) {
+    const { member, phone } = await createMemberPhone();
+    phone.setActive(isForeground);
+    await member.call('signOutDevice', {
+      params: { id: phone.getState('session').deviceId },
+    });
+    await waitUntil(() => phone.getState('session').phase === 'signedOut');
+    return { member, phone };
+  }
+
+  test('is shown in the background, with no tap target', async () => {
+    const { phone } = await revokeDevice({ isForeground: false });
+    const [notification] = phone.notifications();
+    expect(notification.body).toContain('Alerts have stopped');
+    expect(notification.target).toBeUndefined();
+  });
+
+  test('is not shown in the foreground', async () => {
+    const { phone } = await revokeDevice({ isForeground: true });
+    expect(phone.notifications()).toEqual([]);
+  });
+
+  test('is dismissed by the next sign-in', async () => {
+    const { member, phone } = await revokeDevice({ isForeground: false });
+    await signInPhone(phone, fixture.server.inbox, member.identifier);
+    expect(phone.notifications()).toEqual([]);
+  });
+});
+
+test('the removal notice counts the messages that were not sent', async () => {
+  const { admin, member, phone, conversationId } = await createMemberPhone();
+  phone.setNetwork({ connected: false });
+  await phone.client.duty.goOnDuty();
+  await phone.client.messages.sendText(conversationId, 'First');
+  await phone.client.messages.sendText(conversationId, 'Second');
+  await admin.call('removeMember', { params: { userId: member.userId } });
+
+  phone.setNetwork();
+
+  await phone.waitForEmptyOutbox();
+  expect(phone.getState('session').notice).toMatchObject({
+    kind: 'removed',
+    unsentCount: 2,
+  });
+});
+
 describe('removal from one of two organizations', () => {
   async function removeOnDutyMember() {
     const { admin, member, phone, conversationId } = await createMemberPhone();

@@ -46,6 +46,32 @@ test('a message withdrawn in one tab is not sent by another', async () => {
   await expect.poll(fetchStoredTexts).toEqual(['Kept']);
 });
 
+test('after an offline sign-out, another tab signs out instead of saving its cache', async () => {
+  const { firstTab, conversationId } = await createOfflineTab();
+  const secondTab = await openSecondTab(firstTab, disconnectNetwork);
+  await firstTab.client.session.signOut();
+
+  secondTab.client.conversations.setDraft(conversationId, 'Private');
+  secondTab.client.conversations.broadcast([]);
+  secondTab.setActive(false);
+
+  await waitUntil(() => secondTab.getState('session').phase === 'signedOut');
+  expect([...secondTab.disk.entries.keys()]).toEqual(['v1:settings']);
+});
+
+test('after an offline sign-out, another tab signs out when it becomes visible', async () => {
+  const { firstTab } = await createOfflineTab();
+  const secondTab = await openSecondTab(firstTab, disconnectNetwork);
+  secondTab.setActive(false);
+  await firstTab.client.session.signOut();
+
+  secondTab.setActive(true);
+
+  await expect
+    .poll(() => secondTab.getState('session').phase)
+    .toBe('signedOut');
+});
+
 test("a user who signs in from another tab does not get the first user's cached conversations", async () => {
   const { admin, members } = await createOrg(fixture.server, { members: 2 });
   const firstTab = await fixture.createPhone(members[0]);

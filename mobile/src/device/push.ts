@@ -15,13 +15,14 @@ export interface LocalNotification {
   /** Plain text. */
   body: string;
   sound: boolean;
-  target: NotificationTarget;
+  /** Without one, a tap only opens the app. */
+  target?: NotificationTarget;
 }
 
 export interface NotificationTap {
   /** The same for each report of one tap, which a platform may repeat, and new with each showing. */
   tapId: string;
-  target: NotificationTarget;
+  target?: NotificationTarget;
 }
 
 export interface PushGateway {

@@ -7,6 +7,13 @@ const prefix = 'v1:';
 // Android reads no row larger than about 2 MB.
 const partChars = 400_000;
 
+/** Requires that the object stored as `name` has `value` in its `field`. */
+export interface Precondition {
+  name: string;
+  field: string;
+  value: unknown;
+}
+
 /** JSON in the device's storage. Operations run in the order asked. */
 export class Vault {
   private last: Promise<unknown> = Promise.resolve();
@@ -22,19 +29,32 @@ export class Vault {
     return this.inTurn(async () => this.parse(await this.keysUnder([start])));
   }
 
-  write(name: string, value: unknown): Promise<void> {
-    const entry = { [prefix + name]: JSON.stringify(value) };
-    return this.inTurn(() => this.storage.setMany(entry));
+  isMet(precondition: Precondition): Promise<boolean> {
+    return this.inTurn(() => this.checkPrecondition(precondition));
   }
 
-  /** For a value of any size. It is written whole or not at all. */
-  writeLarge(name: string, value: unknown): Promise<void> {
+  /** Resolves to false, with nothing written, if `precondition` is not met. */
+  write(
+    name: string,
+    value: unknown,
+    precondition?: Precondition,
+  ): Promise<boolean> {
+    const entry = { [prefix + name]: JSON.stringify(value) };
+    return this.enqueueWrite(precondition, () => this.storage.setMany(entry));
+  }
+
+  /** `write` for a value of any size. It is written whole or not at all. */
+  writeLarge(
+    name: string,
+    value: unknown,
+    precondition?: Precondition,
+  ): Promise<boolean> {
     const json = JSON.stringify(value);
     const parts = range(0, json.length, partChars).map(start =>
       // Quoting escapes the half of a surrogate pair that a cut may leave.
       JSON.stringify(json.slice(start, start + partChars)),
     );
-    return this.inTurn(async () => {
+    return this.enqueueWrite(precondition, async () => {
       const old = await this.keysUnder([`${name}:`]);
       await this.storage.setMany(
         Object.fromEntries([
@@ -76,6 +96,24 @@ export class Vault {
     return keys.flatMap(key =>
       found[key] ? [JSON.parse(found[key]) as Value] : [],
     );
+  }
+
+  private async checkPrecondition({ name, field, value }: Precondition) {
+    const [stored] = await this.parse<Record<string, unknown>>([prefix + name]);
+    return stored?.[field] === value;
+  }
+
+  private enqueueWrite(
+    precondition: Precondition | undefined,
+    write: () => Promise<void>,
+  ) {
+    return this.inTurn(async () => {
+      if (precondition && !(await this.checkPrecondition(precondition))) {
+        return false;
+      }
+      await write();
+      return true;
+    });
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -27,6 +27,10 @@ export default {
     title_other: 'Roll call: {{count}} need help',
     body: 'Open to see who, and where they are.',
   },
+  signedOut: {
+    title: 'You were signed out',
+    body: 'Alerts have stopped on this device. Sign in again to get them.',
+  },
   status: {
     sharing: { title: 'On duty', body: 'Your location is shared.' },
     hidden: { title: 'On duty', body: 'Your location is not shared.' },

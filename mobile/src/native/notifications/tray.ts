@@ -62,7 +62,7 @@ async function buildIosNotification(
 }
 
 async function displayNotification(local: LocalNotification) {
-  const { orgId, conversationId, alertId } = local.target;
+  const { orgId, conversationId, alertId } = local.target ?? {};
   const buildNotification =
     Platform.OS === 'ios' ? buildIosNotification : buildAndroidNotification;
   await notifee.displayNotification({
@@ -71,7 +71,7 @@ async function displayNotification(local: LocalNotification) {
     // Notifee throws on an undefined value in `data`.
     data: {
       tapId: uuid(),
-      orgId,
+      ...(orgId && { orgId }),
       ...(conversationId && { conversationId }),
       ...(alertId && { alertId }),
     },

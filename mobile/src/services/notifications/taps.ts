@@ -24,7 +24,7 @@ export class Taps implements Runner {
 
   private async receive({ tapId, target }: NotificationTap) {
     const { stores, vault } = this.context;
-    if (this.seen.has(tapId)) {
+    if (!target || this.seen.has(tapId)) {
       return;
     }
     this.seen.add(tapId);

@@ -6,6 +6,7 @@ import { newestOf } from '../../stores/threadsStore';
 import type { SavedClock } from '../clock';
 import type { Context, Runner } from '../context';
 import { Timer } from '../timer';
+import type { Precondition } from '../vault';
 
 const sessionFields = [
   'user',
@@ -43,6 +44,8 @@ export class Persistence implements Runner {
     cache: new Timer(),
     positions: new Timer(),
   };
+  /** Called when another browser tab has erased or replaced the stored session. */
+  onSessionLost?: () => void;
 
   constructor(private readonly context: Context) {}
 
@@ -93,10 +96,10 @@ export class Persistence implements Runner {
       this.timers.cache.set(0, () => this.save('cache'));
     return [
       stores.session.subscribe(session => {
-        vault.write('session', pick(session, sessionFields)).catch(noop);
+        this.writeValue('session', pick(session, sessionFields));
       }),
       stores.duty.subscribe(duty => {
-        vault.write('duty', duty).catch(noop);
+        this.writeValue('duty', duty);
       }),
       stores.drafts.subscribe(later('drafts')),
       stores.positions.subscribe(later('positions')),
@@ -117,6 +120,9 @@ export class Persistence implements Runner {
         const hasDisconnected = isLinked(previous) && !isLinked(current);
         if (hasBackgrounded || hasDisconnected) {
           this.flush();
+        }
+        if (current.active && !previous.active) {
+          this.requireStoredSession(precondition => vault.isMet(precondition));
         }
       }),
       () => Object.values(this.timers).forEach(timer => timer.clear()),
@@ -141,7 +147,7 @@ export class Persistence implements Runner {
     ]);
   }
 
-  /** Scoped to the sign-in, because a browser tab keeps saving until it learns that its own has ended. */
+  /** Scoped to the sign-in, because another browser tab can sign out between a precondition check and its write. */
   private getKey(part: keyof typeof waitMs) {
     return `${part}:${this.context.stores.session.getState().deviceId}`;
   }
@@ -149,13 +155,36 @@ export class Persistence implements Runner {
   /** A failed write leaves the earlier copy, from which the app catches up. */
   private save(part: keyof typeof waitMs) {
     const { stores, vault, clock } = this.context;
+    const key = this.getKey(part);
     if (part === 'drafts') {
-      vault.write(this.getKey(part), stores.drafts.getState()).catch(noop);
+      this.writeValue(key, stores.drafts.getState());
       return;
     }
     const value = part === 'cache' ? this.cache() : this.positions();
-    vault.writeLarge(this.getKey(part), value).catch(noop);
-    vault.write('clock', clock.save()).catch(noop);
+    this.requireStoredSession(precondition =>
+      vault.writeLarge(key, value, precondition),
+    );
+    this.writeValue('clock', clock.save());
+  }
+
+  private writeValue(key: string, value: unknown) {
+    this.requireStoredSession(precondition =>
+      this.context.vault.write(key, value, precondition),
+    );
+  }
+
+  /** Gives `operation` the precondition that storage still holds this sign-in, and reports if it was not met. */
+  private requireStoredSession(
+    operation: (precondition: Precondition) => Promise<boolean>,
+  ) {
+    const { deviceId } = this.context.stores.session.getState();
+    operation({ name: 'session', field: 'deviceId', value: deviceId })
+      .then(isMet => {
+        if (!isMet) {
+          this.onSessionLost?.();
+        }
+      })
+      .catch(noop);
   }
 
   private positions(): SavedPositions {

@@ -3,6 +3,7 @@ import { noop, omit } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../device/unsubscribe';
+import { i18n } from '../../i18n';
 import { withMemberships, type Notice } from '../../stores/sessionStore';
 import type { Context, Runner } from '../context';
 import type { Media } from '../media';
@@ -11,6 +12,7 @@ import { Timer } from '../timer';
 import type { Persistence, SavedSession } from './persistence';
 
 const signOutRetryMs = 30_000;
+const signedOutNotificationId = 'signed-out';
 
 const reset = (store: StoreApi<object>) =>
   store.setState(store.getInitialState());
@@ -30,9 +32,11 @@ export class Session {
     private readonly media: Media,
     private readonly runners: Runner[],
   ) {
-    context.credentials.onEnded = () => {
+    const handleSessionEnd = () => {
       this.leave({ kind: 'signedOut' }).catch(noop);
     };
+    context.credentials.onEnded = handleSessionEnd;
+    persistence.onSessionLost = handleSessionEnd;
   }
 
   async start() {
@@ -119,6 +123,7 @@ export class Session {
     await this.persistence.load();
     await this.outbox.load();
     stores.session.setState({ phase: 'signedIn', notice: null });
+    device.tray.dismiss(signedOutNotificationId).catch(noop);
     device.push.register(saved.deviceId).catch(noop);
     this.whileSignedIn = this.runners.flatMap(runner => runner.run());
     this.media.sweep().catch(noop);
@@ -167,8 +172,22 @@ export class Session {
     await Promise.allSettled([
       credentials.replace(null),
       device.tray.dismissAll(),
-      device.push.register(null),
     ]);
+    if (!byChoice && !stores.connection.getState().active) {
+      await this.showSignedOutNotification().catch(noop);
+    }
+    // Last, because Android may kill the process once its foreground service stops.
+    await device.push.register(null).catch(noop);
+  }
+
+  private showSignedOutNotification() {
+    return this.context.device.push.showLocal({
+      id: signedOutNotificationId,
+      channel: 'message',
+      sound: true,
+      title: i18n.t('notifications.signedOut.title'),
+      body: i18n.t('notifications.signedOut.body'),
+    });
   }
 
   private reportSignOuts() {
