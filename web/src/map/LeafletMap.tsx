@@ -54,7 +54,7 @@ export function LeafletMap({
         zoom={1}
         minZoom={1}
         maxZoom={maxZoom}
-        zoomSnap={0.25}
+        fadeAnimation={false}
         zoomControl={false}
         attributionControl={false}
         trackResize={false}
@@ -65,6 +65,7 @@ export function LeafletMap({
         <ScaleControl
           key={unit}
           maxWidth={80}
+          updateWhenIdle
           metric={unit === 'metric'}
           imperial={unit === 'imperial'}
         />

@@ -11,10 +11,29 @@
   outline-offset: -2px;
 }
 
-/* At a fractional zoom, tiles overlap slightly to hide their seams. Leaflet's blending is slower. */
+/* A pan then updates only the compositor, without a repaint. */
+.map .leaflet-map-pane {
+  will-change: transform;
+}
+
+/* A box under all markers lets the browser merge them into one compositor layer. */
+.map .leaflet-marker-pane::before {
+  content: '';
+  position: absolute;
+  inset: -20000px;
+}
+
+/* During a drag, hit testing stops at this overlay instead of visiting every marker. */
+.leaflet-dragging .map::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  cursor: grabbing;
+}
+
+/* Leaflet blends tiles to hide seams at fractional zooms. This map rests only at whole zooms. */
 .map .leaflet-container img.leaflet-tile {
-  width: 257px !important;
-  height: 257px !important;
   mix-blend-mode: normal;
 }
 
@@ -25,6 +44,7 @@
 .map-marker {
   position: absolute;
   display: flex;
+  contain: layout size style;
   user-select: none;
   /* Its transparent corners must not take clicks from the markers beneath. */
   pointer-events: none;

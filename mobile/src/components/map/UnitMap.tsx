@@ -1,4 +1,10 @@
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../device/mapView';
@@ -67,7 +73,8 @@ export function UnitMap({
     visibleWidth: width,
     visibleHeight: height - padding.top - padding.bottom,
   });
-  const { viewport } = camera;
+  // Deferred, so that React renders the new markers between frames of the next gesture.
+  const viewport = useDeferredValue(camera.viewport);
   const zoom = viewport?.zoom ?? 0;
 
   const selectedSlot = selected?.member.slot ?? null;
