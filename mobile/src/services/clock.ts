@@ -33,11 +33,16 @@ export class Clock {
     return Math.round(this.anchor.server);
   }
 
-  /** Takes the server's time from the answer to something sent `roundTripMs` ago. It errs early, never late. */
-  measure(serverNow: number, roundTripMs: number, first: boolean) {
-    const held = this.now();
-    const closer = held > serverNow && held <= serverNow + roundTripMs;
-    this.anchor = this.anchorAt(closer && !first ? held : serverNow);
+  /**
+   * `serverNow` comes from a response that took `roundTripMs`, which bounds the true time.
+   * An estimate within the bounds is kept, so a delayed response cannot move the clock
+   * back and backdate queued messages.
+   */
+  measure(serverNow: number, roundTripMs: number) {
+    const estimate = this.now();
+    const isWithinBounds =
+      estimate > serverNow && estimate <= serverNow + roundTripMs;
+    this.anchor = this.anchorAt(isWithinBounds ? estimate : serverNow);
   }
 
   /** The server's time for a moment that the device dated. */

@@ -80,7 +80,7 @@ export class Poller {
       const { frame } = decodeServerFrame(toByteArray(encoded));
       if (frame.t === 'welcome') {
         const roundTrip = device.time.monotonic() - startedAt;
-        clock.measure(frame.now, roundTrip, !this.answered);
+        clock.measure(frame.now, roundTrip);
       }
       this.listener.onFrame(frame);
     }

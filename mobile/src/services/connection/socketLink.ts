@@ -127,7 +127,7 @@ export class SocketLink {
   private measure(serverNow: number) {
     const first = !this.welcomed;
     const roundTrip = this.heardAt - (this.askedAt ?? -Infinity);
-    this.context.clock.measure(serverNow, roundTrip, first);
+    this.context.clock.measure(serverNow, roundTrip);
     this.welcomed = true;
     this.askedAt = null;
     this.leastRoundTrip = Math.min(this.leastRoundTrip, roundTrip);
