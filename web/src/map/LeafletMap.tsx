@@ -1,5 +1,6 @@
 import type { MapViewProps } from '@turnout/mobile/src/device/mapView';
 import { useStoreOf } from '@turnout/mobile/src/hooks/useClient';
+import { useIsDesk } from '@turnout/mobile/src/hooks/useDesk';
 import { useTheme } from '@turnout/mobile/src/theme';
 import 'leaflet/dist/leaflet.css';
 import {
@@ -33,6 +34,8 @@ export function LeafletMap({
 }: PropsWithChildren<MapViewProps>) {
   const { colors } = useTheme();
   const unit = useStoreOf('settings', state => state.distanceUnit);
+  // A small map needs fractional zooms to fit the units. On a large one, scaling the tiles costs frames.
+  const hasFractionalZoom = !useIsDesk();
   const variables = {
     '--covered-top': `${props.padding.top}px`,
     '--covered-bottom': `${props.padding.bottom}px`,
@@ -54,6 +57,8 @@ export function LeafletMap({
         zoom={1}
         minZoom={1}
         maxZoom={maxZoom}
+        zoomSnap={hasFractionalZoom ? 0.25 : 1}
+        className={hasFractionalZoom ? 'map-fractional' : undefined}
         fadeAnimation={false}
         zoomControl={false}
         attributionControl={false}

@@ -32,9 +32,14 @@
   cursor: grabbing;
 }
 
-/* Leaflet blends tiles to hide seams at fractional zooms. This map rests only at whole zooms. */
+/* Leaflet hides the seams of scaled tiles by blending. An overlap of one pixel is faster. */
 .map .leaflet-container img.leaflet-tile {
   mix-blend-mode: normal;
+}
+
+.map-fractional img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
 }
 
 .map-dark .map-tiles {
