@@ -1,4 +1,6 @@
 import { defineConfig } from '@playwright/test';
+import { clamp } from 'es-toolkit';
+import { availableParallelism } from 'node:os';
 import { chromiumOptions } from './acceptance/support/chromium';
 
 export default defineConfig({
@@ -9,7 +11,8 @@ export default defineConfig({
   // One directory per run: Playwright empties it on start, which would break a concurrent run.
   outputDir: `test-results/${(process.env.TEST_RUN ??= String(process.pid))}`,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each worker has its own server, whose pool counts against PostgreSQL's 100 connections.
+  workers: clamp(availableParallelism() - 1, 2, 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
