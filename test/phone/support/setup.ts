@@ -39,6 +39,11 @@ require('react-native/Libraries/Core/setUpNavigator');
 require('react-native/Libraries/Core/setUpXHR');
 /* eslint-enable @react-native/no-deep-imports */
 
+// On Node 24, Jest reads each lazy global after it has reset the module registry.
+// FileReader would then fail to find its native module, so it is loaded now.
+NativeModules.FileReaderModule = {};
+void globalThis.FileReader;
+
 // Without this hook, react-native-get-random-values assumes a remote debugger and warns.
 globalThis.nativeCallSyncHook = jest.fn();
 require('@turnout/mobile/src/native/polyfills');
