@@ -5,7 +5,7 @@ import { media, type MediaRow } from '../media/media.tables';
 import { isActive, memberships } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { seesMessage } from './conversation-access';
-import { memberOf } from './conversation-seat';
+import { memberOf } from './conversation-access.queries';
 
 /** An upload, if this person is in its organization and either made it or sees a message that holds it. */
 export async function findMediaFor(

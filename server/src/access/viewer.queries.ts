@@ -9,7 +9,7 @@ import type { Head } from '../events/stored-event';
 import { isActive, memberships } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { organizations } from '../orgs/orgs.tables';
-import { matchConversationMembers } from './conversation-seat';
+import { matchConversationMembers } from './conversation-access.queries';
 import type { Viewer } from './viewer';
 
 export interface Standing {

@@ -2,7 +2,10 @@ import { awaitsAnswer, isOpenFor, type Alert } from '@turnout/contract';
 import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { followsAlert, type AlertScope } from '../access/alert-access';
-import { memberOf, type OrgPerson } from '../access/conversation-seat';
+import {
+  memberOf,
+  type OrgPerson,
+} from '../access/conversation-access.queries';
 import { isRecipient } from '../access/recipients';
 import { conversationMembers } from '../conversations/conversations.tables';
 import type { Database, Queryable } from '../database/database';

@@ -1,7 +1,7 @@
 import type { Acknowledgement, RollCallAnswer, Tally } from '@turnout/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { compact, sumBy } from 'es-toolkit';
-import type { OrgPerson } from '../access/conversation-seat';
+import type { OrgPerson } from '../access/conversation-access.queries';
 import { isRecipient } from '../access/recipients';
 import { users } from '../accounts/accounts.tables';
 import type { Tx } from '../database/database';

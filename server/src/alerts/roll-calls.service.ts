@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Alert, InputOf, Routes } from '@turnout/contract';
 import { and, eq, exists } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireGroup } from '../access/conversation-seat';
+import { requireGroup } from '../access/conversation-access.queries';
 import { isInConversation } from '../conversations/group-members';
 import { duties, dutyOfMembership } from '../duty/duty.tables';
 import { EventLog, type OrgChange } from '../events/event-log';

@@ -18,7 +18,7 @@ import {
   memberOf,
   messagesSeenBy,
   type OrgPerson,
-} from '../access/conversation-seat';
+} from '../access/conversation-access.queries';
 import { only, type Queryable } from '../database/database';
 import { shownOrder, toMessage } from '../messages/message-views';
 import { messages, type MessageRow } from '../messages/messages.tables';

@@ -11,7 +11,7 @@ import { orderBy, uniq, without } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireAudience } from '../access/audiences';
-import { requireSeat } from '../access/conversation-seat';
+import { requireConversation } from '../access/conversation-access.queries';
 import { Database, type Tx } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
@@ -87,7 +87,7 @@ const openGroup: Opener = async (change, actor, request) => {
     clientId && (await findGroupId(change.tx, actor, clientId));
   if (existingId) {
     // The reply holds the latest message, and the creator may have left since.
-    await requireSeat(change.tx, actor, existingId);
+    await requireConversation(change.tx, actor, existingId);
     return existingId;
   }
   const id = randomUUID();

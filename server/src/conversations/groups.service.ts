@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Conversation } from '@turnout/contract';
 import { eq } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireGroup } from '../access/conversation-seat';
+import { requireGroup } from '../access/conversation-access.queries';
 import { EventLog } from '../events/event-log';
 import { conversationEvent, viewConversation } from './conversation-views';
 import { conversations } from './conversations.tables';

@@ -1,7 +1,7 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { OrgActor } from '../access/actor';
-import { requireRightToBring } from '../access/conversation-seat';
+import { requireRightToBring } from '../access/conversation-access.queries';
 import type { OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
 import { isActive, memberships } from '../members/members.tables';

@@ -1,7 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, lte, ne } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { memberOf, requireSeat } from '../access/conversation-seat';
+import {
+  memberOf,
+  requireConversation,
+} from '../access/conversation-access.queries';
 import { Database, type Tx } from '../database/database';
 import { Bus } from '../events/bus';
 import { EventLog } from '../events/event-log';
@@ -42,12 +45,16 @@ export class MarksService {
     const whose = { conversationId, userId };
 
     return this.log.transact(orgId, async ({ tx, append }) => {
-      const seat = await requireSeat(tx, actor, conversationId);
+      const { conversation, visible } = await requireConversation(
+        tx,
+        actor,
+        conversationId,
+      );
       const [read] = await tx
         .select({ seq: messages.seq, marks: conversationMarks })
         .from(messages)
         .leftJoin(conversationMarks, marksOf(conversationId, userId))
-        .where(and(seat.visible, lte(messages.seq, reading.seq)))
+        .where(and(visible, lte(messages.seq, reading.seq)))
         .orderBy(desc(messages.seq))
         .limit(1);
       const { seq = 0, marks } = read ?? {};
@@ -56,11 +63,11 @@ export class MarksService {
         await saveMarks(tx, { ...whose, readSeq: seq });
         const unreadCount = await tx.$count(
           messages,
-          and(seat.visible, unreadBy(userId, seq)),
+          and(visible, unreadBy(userId, seq)),
         );
         append({ type: 'read', ...whose, readSeq: seq, unreadCount });
       }
-      const tell = reading.receipt && seat.conversation.type !== 'broadcast';
+      const tell = reading.receipt && conversation.type !== 'broadcast';
       if (tell && seq > (marks?.receiptSeq ?? 0)) {
         await saveMarks(tx, { ...whose, receiptSeq: seq });
         await this.bus.publish('receipt', { orgId, ...whose, seq }, tx);
@@ -71,14 +78,14 @@ export class MarksService {
   setMuted(actor: OrgActor, conversationId: string, muted: boolean) {
     const mute = { conversationId, userId: actor.userId, muted };
     return this.log.transact(actor.orgId, async ({ tx, append }) => {
-      await requireSeat(tx, actor, conversationId);
+      await requireConversation(tx, actor, conversationId);
       await saveMarks(tx, mute);
       append({ type: 'mute', ...mute });
     });
   }
 
   async listReceipts(actor: OrgActor, conversationId: string) {
-    await requireSeat(this.db, actor, conversationId);
+    await requireConversation(this.db, actor, conversationId);
     const rows = await this.db
       .select()
       .from(conversationMarks)

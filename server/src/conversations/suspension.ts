@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireRightToBring } from '../access/conversation-seat';
+import { requireRightToBring } from '../access/conversation-access.queries';
 import type { OrgChange } from '../events/event-log';
 import { conversationMembers } from './conversations.tables';
 

@@ -62,7 +62,7 @@ export class Bus implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   /** An expression that tells the other instances, for a statement to carry. */
-  tellingOthers<T extends Topic>(topic: T, payload: Topics[T]) {
+  buildNotifyExpression<T extends Topic>(topic: T, payload: Topics[T]) {
     return this.notify([topic, payload, this.instance]);
   }
 

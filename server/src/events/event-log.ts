@@ -150,6 +150,6 @@ export class EventLog {
       )
       update ${organizations} set event_seq = ${seq}, event_id = ${id}
       where id = ${orgId}
-      returning ${this.bus.tellingOthers('events', { orgId, seq })}`);
+      returning ${this.bus.buildNotifyExpression('events', { orgId, seq })}`);
   }
 }

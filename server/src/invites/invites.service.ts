@@ -12,7 +12,7 @@ import { and, desc, eq, gt, lt, not } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { randomInt } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
-import { requireGroup } from '../access/conversation-seat';
+import { requireGroup } from '../access/conversation-access.queries';
 import { requireStillAdmin } from '../access/current-membership';
 import { day, now, secondsAgo, thisInstant } from '../database/clock';
 import { Database, type Tx } from '../database/database';

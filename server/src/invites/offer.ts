@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { memberOf } from '../access/conversation-seat';
+import { memberOf } from '../access/conversation-access.queries';
 import { conversationMembers } from '../conversations/conversations.tables';
 import type { Queryable } from '../database/database';
 import { Refusal } from '../http/refusal';

@@ -2,7 +2,10 @@ import { isCritical, type Message, type NewMessage } from '@turnout/contract';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
-import { requireSeat, requireSendingRight } from '../access/conversation-seat';
+import {
+  requireConversation,
+  requireSendingRight,
+} from '../access/conversation-access.queries';
 import type { Recipients } from '../access/recipients';
 import { openAlert } from '../alerts/alert-changes';
 import { isInAgencies, requireRecipients } from '../alerts/audience';
@@ -41,7 +44,7 @@ export async function acceptMessage(
   const { tx } = change;
   const { conversationId } = draft;
   const critical = isCritical(draft);
-  const { conversation } = await requireSeat(tx, actor, conversationId);
+  const { conversation } = await requireConversation(tx, actor, conversationId);
   requireSendingRight(actor, conversation, critical || draft.kind === 'alert');
   if (conversation.type === 'direct') {
     await requireBothPresent(change, conversationId);

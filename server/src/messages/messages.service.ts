@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { isCritical, type Message, type NewMessage } from '@turnout/contract';
 import { and, desc, eq } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
-import { requireSeat } from '../access/conversation-seat';
+import { requireConversation } from '../access/conversation-access.queries';
 import { Database } from '../database/database';
 import { readInIndexOrder } from '../database/index-order';
 import { EventLog } from '../events/event-log';
@@ -44,7 +44,11 @@ export class MessagesService {
     conversationId: string,
     { before, limit }: { before?: string; limit: number },
   ) {
-    const { visible } = await requireSeat(this.db, actor, conversationId);
+    const { visible } = await requireConversation(
+      this.db,
+      actor,
+      conversationId,
+    );
     const [edge] = before
       ? await this.db
           .select()

@@ -75,7 +75,7 @@ export class PositionBoards implements OnModuleInit {
       const frame = Buffer.from(
         encodeServerFrame({ t: 'positions', watchId: 0, fixes: some }),
       ).toString('base64');
-      return this.bus.tellingOthers('positions', { orgId, seq, frame });
+      return this.bus.buildNotifyExpression('positions', { orgId, seq, frame });
     });
     await this.db.execute(sql`select ${sql.join(notices, sql`, `)}`);
   }

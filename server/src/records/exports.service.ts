@@ -4,7 +4,7 @@ import { and, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { Readable } from 'node:stream';
 import type { OrgActor } from '../access/actor';
-import { requireSeat } from '../access/conversation-seat';
+import { requireConversation } from '../access/conversation-access.queries';
 import { requireFollowedAlert } from '../alerts/alert-views';
 import { readRoster } from '../alerts/roster';
 import { Database } from '../database/database';
@@ -68,7 +68,11 @@ export class ExportsService {
     conversationId: string,
     query: InputOf<Routes['exportConversation']>['query'],
   ): Promise<Download> {
-    const { visible } = await requireSeat(this.db, admin, conversationId);
+    const { visible } = await requireConversation(
+      this.db,
+      admin,
+      conversationId,
+    );
     await this.recordExport(admin, {
       what: 'conversation',
       conversationId,

@@ -28,7 +28,7 @@ export interface OrgPerson extends Person {
 }
 
 /** A conversation that someone may read. */
-export interface Seat {
+export interface ReadableConversation {
   conversation: ConversationRow;
   /** Selects those of its messages that they see. */
   visible: SQL | undefined;
@@ -82,11 +82,11 @@ export const messagesSeenBy = ({ role, slot }: Person, start: SQLWrapper) =>
       : undefined,
   );
 
-export async function requireSeat(
+export async function requireConversation(
   db: Queryable,
   person: OrgPerson,
   conversationId: string,
-): Promise<Seat> {
+): Promise<ReadableConversation> {
   const [row] = await db
     .select({
       conversation: conversations,
@@ -124,7 +124,11 @@ export async function requireGroup(
   person: OrgPerson,
   conversationId: string,
 ): Promise<ConversationRow> {
-  const { conversation } = await requireSeat(db, person, conversationId);
+  const { conversation } = await requireConversation(
+    db,
+    person,
+    conversationId,
+  );
   if (conversation.type !== 'group') {
     throw new Refusal(400, 'not_a_group', 'This conversation is not a group.');
   }
