@@ -158,3 +158,19 @@ test('a permission prompt answered after sign-out starts no tracking at the next
 
   expect(watch).not.toHaveBeenCalled();
 });
+
+test('"on duty" queued before a remote sign-out is not sent at the next sign-in', async () => {
+  const { member, phone, fetchUnits } = await createMemberAtStation();
+  phone.setNetwork({ connected: false });
+  await phone.client.duty.goOnDuty();
+  await member.call('signOutDevice', {
+    params: { id: phone.getState('session').deviceId },
+  });
+  phone.setNetwork();
+  await waitUntil(() => phone.getState('session').phase === 'signedOut');
+
+  await signInPhone(phone, fixture.server.inbox, member.identifier);
+  await phone.waitForEmptyOutbox();
+
+  expect(await fetchUnits()).toEqual([]);
+});

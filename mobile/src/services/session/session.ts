@@ -4,6 +4,7 @@ import { v4 as uuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../device/unsubscribe';
 import { i18n } from '../../i18n';
+import { isFor } from '../../stores/outboxStore';
 import { withMemberships, type Notice } from '../../stores/sessionStore';
 import type { Context, Runner } from '../context';
 import type { Media } from '../media';
@@ -168,6 +169,11 @@ export class Session {
     if (byChoice) {
       await this.outbox.discard(() => true);
       reset(stores.settings);
+    } else {
+      // The shift ends with the sign-in, so the next sign-in must not start it.
+      await this.outbox.discard(
+        item => isFor(item, 'setDuty') && item.payload.onDuty,
+      );
     }
     await Promise.allSettled([
       credentials.replace(null),
