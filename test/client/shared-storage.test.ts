@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createOrg } from '../support/api';
 import { isLive, signInPhone, waitUntil } from '../support/headless';
 import { openSecondTab, setUpServerFixture } from './support/server-fixture';
@@ -89,4 +89,75 @@ test("a user who signs in from another tab does not get the first user's cached 
   await waitUntil(() => isLive(secondTab));
 
   expect(secondTab.getTexts(conversationId)).toEqual([]);
+});
+
+describe('duty in two tabs', () => {
+  async function createTwoTabs() {
+    const { admin } = await createOrg(fixture.server);
+    const firstTab = await fixture.createPhone(admin);
+    const secondTab = await openSecondTab(firstTab);
+    await waitUntil(() => isLive(secondTab));
+    return { firstTab, secondTab };
+  }
+
+  async function goOnDuty({ firstTab, secondTab }) {
+    await firstTab.client.duty.goOnDuty();
+    await firstTab.waitForEmptyOutbox();
+    await waitUntil(() => secondTab.client.duty.current.reportsHere);
+  }
+
+  /** Returns the remaining tab, which is offline and has not read the queued change. */
+  async function goOffDutyOfflineAndCloseTab() {
+    const { firstTab, secondTab } = await createTwoTabs();
+    await goOnDuty({ firstTab, secondTab });
+    [firstTab, secondTab].forEach(disconnectNetwork);
+    firstTab.client.duty.goOffDuty();
+    await firstTab.client.stop();
+    return secondTab;
+  }
+
+  async function reconnect(tab) {
+    tab.setNetwork();
+    await waitUntil(() => isLive(tab));
+    await tab.waitForEmptyOutbox();
+  }
+
+  test('going off duty offline in one tab ends the shift in the tab that sends the change', async () => {
+    const remainingTab = await goOffDutyOfflineAndCloseTab();
+
+    await reconnect(remainingTab);
+
+    expect(remainingTab.client.duty.current.onDuty).toBe(false);
+    expect(remainingTab.isWatched()).toBe(false);
+  });
+
+  test('after going off duty offline in one tab, another tab sends no fix when it reconnects', async () => {
+    const remainingTab = await goOffDutyOfflineAndCloseTab();
+    const sendFix = vi.spyOn(remainingTab.client.connection, 'sendFix');
+    remainingTab.moveTo({ lat: 41.923, lng: -87.6298 });
+
+    await reconnect(remainingTab);
+
+    expect(sendFix).not.toHaveBeenCalled();
+  });
+
+  test('sharing switched off in one tab is not switched on by another', async () => {
+    const { firstTab, secondTab } = await createTwoTabs();
+    await firstTab.client.duty.setSharing(false);
+    await goOnDuty({ firstTab, secondTab });
+
+    secondTab.client.duty.setStatus('en_route');
+    await secondTab.waitForEmptyOutbox();
+
+    expect(secondTab.client.duty.current.sharing).toBe(false);
+  });
+
+  test('switching sharing off during a shift stops the location watch of another tab', async () => {
+    const { firstTab, secondTab } = await createTwoTabs();
+    await goOnDuty({ firstTab, secondTab });
+
+    await firstTab.client.duty.setSharing(false);
+
+    await expect.poll(() => secondTab.isWatched()).toBe(false);
+  });
 });

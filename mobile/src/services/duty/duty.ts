@@ -45,7 +45,7 @@ export class Duty implements Runner {
           this.restate();
         }
         if (frame.t === 'synced' || frame.t === 'events') {
-          this.joinOtherTab().catch(noop);
+          this.adoptShiftFromOtherTab().catch(noop);
         }
       }),
       () => (stopped = true),
@@ -54,6 +54,11 @@ export class Duty implements Runner {
 
   get current() {
     return ownDutyOf(this.states, this.shift, this.outbox.items);
+  }
+
+  /** The outbox reloads on each reconnect, and can bring an "off duty" that another browser tab queued. */
+  get mayHaveEndedInOtherTab() {
+    return this.outbox.isLoading || this.isOffDutyQueued;
   }
 
   /** Also takes over reporting from another device. It asks for the permission, and works without. */
@@ -115,6 +120,10 @@ export class Duty implements Runner {
 
   private get pending() {
     return itemsFor(this.outbox.items, 'setDuty');
+  }
+
+  private get isOffDutyQueued() {
+    return this.pending.at(-1)?.payload.onDuty === false;
   }
 
   private newestChange() {
@@ -186,6 +195,7 @@ export class Duty implements Runner {
     const sharing = this.sharingIn(shift.orgId);
     if (
       !memberships.some(({ orgId }) => orgId === shift.orgId) ||
+      this.isOffDutyQueued ||
       (changedElsewhere && this.pending.length === 0)
     ) {
       this.setShift(null);
@@ -204,18 +214,30 @@ export class Duty implements Runner {
     }
   }
 
-  /** Browser tabs are one device, so a shift begun in one is the others' too. */
-  private async joinOtherTab() {
-    const unclaimed = () =>
-      !this.shift &&
+  /**
+   * Browser tabs share one sign-in. When the server reports a change by this device that
+   * this tab did not make, the shift and the `shareLocation` setting are read from storage.
+   */
+  private async adoptShiftFromOtherTab() {
+    const { stores, vault } = this.context;
+    const findUnseenChange = () =>
       this.pending.length === 0 &&
-      this.states.find(state => this.reportsHere(state));
-    if (unclaimed()) {
-      const saved = await this.context.vault.read<StateOf<'duty'>>('duty');
-      const state = unclaimed();
-      if (state && saved?.shift?.orgId === state.orgId) {
-        this.setShift({ ...saved.shift, seenAt: state.changedAt });
-      }
+      this.states.find(
+        state =>
+          this.reportsHere(state) &&
+          state.changedAt > (this.shift?.seenAt ?? ''),
+      );
+    if (!findUnseenChange()) {
+      return;
+    }
+    const [duty, settings] = await Promise.all([
+      vault.read<StateOf<'duty'>>('duty'),
+      vault.read<StateOf<'settings'>>('settings'),
+    ]);
+    const change = findUnseenChange();
+    if (change && duty?.shift?.orgId === change.orgId) {
+      this.setShift({ ...duty.shift, seenAt: change.changedAt });
+      stores.settings.setState(settings ?? {});
     }
   }
 

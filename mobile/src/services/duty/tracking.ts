@@ -36,6 +36,7 @@ export class Tracking implements Runner {
       ),
       stores.directory.subscribe(() => this.report()),
       stores.connection.subscribe(() => this.report()),
+      stores.outbox.subscribe(() => this.report()),
       ...(device.background
         ? [device.background.onGoOffDuty(() => this.duty.goOffDuty())]
         : []),
@@ -87,6 +88,9 @@ export class Tracking implements Runner {
     if (!org || !this.latest) {
       // What was last sent may have been lost with the link.
       this.lastSent = null;
+      return;
+    }
+    if (this.duty.mayHaveEndedInOtherTab) {
       return;
     }
     const now = this.context.clock.now();

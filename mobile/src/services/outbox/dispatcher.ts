@@ -33,7 +33,6 @@ export class Dispatcher implements Runner {
   /** Items whose next try does not count among the twenty. */
   private readonly free = new Set<string>();
   private readonly timer = new Timer();
-  private pendingLoadCount = 0;
 
   constructor(
     private readonly context: Context,
@@ -85,9 +84,7 @@ export class Dispatcher implements Runner {
     if (!hasReconnected && !(current.active && !previous.active)) {
       return;
     }
-    this.pendingLoadCount++;
     await this.outbox.load().catch(noop);
-    this.pendingLoadCount--;
     if (hasReconnected) {
       this.outbox.redate();
     }
@@ -96,7 +93,7 @@ export class Dispatcher implements Runner {
   }
 
   private drain() {
-    if (this.pendingLoadCount > 0) {
+    if (this.outbox.isLoading) {
       return;
     }
     const { clock, stores } = this.context;

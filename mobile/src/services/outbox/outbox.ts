@@ -22,6 +22,7 @@ const resetSendingState = (item: OutboxItem): OutboxItem =>
 /** What waits to be sent, one storage key an item. */
 export class Outbox {
   private lastWrittenAt = 0;
+  private pendingLoadCount = 0;
   /** Items whose storage write failed, so their absence from storage is not a removal. */
   private readonly memoryOnlyIds = new Set<string>();
 
@@ -29,6 +30,10 @@ export class Outbox {
 
   get items() {
     return this.context.stores.outbox.getState().items;
+  }
+
+  get isLoading() {
+    return this.pendingLoadCount > 0;
   }
 
   /** Everyone's, since an outbox waits for a user whom the server signed out. */
@@ -42,7 +47,10 @@ export class Outbox {
    */
   async load() {
     const previousIds = collectClientIds(this.items);
-    const storedItems = await this.stored();
+    this.pendingLoadCount++;
+    const storedItems = await this.stored().finally(
+      () => this.pendingLoadCount--,
+    );
     const storedIds = collectClientIds(storedItems);
     const currentIds = collectClientIds(this.items);
 
