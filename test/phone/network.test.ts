@@ -10,6 +10,8 @@ const emitNetInfo = state =>
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 const emitConstrained = constrained =>
   DeviceEventEmitter.emit('onConstrainedChange', constrained);
+const emitConnected = connected =>
+  DeviceEventEmitter.emit('onConnectedChange', connected);
 
 const cellular = {
   type: 'cellular',
@@ -49,6 +51,25 @@ test('treats a satellite link that NetInfo cannot see as connected', () => {
   emitConstrained(true);
   expect(listener).toHaveBeenLastCalledWith(
     expect.objectContaining({ connected: true, constrained: true }),
+  );
+});
+
+test('reports a connection that NetInfo has missed, as it can in the iOS background', () => {
+  emitNetInfo(disconnected);
+  emitConnected(true);
+  expect(listener).toHaveBeenLastCalledWith({
+    connected: true,
+    metered: true,
+    constrained: false,
+  });
+});
+
+test('reports no connection once both NetInfo and the native monitor have lost it', () => {
+  emitConnected(true);
+  emitNetInfo(disconnected);
+  emitConnected(false);
+  expect(listener).toHaveBeenLastCalledWith(
+    expect.objectContaining({ connected: false }),
   );
 });
 

@@ -14,6 +14,7 @@ export function createNetwork(serverUrl: string): Network {
   return {
     subscribe(listener) {
       let netInfo: NetInfoState | undefined;
+      let isMonitorConnected = false;
       let constrained = false;
       let lastState: NetworkState | undefined;
 
@@ -22,9 +23,12 @@ export function createNetwork(serverUrl: string): Network {
           return;
         }
         const state = {
-          // NetInfo reports an unknown transport, such as satellite, as disconnected.
-          connected: constrained || netInfo.isConnected !== false,
-          metered: netInfo.details?.isConnectionExpensive === true,
+          // The app makes no request while `connected` is false, so NetInfo alone cannot decide it:
+          // it reports a satellite link as disconnected, and on iOS misses changes in the background.
+          connected:
+            isMonitorConnected || constrained || netInfo.isConnected !== false,
+          // A connection that only the native monitor reports is assumed to be metered.
+          metered: netInfo.details?.isConnectionExpensive ?? isMonitorConnected,
           constrained,
         };
         if (!isEqual(state, lastState)) {
@@ -37,14 +41,20 @@ export function createNetwork(serverUrl: string): Network {
         netInfo = next;
         emitIfChanged();
       });
-      const subscription = Turnout.onConstrainedChange(next => {
-        constrained = next;
-        emitIfChanged();
-      });
+      const subscriptions = [
+        Turnout.onConnectedChange(next => {
+          isMonitorConnected = next;
+          emitIfChanged();
+        }),
+        Turnout.onConstrainedChange(next => {
+          constrained = next;
+          emitIfChanged();
+        }),
+      ];
       Turnout.startNetworkMonitor();
       return () => {
         unsubscribeNetInfo();
-        subscription.remove();
+        subscriptions.forEach(subscription => subscription.remove());
       };
     },
   };

@@ -63,6 +63,8 @@ const createModules = () => ({
     startAlarm: jest.fn(),
     stopAlarm: jest.fn(),
     startNetworkMonitor: jest.fn(),
+    onConnectedChange: listener =>
+      DeviceEventEmitter.addListener('onConnectedChange', listener),
     onConstrainedChange: listener =>
       DeviceEventEmitter.addListener('onConstrainedChange', listener),
   },

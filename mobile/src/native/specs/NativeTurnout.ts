@@ -15,8 +15,10 @@ export interface Spec extends TurboModule {
   isLocationEnabled(): Promise<boolean>;
   startAlarm(): void;
   stopAlarm(): void;
-  /** Emits `onConstrainedChange` with the current value, then on every change. */
+  /** Emits both events below with the current values, then on every change. */
   startNetworkMonitor(): void;
+  /** True while the system has a usable network, of any transport. */
+  readonly onConnectedChange: CodegenTypes.EventEmitter<boolean>;
   /** True while the active network is a satellite link or is in low-data mode. */
   readonly onConstrainedChange: CodegenTypes.EventEmitter<boolean>;
 }
