@@ -1,4 +1,4 @@
-import type { Alert, EventOf } from '@turnout/contract';
+import type { EventOf } from '@turnout/contract';
 import type { Person, Reader } from './conversation-access';
 import { isRecipient, type Recipients } from './recipients';
 
@@ -30,18 +30,11 @@ const follows = (reader: Reader, scope: AlertScope) =>
     scope.privateTo !== null && reader.conversations.has(scope.privateTo),
   );
 
-/** A new alert as this person sees it. */
-export function alertFor(
-  reader: Reader,
-  alert: Alert,
-  scope: AlertScope,
-): Alert | null {
-  const addressed = isRecipient(scope.recipients, reader.slot);
-  if (follows(reader, scope)) {
-    return { ...alert, addressed };
-  }
-  return addressed ? { ...alert, addressed, tally: null } : null;
-}
+/** Whether a new alert is addressed to `reader`, and whether they see its tally. With neither, they do not get it. */
+export const getAlertAccess = (reader: Reader, scope: AlertScope) => ({
+  addressed: isRecipient(scope.recipients, reader.slot),
+  seesTally: follows(reader, scope),
+});
 
 /** The event as this person may see it. With no scope, an acknowledgement is for its author alone. */
 export function alertEventFor(

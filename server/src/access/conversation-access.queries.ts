@@ -1,3 +1,4 @@
+import type { Role } from '@turnout/contract';
 import {
   and,
   eq,
@@ -9,6 +10,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import {
   broadcastStarts,
   conversationMembers,
@@ -16,6 +18,7 @@ import {
   type ConversationRow,
 } from '../conversations/conversations.tables';
 import type { Queryable } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { holdsSlot } from '../database/slot-runs';
 import { notFound, Refusal } from '../http/refusal';
 import { messages } from '../messages/messages.tables';
@@ -57,7 +60,13 @@ export const matchConversationMembers = (
   );
 
 /** The place after which a person's part of a conversation starts. Null for a broadcast that never went to them. */
-export function historyStart({ role, slot }: Person): SQL<string | null> {
+export function historyStart({
+  role,
+  slot,
+}: {
+  role: Role;
+  slot: SQLWrapper | number;
+}): SQL<string | null> {
   const { conversationId, place, newcomers } = broadcastStarts;
   switch (role) {
     case 'admin':
@@ -82,20 +91,31 @@ export const messagesSeenBy = ({ role, slot }: Person, start: SQLWrapper) =>
       : undefined,
   );
 
+const getConversationStatements = cacheStatement(db =>
+  memoize((role: Role) =>
+    db
+      .select({
+        conversation: conversations,
+        joinedSeq: conversationMembers.joinedSeq,
+        start: historyStart({ role, slot: sql.placeholder('slot') }),
+      })
+      .from(conversations)
+      .leftJoin(
+        conversationMembers,
+        memberOf(conversations.id, sql.placeholder('userId')),
+      )
+      .where(eq(conversations.id, sql.placeholder('conversationId')))
+      .prepare(`conversation_for_${role}`),
+  ),
+);
+
 export async function requireConversation(
   db: Queryable,
   person: OrgPerson,
   conversationId: string,
 ): Promise<ReadableConversation> {
-  const [row] = await db
-    .select({
-      conversation: conversations,
-      joinedSeq: conversationMembers.joinedSeq,
-      start: historyStart(person),
-    })
-    .from(conversations)
-    .leftJoin(conversationMembers, memberOf(conversations.id, person.userId))
-    .where(eq(conversations.id, conversationId));
+  const statement = getConversationStatements(db)(person.role);
+  const [row] = await statement.execute({ ...person, conversationId });
 
   // Anyone can work out the id of two people's conversation, so its existence is kept from them.
   if (

@@ -1,6 +1,6 @@
 import { seesMap } from '@turnout/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { conversationMembers as seats } from '../conversations/conversations.tables';
+import { conversationMembers } from '../conversations/conversations.tables';
 import { createBatchLoader } from '../database/batch-loader';
 import type { Database, Queryable } from '../database/database';
 import { cacheStatement } from '../database/prepared';
@@ -27,7 +27,7 @@ export interface Standing {
 async function readPeers(db: Queryable, orgId: string, userId: string) {
   const { rows } = await db.execute<{ id: string }>(sql`
     with recursive own as (
-      select conversation_id, joined_seq from ${seats} where ${matchConversationMembers(orgId, userId)}
+      select conversation_id, joined_seq from ${conversationMembers} where ${matchConversationMembers(orgId, userId)}
     ), senders as (
       select own.*, latest.* from own, lateral (
         select sender_id, place from ${messages}
@@ -41,7 +41,7 @@ async function readPeers(db: Queryable, orgId: string, userId: string) {
     )
     select sender_id as id from senders where place > joined_seq
     union
-    select user_id from ${seats} join own using (conversation_id)`);
+    select user_id from ${conversationMembers} join own using (conversation_id)`);
   return new Set([userId, ...rows.map(({ id }) => id)]);
 }
 
@@ -57,8 +57,8 @@ const getStandingLoader = cacheStatement(db => {
       policy: organizations.policy,
       asOf: headColumns,
       joined: sql<Record<string, number> | null>`(
-        select json_object_agg(${seats.conversationId}, ${seats.joinedSeq})
-        from ${seats} where ${matchConversationMembers(memberships.orgId, memberships.userId)})`,
+        select json_object_agg(${conversationMembers.conversationId}, ${conversationMembers.joinedSeq})
+        from ${conversationMembers} where ${matchConversationMembers(memberships.orgId, memberships.userId)})`,
     })
     .from(memberships)
     .innerJoin(organizations, eq(organizations.id, memberships.orgId))

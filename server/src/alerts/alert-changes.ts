@@ -1,7 +1,9 @@
 import type { Alert, Tally } from '@turnout/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { countRecipients } from '../access/recipients';
-import { only } from '../database/database';
+import { only, type Tx } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { holdsSlot, runsValue } from '../database/slot-runs';
 import type { OrgChange } from '../events/event-log';
 import { selectSender } from '../messages/sender';
@@ -33,6 +35,28 @@ export type NewAlert = Pick<
 /** An alert that was queued for at least this long has its creation time audited too. */
 const minAuditedDelayMs = 10_000;
 
+const getSenderStatement = cacheStatement(db =>
+  selectSender(db, {
+    orgId: sql.placeholder('orgId'),
+    senderId: sql.placeholder('senderId'),
+  }).prepare('alert_sender'),
+);
+
+function auditOpening(tx: Tx, row: AlertRow) {
+  const delayMs = row.sentAt.getTime() - row.createdAt.getTime();
+  return recordAudit(
+    tx,
+    deedOn(row, 'opened', row.senderId, {
+      recipients: row.tally.recipients,
+      ...(delayMs >= minAuditedDelayMs && {
+        writtenAt: row.createdAt.toISOString(),
+      }),
+      // Every admin reads the trail, so text from a private conversation is left out.
+      ...(row.text && !row.privateTo && { text: row.text }),
+    }),
+  );
+}
+
 /** Stores an alert and sounds it. Nothing here grows with the number of recipients. */
 export async function openAlert(
   change: OrgChange,
@@ -47,30 +71,25 @@ export async function openAlert(
     needHelp: 0,
     acknowledgedBy: [],
   };
-  const row = only(
-    await tx
-      .insert(alerts)
-      .values({
-        ...draft,
-        ...planEscalation(draft.sentAt, org.policy),
-        orgId: org.id,
-        seq: change.nextSeq(),
-        tally,
-      })
-      .returning(),
-  );
-  const alert = toAlert(row, only(await selectSender(tx, row)));
+  const row: AlertRow = {
+    ...draft,
+    ...planEscalation(draft.sentAt, org.policy),
+    id: draft.id ?? randomUUID(),
+    conversationId: draft.conversationId ?? null,
+    privateTo: draft.privateTo ?? null,
+    pin: draft.pin ?? null,
+    orgId: org.id,
+    seq: change.nextSeq(),
+    tally,
+    endedAt: null,
+  };
+  const [senders] = await Promise.all([
+    getSenderStatement(tx).execute(row),
+    tx.insert(alerts).values(row),
+    auditOpening(tx, row),
+  ]);
+  const alert = toAlert(row, only(senders));
   change.append({ type: 'alert_opened', alert }, { alert: scopeOf(row) });
-  const delayMs = row.sentAt.getTime() - row.createdAt.getTime();
-  await recordAudit(
-    tx,
-    deedOn(row, 'opened', row.senderId, {
-      recipients: tally.recipients,
-      ...(delayMs >= minAuditedDelayMs && { writtenAt: alert.createdAt }),
-      // Every admin reads the trail, so words from a private conversation stay out of it.
-      ...(row.text && !row.privateTo && { text: row.text }),
-    }),
-  );
   return alert;
 }
 

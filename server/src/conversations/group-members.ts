@@ -53,10 +53,14 @@ export async function addMembers(
   userIds: string[],
 ): Promise<void> {
   const { tx, org } = change;
-  const seat = { conversationId, orgId: org.id, joinedSeq: change.nextSeq() };
+  const columns = {
+    conversationId,
+    orgId: org.id,
+    joinedSeq: change.nextSeq(),
+  };
   const added = await tx
     .insert(conversationMembers)
-    .values(userIds.map(userId => ({ ...seat, userId })))
+    .values(userIds.map(userId => ({ ...columns, userId })))
     .onConflictDoNothing()
     .returning({ userId: conversationMembers.userId });
   if (added.length === 0) {

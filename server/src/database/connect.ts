@@ -56,6 +56,8 @@ export async function connect(settings: Settings, log: Log): Promise<Database> {
     ...options,
     max: settings.DATABASE_POOL_SIZE,
     query_timeout: queryTimeoutMs,
+    // Statements that a transaction runs concurrently share one round trip.
+    pipeline: true,
   });
   // An unhandled error event crashes the process. The pool listens only to idle
   // connections, and re-emits errors that the per-connection listener has logged.

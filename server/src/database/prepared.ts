@@ -1,16 +1,17 @@
-import type { Database } from './database';
+import type { Queryable } from './database';
 
 /**
- * Runs `prepare` once per database. For statements that run thousands of times
- * a second, building and planning cost more than executing.
+ * Runs `prepare` once per Drizzle session: the pool has one, and so does each
+ * connection that runs transactions. For a small statement, building and
+ * planning cost more than executing.
  */
 export function cacheStatement<Statement>(
-  prepare: (db: Database) => Statement,
+  prepare: (db: Queryable) => Statement,
 ) {
-  const statements = new WeakMap<Database, Statement>();
-  return (db: Database): Statement => {
-    const statement = statements.get(db) ?? prepare(db);
-    statements.set(db, statement);
+  const statementsBySession = new WeakMap<object, Statement>();
+  return (db: Queryable): Statement => {
+    const statement = statementsBySession.get(db._.session) ?? prepare(db);
+    statementsBySession.set(db._.session, statement);
     return statement;
   };
 }

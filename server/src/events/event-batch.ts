@@ -1,26 +1,23 @@
-import { groupBy } from 'es-toolkit';
 import { headOf, type Head, type StoredEvent } from './stored-event';
 
-const anyone = '';
-
-/** The one person whom an event can concern. This only spares work: access still decides. */
-function addresseeOf({ event, scope }: StoredEvent): string {
+/** The only user whom an event can concern, if any. This is an optimization: the access module still decides. */
+function getOwnerId({ event, scope }: StoredEvent): string | null {
   switch (event.type) {
     case 'read':
     case 'mute':
       return event.userId;
     case 'ack':
-      return scope?.alert ? anyone : event.ack.userId;
+      return scope?.alert ? null : event.ack.userId;
     default:
-      return anyone;
+      return null;
   }
 }
 
-/** Consecutive events of one organization, on their way to everyone who follows it. */
+/** Consecutive events of one organization, on their way to its followers. */
 export class EventBatch {
   readonly head: Head;
-  private readonly byAddressee: Partial<Record<string, StoredEvent[]>>;
-  private readonly made = new Map<string, unknown>();
+  private readonly commonEvents: StoredEvent[] = [];
+  private readonly eventsByOwnerId = new Map<string, StoredEvent[]>();
 
   constructor(
     /** The event just before these. */
@@ -28,20 +25,22 @@ export class EventBatch {
     readonly events: readonly StoredEvent[],
   ) {
     this.head = headOf(events.at(-1) ?? after);
-    this.byAddressee = groupBy(events, addresseeOf);
-  }
-
-  /** In order, less those that are plainly someone else's. */
-  concerning(userId: string): readonly StoredEvent[] {
-    const { [anyone]: general = [], [userId]: own } = this.byAddressee;
-    return own ? [...general, ...own].sort((a, b) => a.seq - b.seq) : general;
-  }
-
-  /** Makes something once for all the followers who ask with the same key. */
-  shared<T>(key: string, make: () => T): T {
-    if (!this.made.has(key)) {
-      this.made.set(key, make());
+    for (const stored of events) {
+      const ownerId = getOwnerId(stored);
+      if (ownerId) {
+        const owned = this.eventsByOwnerId.get(ownerId) ?? [];
+        this.eventsByOwnerId.set(ownerId, [...owned, stored]);
+      } else {
+        this.commonEvents.push(stored);
+      }
     }
-    return this.made.get(key) as T;
+  }
+
+  /** Returns the events in order, without those that are private to another user. */
+  getEventsFor(userId: string | undefined): readonly StoredEvent[] {
+    const owned = userId && this.eventsByOwnerId.get(userId);
+    return owned
+      ? [...this.commonEvents, ...owned].sort((a, b) => a.seq - b.seq)
+      : this.commonEvents;
   }
 }

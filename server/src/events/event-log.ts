@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { chunk, Semaphore } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import { Database, type Tx } from '../database/database';
+import { cacheStatement } from '../database/prepared';
 import { notFound } from '../http/refusal';
 import { memberships } from '../members/members.tables';
 import { organizations } from '../orgs/orgs.tables';
@@ -37,6 +38,16 @@ type Work<Result> = (change: OrgChange) => Promise<Result>;
 // One holds the lock and one waits for it. More would only empty the pool.
 const connectionsPerOrg = 2;
 const userIdsPerNotice = 150;
+
+// FOR UPDATE would deadlock with inserts that refer to this row.
+const getLockStatement = cacheStatement(db =>
+  db
+    .select()
+    .from(organizations)
+    .where(eq(organizations.id, sql.placeholder('orgId')))
+    .for('no key update')
+    .prepare('lock_organization'),
+);
 
 /**
  * Commits a change together with its events. An organization's changes run one
@@ -83,12 +94,7 @@ export class EventLog {
   }
 
   private async underLock<Result>(tx: Tx, orgId: string, work: Work<Result>) {
-    // SELECT FOR UPDATE would deadlock with inserts that refer to this row.
-    const [org] = await tx
-      .update(organizations)
-      .set({ eventSeq: organizations.eventSeq })
-      .where(eq(organizations.id, orgId))
-      .returning();
+    const [org] = await getLockStatement(tx).execute({ orgId });
     if (!org) {
       throw notFound('organization');
     }

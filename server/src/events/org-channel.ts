@@ -4,6 +4,8 @@ import { isInHistory, readEvents, readHeads } from './events.queries';
 import { isSameHead, type Head } from './stored-event';
 
 export interface Follower {
+  /** A follower is not given a batch in which every event is private to another user. */
+  readonly userId?: string;
   /** What cannot wait. Every follower's turn comes before anyone's `onEvents`. */
   onUrgent?(batch: EventBatch): void;
   onEvents(batch: EventBatch): void;
@@ -32,12 +34,11 @@ export class OrgChannel {
       return false;
     }
     this.head = batch.head;
-    for (const follower of this.followers) {
-      follower.onUrgent?.(batch);
-    }
-    for (const follower of this.followers) {
-      follower.onEvents(batch);
-    }
+    const followers = [...this.followers].filter(
+      ({ userId }) => batch.getEventsFor(userId).length > 0,
+    );
+    followers.forEach(follower => follower.onUrgent?.(batch));
+    followers.forEach(follower => follower.onEvents(batch));
     return true;
   }
 

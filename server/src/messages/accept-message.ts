@@ -21,8 +21,8 @@ import { toMessage } from './message-views';
 import { messages, type MessageRow } from './messages.tables';
 import { timeMessage } from './timing';
 
-/** Notes the recipients to whom no earlier message of this broadcast went. */
-const noteNewcomers = (
+/** Records the recipients to whom no earlier message of this broadcast went. */
+const recordFirstRecipients = (
   tx: Tx,
   { conversationId, place }: MessageRow,
   recipients: Recipients,
@@ -98,10 +98,10 @@ export async function acceptMessage(
     seq,
     place: timing.place ?? seq,
   };
-  await tx.insert(messages).values(row);
-  if (recipients) {
-    await noteNewcomers(tx, row, recipients);
-  }
+  await Promise.all([
+    tx.insert(messages).values(row).execute(),
+    recipients && recordFirstRecipients(tx, row, recipients),
+  ]);
   const message = toMessage(row);
   change.append(
     { type: 'message', message },

@@ -1,15 +1,30 @@
 import { Injectable } from '@nestjs/common';
 import { isCritical, type Message, type NewMessage } from '@turnout/contract';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
 import { requireConversation } from '../access/conversation-access.queries';
 import { Database } from '../database/database';
 import { readInIndexOrder } from '../database/index-order';
+import { cacheStatement } from '../database/prepared';
 import { EventLog } from '../events/event-log';
 import { notFound } from '../http/refusal';
 import { acceptMessage } from './accept-message';
 import { shown, shownOrder, toMessage } from './message-views';
 import { messages } from './messages.tables';
+
+const getDuplicateStatement = cacheStatement(db =>
+  db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.clientId, sql.placeholder('clientId')),
+        eq(messages.senderId, sql.placeholder('userId')),
+        eq(messages.orgId, sql.placeholder('orgId')),
+      ),
+    )
+    .prepare('duplicate_message'),
+);
 
 @Injectable()
 export class MessagesService {
@@ -23,17 +38,11 @@ export class MessagesService {
     return this.log.transact(
       actor.orgId,
       async change => {
-        const [first] = await change.tx
-          .select()
-          .from(messages)
-          .where(
-            and(
-              eq(messages.clientId, draft.clientId),
-              eq(messages.senderId, actor.userId),
-              eq(messages.orgId, actor.orgId),
-            ),
-          );
-        return first ? toMessage(first) : acceptMessage(change, actor, draft);
+        const [stored] = await getDuplicateStatement(change.tx).execute({
+          ...actor,
+          clientId: draft.clientId,
+        });
+        return stored ? toMessage(stored) : acceptMessage(change, actor, draft);
       },
       { urgent: isCritical(draft) && actor.role === 'admin' },
     );

@@ -1,5 +1,4 @@
-import type { Cursor, SyncFrame } from '@turnout/contract';
-import { alertFor } from '../access/alert-access';
+import type { Cursor } from '@turnout/contract';
 import { outdates, updateViewer, type Viewer } from '../access/viewer';
 import { readStanding, type Standing } from '../access/viewer.queries';
 import type { Database } from '../database/database';
@@ -7,17 +6,11 @@ import type { EventBatch } from '../events/event-batch';
 import type { EventStream } from '../events/event-stream';
 import { isInHistory } from '../events/events.queries';
 import type { Follower, OrgChannel } from '../events/org-channel';
-import {
-  isSameHead,
-  type Head,
-  type StoredEvent,
-} from '../events/stored-event';
+import { isSameHead, type Head } from '../events/stored-event';
+import { getAlertPacket, type AlertPacket } from './alert-packet';
 import type { Outlet } from './outlet';
-import { Packet } from './packet';
-import { livePacket, readReplayPage, visibleTo } from './replay';
+import { getLivePacket, readReplayPage, visibleTo } from './replay';
 import { canResume, parts, readSnapshotPage } from './snapshot';
-
-export type AlertPacket = Packet<Extract<SyncFrame, { t: 'alert' }>>;
 
 export interface FeedHost {
   readonly db: Database;
@@ -44,6 +37,7 @@ export class Feed implements Follower {
   private standing: Standing | null = null;
   /** What happened while the standing was being read. */
   private readonly early: EventBatch[] = [];
+  /** Not advanced while `live`, when it equals the channel's head. */
   private cursor: Cursor;
   private toldSeq = 0;
 
@@ -54,6 +48,10 @@ export class Feed implements Follower {
   ) {
     this.channel = host.stream.follow(orgId, recent, this);
     this.cursor = { ...recent, page: parts.head };
+  }
+
+  get userId(): string {
+    return this.host.userId;
   }
 
   get viewer(): Viewer | undefined {
@@ -133,13 +131,16 @@ export class Feed implements Follower {
       return;
     }
     const { viewer, asOf } = this.standing;
-    for (const stored of batch.concerning(viewer.userId)) {
+    for (const stored of batch.getEventsFor(viewer.userId)) {
       if (stored.seq > asOf.seq) {
         if (outdates(viewer, stored)) {
           return this.expire();
         }
         updateViewer(viewer, stored);
-        this.sendAnyAlert(viewer, batch, stored);
+        const alertPacket = getAlertPacket(viewer, stored);
+        if (alertPacket) {
+          this.host.sendAlert(alertPacket);
+        }
       }
     }
   }
@@ -149,18 +150,17 @@ export class Feed implements Follower {
     if (this.state !== 'live' || !viewer) {
       return;
     }
-    const visible = visibleTo(viewer, batch.concerning(viewer.userId));
+    const visible = visibleTo(viewer, batch.getEventsFor(viewer.userId));
     if (this.isWorthSending(visible.length, batch.head)) {
       const room = host.outlet.roomForEvents();
-      const packet = room > 0 && livePacket(this.orgId, batch, visible);
+      const packet = room > 0 && getLivePacket(this.orgId, batch, visible);
       if (!packet || (packet.bytes.length > room && visible.length > 1)) {
-        this.state = 'behind';
+        this.moveTo(batch.after);
         return host.onBehind();
       }
       this.toldSeq = batch.head.seq;
       host.outlet.send(packet);
     }
-    this.cursor = batch.head;
   }
 
   onReset(): void {
@@ -175,20 +175,6 @@ export class Feed implements Follower {
     this.cursor = cursor;
     this.state =
       cursor.page || cursor.seq < this.channel.head.seq ? 'behind' : 'live';
-  }
-
-  private sendAnyAlert(viewer: Viewer, batch: EventBatch, stored: StoredEvent) {
-    const { event, scope, seq } = stored;
-    const alert =
-      event.type === 'alert_opened' &&
-      scope?.alert &&
-      alertFor(viewer, event.alert, scope.alert);
-    if (alert) {
-      const key = `alert ${seq} ${alert.addressed} ${alert.tally === null}`;
-      this.host.sendAlert(
-        batch.shared(key, () => new Packet({ t: 'alert', alert })),
-      );
-    }
   }
 
   private expire() {

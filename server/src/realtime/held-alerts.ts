@@ -1,10 +1,6 @@
 import { awaitsAnswer, type Alert } from '@turnout/contract';
 import { partition } from 'es-toolkit';
-import type { AlertPacket } from './feed';
-import { Packet } from './packet';
-
-const packetsOf = (alerts: Alert[]): AlertPacket[] =>
-  alerts.map(alert => new Packet({ t: 'alert', alert }));
+import { createAlertPacket } from './alert-packet';
 
 /** The alerts that a client has, or has been sent. */
 export class HeldAlerts {
@@ -39,8 +35,8 @@ export class HeldAlerts {
     closed.forEach(id => this.ids.delete(id));
     const [urgent, others] = partition(due, awaitsAnswer);
     return {
-      urgent: packetsOf(urgent),
-      others: packetsOf(others),
+      urgent: urgent.map(createAlertPacket),
+      others: others.map(createAlertPacket),
       closedAlertIds: [...closed],
     };
   }

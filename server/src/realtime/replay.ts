@@ -40,8 +40,13 @@ const frameOf = (
   events: visible.map(({ event }) => event),
 });
 
+const packetsByBatch = new WeakMap<
+  EventBatch,
+  Map<string, Packet<EventsFrame>>
+>();
+
 /** Everyone who sees the same part of a batch gets the same packet. */
-export function livePacket(
+export function getLivePacket(
   orgId: string,
   batch: EventBatch,
   visible: Visible[],
@@ -50,10 +55,15 @@ export function livePacket(
   for (const { stored, event } of visible) {
     key += `${stored.seq}${event === stored.event ? '=' : '<'}`;
   }
-  return batch.shared(
-    key,
-    () => new Packet(frameOf(orgId, batch.head, visible)),
-  );
+  let packets = packetsByBatch.get(batch);
+  if (!packets) {
+    packets = new Map();
+    packetsByBatch.set(batch, packets);
+  }
+  const packet =
+    packets.get(key) ?? new Packet(frameOf(orgId, batch.head, visible));
+  packets.set(key, packet);
+  return packet;
 }
 
 /**
