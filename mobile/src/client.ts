@@ -25,21 +25,21 @@ import { Credentials } from './services/session/credentials';
 import { Persistence } from './services/session/persistence';
 import { Session } from './services/session/session';
 import { Sync } from './services/sync';
-import { Vault } from './services/vault';
+import { JsonStorage } from './services/jsonStorage';
 import { createStores } from './stores';
 
 /** Builds the whole app but its screens. Clients share nothing, so one process can hold many. */
 export function createClient(device: Device) {
   const stores = createStores();
   const clock = new Clock(device.time);
-  const vault = new Vault(device.storage);
+  const storage = new JsonStorage(device.storage);
   const api = createApi(
     device.serverUrl,
     (refused): Promise<string> => credentials.accessToken(refused),
     () => stores.session.getState().activeOrgId,
   );
   const credentials = new Credentials(device.keystore, clock, api);
-  const context = { device, stores, api, clock, vault, credentials };
+  const context = { device, stores, api, clock, storage, credentials };
 
   const sync = new Sync(context);
   const connection = new Connection(context, sync);
@@ -75,8 +75,8 @@ export function createClient(device: Device) {
   sync.onForgotten = orgId => {
     persistence.flush();
     outbox
-      .discard(item => item.orgId === orgId)
-      .then(() => media.sweep())
+      .removeWhere(item => item.orgId === orgId)
+      .then(() => media.deleteUnusedFiles())
       .catch(noop);
   };
 

@@ -1,4 +1,4 @@
-import { retryDelayMs } from '@turnout/mobile/src/services/outbox/queueRules';
+import { getRetryDelayMs } from '@turnout/mobile/src/services/outbox/queueRules';
 import { expect, test } from 'vitest';
 import { alert, command, crew, pass, scriptedPhone } from './support/scripted';
 
@@ -11,7 +11,7 @@ const textsSent = phone =>
 const pin = { lat: 41.9, lng: -87.6, label: '' };
 
 test('retries back off at 2, 4, 8 … seconds, up to five minutes', () => {
-  expect([1, 2, 3, 4, 8, 9, 19].map(n => retryDelayMs(n) / 1000)).toEqual([
+  expect([1, 2, 3, 4, 8, 9, 19].map(n => getRetryDelayMs(n) / 1000)).toEqual([
     2, 4, 8, 16, 256, 300, 300,
   ]);
 });

@@ -1,4 +1,4 @@
-import { fixToSend } from '@turnout/mobile/src/services/duty/sendRule';
+import { selectFixToSend } from '@turnout/mobile/src/services/duty/sendRule';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -28,7 +28,7 @@ function check(shape, holds) {
       const fix = fixAt(given.metres, given.sec);
       const now = fix.at + given.fixAgeSec * 1000;
       holds(
-        fixToSend({
+        selectFixToSend({
           last,
           fix,
           now,

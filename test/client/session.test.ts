@@ -182,7 +182,7 @@ describe('sign-out by the server', () => {
     await signInPhone(phone, fixture.server.inbox, admin.identifier);
     expect(phone.getState('outbox').items).toEqual([]);
     await phone.client.session.signOut();
-    expect(await phone.client.outbox.stored()).toMatchObject([
+    expect(await phone.client.outbox.readStoredItems()).toMatchObject([
       { payload: { text: 'Queued' } },
     ]);
   });

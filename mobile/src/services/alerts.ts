@@ -13,7 +13,12 @@ import { withAlertEvents } from '../stores/alertsStore';
 import { itemsFor, type PayloadOf } from '../stores/outboxStore';
 import { alertsOf, getOwnMayday } from '../stores/views/alerts';
 import type { Connection } from './connection/connection';
-import { activeOrgId, ownId, type Context, type Runner } from './context';
+import {
+  getActiveOrgId,
+  getOwnUserId,
+  type Context,
+  type Runner,
+} from './context';
 import type { Duty } from './duty/duty';
 import type { Dispatcher } from './outbox/dispatcher';
 import type { Outbox } from './outbox/outbox';
@@ -58,7 +63,11 @@ export class Alerts implements Runner {
   }
 
   get ownMayday() {
-    return getOwnMayday(this.all, this.outbox.items, ownId(this.context));
+    return getOwnMayday(
+      this.all,
+      this.outbox.items,
+      getOwnUserId(this.context),
+    );
   }
 
   /** A roll call needs an answer, which may be changed later. */
@@ -72,7 +81,7 @@ export class Alerts implements Runner {
   }
 
   startRollCall(question: Omit<PayloadOf<'startRollCall'>, 'clientId'>) {
-    this.outbox.add('startRollCall', activeOrgId(this.context), {
+    this.outbox.add('startRollCall', getActiveOrgId(this.context), {
       ...question,
       clientId: uuid(),
     });
@@ -84,7 +93,7 @@ export class Alerts implements Runner {
    */
   raiseMayday() {
     if (this.ownMayday?.phase !== 'queued') {
-      const orgId = this.duty.current.orgId ?? activeOrgId(this.context);
+      const orgId = this.duty.current.orgId ?? getActiveOrgId(this.context);
       const pin = this.getLastKnownPin();
       this.outbox.add('raiseMayday', orgId, { clientId: uuid(), pin });
     }
@@ -130,7 +139,7 @@ export class Alerts implements Runner {
 
   private apply(event: OrgEvent) {
     this.context.stores.alerts.setState(({ byId }) => ({
-      byId: withAlertEvents(byId, [event], ownId(this.context)),
+      byId: withAlertEvents(byId, [event], getOwnUserId(this.context)),
     }));
   }
 }

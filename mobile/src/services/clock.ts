@@ -46,7 +46,7 @@ export class Clock {
   }
 
   /** The server's time for a moment that the device dated. */
-  fromDevice(wallTime: number): number {
+  toServerTime(wallTime: number): number {
     return this.now() - Math.max(0, Math.round(this.time.wall() - wallTime));
   }
 

@@ -5,7 +5,7 @@ import type { Stores } from '../stores';
 import { isLowBandwidth, mediaHoldOf } from '../stores/views/link';
 import type { Clock } from './clock';
 import type { Credentials } from './session/credentials';
-import type { Vault } from './vault';
+import type { JsonStorage } from './jsonStorage';
 
 /** What every service is built on. */
 export interface Context {
@@ -13,7 +13,7 @@ export interface Context {
   stores: Stores;
   api: Api;
   clock: Clock;
-  vault: Vault;
+  storage: JsonStorage;
   credentials: Credentials;
 }
 
@@ -22,21 +22,21 @@ export interface Runner {
   run(): Unsubscribe[];
 }
 
-export const ownId = ({ stores }: Context): string =>
+export const getOwnUserId = ({ stores }: Context): string =>
   stores.session.getState().user?.id ?? '';
 
-export const activeOrgId = ({ stores }: Context): string =>
+export const getActiveOrgId = ({ stores }: Context): string =>
   stores.session.getState().activeOrgId ?? '';
 
-export const lowBandwidth = ({ stores }: Context) =>
+export const isLowBandwidthMode = ({ stores }: Context) =>
   isLowBandwidth(stores.settings.getState(), stores.connection.getState());
 
-export const mediaHold = ({ stores }: Context) =>
+export const getMediaHold = ({ stores }: Context) =>
   mediaHoldOf(stores.settings.getState(), stores.connection.getState());
 
 /** Whether every byte counts, by the user's choice or by measure. */
-export const narrowLink = (context: Context): boolean =>
-  lowBandwidth(context) || context.stores.connection.getState().slow;
+export const isBandwidthLimited = (context: Context): boolean =>
+  isLowBandwidthMode(context) || context.stores.connection.getState().slow;
 
 export const isOnScreen = (
   { stores }: Context,

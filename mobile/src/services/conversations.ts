@@ -7,13 +7,13 @@ import {
 import { omit } from 'es-toolkit';
 import { withConversationEvents } from '../stores/conversationsStore';
 import { isFor } from '../stores/outboxStore';
-import { newestOf, withMessages } from '../stores/threadsStore';
+import { trimThread, withMessages } from '../stores/threadsStore';
 import { conversationViewOf } from '../stores/views/conversations';
 import {
-  activeOrgId,
-  lowBandwidth,
-  narrowLink,
-  ownId,
+  getActiveOrgId,
+  isLowBandwidthMode,
+  isBandwidthLimited,
+  getOwnUserId,
   type Context,
 } from './context';
 import type { Dispatcher } from './outbox/dispatcher';
@@ -42,8 +42,8 @@ export class Conversations {
   }
 
   /** The id of the direct conversation with this person. It needs no network. */
-  direct(userId: string, orgId = activeOrgId(this.context)): string {
-    const me = ownId(this.context);
+  direct(userId: string, orgId = getActiveOrgId(this.context)): string {
+    const me = getOwnUserId(this.context);
     return this.begin({
       id: directConversationId(orgId, me, userId),
       orgId,
@@ -54,7 +54,7 @@ export class Conversations {
   }
 
   /** The id of the broadcast to these agencies, or with none to everyone. It needs no network. */
-  broadcast(agencyIds: string[], orgId = activeOrgId(this.context)): string {
+  broadcast(agencyIds: string[], orgId = getActiveOrgId(this.context)): string {
     return this.begin({
       id: broadcastConversationId(orgId, agencyIds),
       orgId,
@@ -78,7 +78,7 @@ export class Conversations {
 
   async leaveGroup(conversationId: string) {
     const { api, stores } = this.context;
-    const userId = ownId(this.context);
+    const userId = getOwnUserId(this.context);
     await api.leaveGroup({ params: { id: conversationId } });
     const left = { type: 'conversation_left', conversationId, userId } as const;
     stores.conversations.setState(({ byId }) => ({
@@ -97,7 +97,9 @@ export class Conversations {
     if (!conversation || before === null) {
       return;
     }
-    const limit = narrowLink(this.context) ? narrowPageSize : limits.pageSize;
+    const limit = isBandwidthLimited(this.context)
+      ? narrowPageSize
+      : limits.pageSize;
     const { messages, hasMore } = conversation.lastMessage
       ? await api.listMessages({
           orgId: conversation.orgId,
@@ -130,7 +132,7 @@ export class Conversations {
       );
       threads.setState(({ byId }) =>
         byId[id]
-          ? { byId: { ...byId, [id]: newestOf(byId[id], heldWhenClosed) } }
+          ? { byId: { ...byId, [id]: trimThread(byId[id], heldWhenClosed) } }
           : {},
       );
     };
@@ -146,7 +148,7 @@ export class Conversations {
       this.outbox.add('markRead', view.orgId, {
         conversationId,
         seq: view.lastSeq,
-        receipt: !lowBandwidth(this.context),
+        receipt: !isLowBandwidthMode(this.context),
       });
     }
   }
@@ -162,7 +164,7 @@ export class Conversations {
   }
 
   private dropQueued(route: 'sendMessage' | 'markRead', id: string) {
-    return this.outbox.discard(
+    return this.outbox.removeWhere(
       item => isFor(item, route) && item.payload.conversationId === id,
     );
   }
@@ -190,7 +192,7 @@ export class Conversations {
     const fresh: Conversation = {
       ...start,
       title: null,
-      createdBy: ownId(this.context),
+      createdBy: getOwnUserId(this.context),
       createdAt,
       lastMessage: null,
       lastMessageAt: createdAt,

@@ -10,7 +10,7 @@ import { localError } from '../api/errors';
 import type { Download, FileInfo } from '../device/files';
 import type { OutboxItem } from '../stores/outboxStore';
 import type { Context } from './context';
-import { fileKeyOf } from './outbox/fileKey';
+import { getFileKey } from './outbox/fileKey';
 import type { Outbox } from './outbox/outbox';
 
 export type MediaSize = 'full' | 'thumbnail';
@@ -21,7 +21,7 @@ export type ExportName = Extract<keyof Routes, `export${string}`>;
 
 function keyOf(carrier: Carrier, size: MediaSize) {
   const senderId = 'senderId' in carrier ? carrier.senderId : carrier.userId;
-  const key = fileKeyOf(senderId, carrier.clientId);
+  const key = getFileKey(senderId, carrier.clientId);
   return size === 'full' ? key : `${key}-small`;
 }
 
@@ -71,10 +71,10 @@ export class Media {
   }
 
   /** Deletes the files that neither a held message nor anyone's outbox needs. */
-  async sweep() {
+  async deleteUnusedFiles() {
     const { device, stores } = this.context;
     const keys = await device.files.keys();
-    const unsent = await this.outbox.stored();
+    const unsent = await this.outbox.readStoredItems();
     const held = Object.values(stores.threads.getState().byId)
       .flatMap(thread => thread.messages)
       .filter(message => message.attachment);

@@ -12,9 +12,9 @@ import type { PickedFile } from '../device/files';
 import type { PayloadOf } from '../stores/outboxStore';
 import { withMessages } from '../stores/threadsStore';
 import type { Connection } from './connection/connection';
-import { ownId, type Context, type Runner } from './context';
+import { getOwnUserId, type Context, type Runner } from './context';
 import type { Dispatcher } from './outbox/dispatcher';
-import { fileKeyOf } from './outbox/fileKey';
+import { getFileKey } from './outbox/fileKey';
 import type { Outbox } from './outbox/outbox';
 
 type Content = Omit<PayloadOf<'sendMessage'>, 'clientId' | 'conversationId'>;
@@ -44,7 +44,7 @@ export class Messages implements Runner {
         for (const event of frame.t === 'events' ? frame.events : []) {
           if (
             event.type === 'message' &&
-            event.message.senderId === ownId(this.context)
+            event.message.senderId === getOwnUserId(this.context)
           ) {
             this.outbox.remove(event.message.clientId);
           }
@@ -106,12 +106,12 @@ export class Messages implements Runner {
       throw localError('unsendable');
     }
 
-    const me = ownId(this.context);
+    const me = getOwnUserId(this.context);
     const { orgId, type, agencyIds } = conversation;
     const memberIds = conversation.memberIds.filter(id => id !== me);
     const opens: NewConversation | undefined =
       type === 'group' ? undefined : { type, memberIds, agencyIds };
-    const file = picked && (await this.copy(picked, fileKeyOf(me, clientId)));
+    const file = picked && (await this.copy(picked, getFileKey(me, clientId)));
     return this.outbox.add('sendMessage', orgId, payload, {
       clientId,
       opens,

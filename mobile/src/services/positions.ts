@@ -10,7 +10,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import type { Directory } from '../stores/directoryStore';
 import type { Connection } from './connection/connection';
-import { ownId, type Context, type Runner } from './context';
+import { getOwnUserId, type Context, type Runner } from './context';
 import { Timer } from './timer';
 
 type Focus = Pick<Watch, 'selectedSlot' | 'bounds'>;
@@ -80,7 +80,7 @@ export class Positions implements Runner {
   private update(restartWatch = false) {
     const { positions, connection } = this.context.stores;
     const { directory } = this;
-    const me = directory?.members[ownId(this.context)];
+    const me = directory?.members[getOwnUserId(this.context)];
     const orgId =
       me && seesMap(me.role, directory.org.policy) ? directory.org.id : null;
     if (positions.getState().orgId !== orgId) {

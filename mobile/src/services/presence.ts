@@ -1,7 +1,12 @@
 import type { Conversation, ServerFrame } from '@turnout/contract';
 import { mergeWith, noop, union, without } from 'es-toolkit';
 import type { Connection } from './connection/connection';
-import { lowBandwidth, narrowLink, type Context, type Runner } from './context';
+import {
+  isLowBandwidthMode,
+  isBandwidthLimited,
+  type Context,
+  type Runner,
+} from './context';
 import { Timer } from './timer';
 
 const typingEveryMs = 4000;
@@ -26,14 +31,14 @@ export class Presence implements Runner {
 
   /** May be called on every key. */
   typing({ id: conversationId, orgId }: Conversation) {
-    if (!this.quiet.pending && !narrowLink(this.context)) {
+    if (!this.quiet.pending && !isBandwidthLimited(this.context)) {
       this.quiet.set(typingEveryMs, noop);
       this.connection.signal({ t: 'typing', orgId, conversationId });
     }
   }
 
   async loadReceipts({ id, orgId }: Conversation) {
-    if (!narrowLink(this.context)) {
+    if (!isBandwidthLimited(this.context)) {
       const { api, stores } = this.context;
       const { receipts, joinedSeqs } = await api.listReceipts({
         orgId,
@@ -57,7 +62,7 @@ export class Presence implements Runner {
           );
         }
       }
-    } else if (lowBandwidth(this.context)) {
+    } else if (isLowBandwidthMode(this.context)) {
       return;
     } else if (frame.t === 'typing') {
       this.setTyping(frame.conversationId, frame.userId, true);

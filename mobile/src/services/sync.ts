@@ -13,7 +13,7 @@ import { withEvents, withPage } from '../stores/directoryStore';
 import { itemsFor } from '../stores/outboxStore';
 import { withMemberships } from '../stores/sessionStore';
 import { withMessages } from '../stores/threadsStore';
-import { lowBandwidth, ownId, type Context } from './context';
+import { isLowBandwidthMode, getOwnUserId, type Context } from './context';
 
 type EventsFrame = Extract<ServerFrame, { t: 'events' }>;
 
@@ -41,7 +41,7 @@ export class Sync {
         .filter(isOpenFor)
         .map(alert => alert.id)
         .slice(-1000),
-      lowBandwidth: lowBandwidth(this.context),
+      lowBandwidth: isLowBandwidthMode(this.context),
     };
   }
 
@@ -143,7 +143,7 @@ export class Sync {
     if (!held) {
       return;
     }
-    const me = ownId(this.context);
+    const me = getOwnUserId(this.context);
     this.applyToThreads(events, me);
     conversations.setState(state => {
       const byId = withConversationEvents(state.byId, events, me);

@@ -33,7 +33,7 @@ export const withMessages = (
 });
 
 /** Its newest messages, with paging set to fetch the rest again. */
-export function newestOf(thread: Thread, count: number): Thread {
+export function trimThread(thread: Thread, count: number): Thread {
   if (thread.messages.length <= count) {
     return thread;
   }

@@ -13,7 +13,7 @@ import { isEqual, random } from 'es-toolkit';
 import type { Unsubscribe } from '../../device/unsubscribe';
 import type { ConnectionState } from '../../stores/connectionStore';
 import type { PayloadOf } from '../../stores/outboxStore';
-import { lowBandwidth, type Context, type Runner } from '../context';
+import { isLowBandwidthMode, type Context, type Runner } from '../context';
 import type { Sync } from '../sync';
 import { Timer } from '../timer';
 import { Poller } from './poller';
@@ -125,7 +125,7 @@ export class Connection implements Runner {
   }
 
   private tellMode() {
-    const low = lowBandwidth(this.context);
+    const low = isLowBandwidthMode(this.context);
     if (this.socket?.welcomed && low !== this.toldLowBandwidth) {
       this.toldLowBandwidth = low;
       this.socket.modeChanged();

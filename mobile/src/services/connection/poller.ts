@@ -6,7 +6,11 @@ import {
   type Watch,
 } from '@turnout/contract';
 import { toByteArray } from 'base64-js';
-import { lowBandwidth, narrowLink, type Context } from '../context';
+import {
+  isLowBandwidthMode,
+  isBandwidthLimited,
+  type Context,
+} from '../context';
 
 interface Listener {
   resume(): Resume;
@@ -58,7 +62,7 @@ export class Poller {
 
   private async poll(signal: AbortSignal) {
     const { api, clock, device } = this.context;
-    const { pingMs, deadMs } = heartbeat(lowBandwidth(this.context));
+    const { pingMs, deadMs } = heartbeat(isLowBandwidthMode(this.context));
     const watch = this.listener.watch();
     const since =
       watch?.watchId === this.positions.watchId ? this.positions.upTo : 0;
@@ -67,7 +71,8 @@ export class Poller {
       body: {
         ...this.listener.resume(),
         waitMs: this.answered ? pingMs : 0,
-        budgetBytes: budgetBytes[narrowLink(this.context) ? 'narrow' : 'wide'],
+        budgetBytes:
+          budgetBytes[isBandwidthLimited(this.context) ? 'narrow' : 'wide'],
         watch: watch && { ...watch, since },
       },
       timeout: deadMs,

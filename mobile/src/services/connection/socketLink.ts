@@ -7,7 +7,7 @@ import {
 } from '@turnout/contract';
 import { localError, replyError } from '../../api/errors';
 import type { RealtimeLink } from '../../device/realtime';
-import { lowBandwidth, type Context } from '../context';
+import { isLowBandwidthMode, type Context } from '../context';
 import { Timer } from '../timer';
 
 interface Listener {
@@ -67,7 +67,7 @@ export class SocketLink {
 
   /** Tells the server of a change of mode, which changes both sides' heartbeat. */
   modeChanged() {
-    this.send({ t: 'mode', lowBandwidth: lowBandwidth(this.context) });
+    this.send({ t: 'mode', lowBandwidth: isLowBandwidthMode(this.context) });
     this.heardAt = this.now();
     this.ping();
     this.beat();
@@ -143,7 +143,7 @@ export class SocketLink {
   }
 
   private beat() {
-    const { pingMs, deadMs } = heartbeat(lowBandwidth(this.context));
+    const { pingMs, deadMs } = heartbeat(isLowBandwidthMode(this.context));
     const now = this.now();
     const deadAt = this.heardAt + deadMs;
     const pingAt = Math.min(this.heardAt, this.sentAt) + pingMs;

@@ -6,7 +6,12 @@ import { canLocate } from '../../stores/locationStore';
 import { itemsFor, type OutboxItem } from '../../stores/outboxStore';
 import { ownDutyOf, ownDutyStates } from '../../stores/views/duty';
 import type { Connection } from '../connection/connection';
-import { activeOrgId, ownId, type Context, type Runner } from '../context';
+import {
+  getActiveOrgId,
+  getOwnUserId,
+  type Context,
+  type Runner,
+} from '../context';
 import type { Dispatcher } from '../outbox/dispatcher';
 import type { Outbox } from '../outbox/outbox';
 import type { Location } from './location';
@@ -62,7 +67,7 @@ export class Duty implements Runner {
   }
 
   /** Also takes over reporting from another device. It asks for the permission, and works without. */
-  async goOnDuty(orgId = activeOrgId(this.context)) {
+  async goOnDuty(orgId = getActiveOrgId(this.context)) {
     const { session } = this.context.stores;
     const { deviceId } = session.getState();
     await this.askIfWanted(orgId);
@@ -115,7 +120,7 @@ export class Duty implements Runner {
 
   private get states() {
     const { byOrg } = this.context.stores.directory.getState();
-    return ownDutyStates(byOrg, ownId(this.context));
+    return ownDutyStates(byOrg, getOwnUserId(this.context));
   }
 
   private get pending() {
@@ -176,7 +181,7 @@ export class Duty implements Runner {
         (item.route === 'setDuty' || item.route === 'setStatus'),
     );
     this.outbox.add('setDuty', orgId, change);
-    this.outbox.discard(item => outdated.includes(item));
+    this.outbox.removeWhere(item => outdated.includes(item));
   }
 
   /** Ends the shift if someone else has changed the duty, and keeps its sharing true. */
@@ -219,7 +224,7 @@ export class Duty implements Runner {
    * this tab did not make, the shift and the `shareLocation` setting are read from storage.
    */
   private async adoptShiftFromOtherTab() {
-    const { stores, vault } = this.context;
+    const { stores, storage } = this.context;
     const findUnseenChange = () =>
       this.pending.length === 0 &&
       this.states.find(
@@ -231,8 +236,8 @@ export class Duty implements Runner {
       return;
     }
     const [duty, settings] = await Promise.all([
-      vault.read<StateOf<'duty'>>('duty'),
-      vault.read<StateOf<'settings'>>('settings'),
+      storage.read<StateOf<'duty'>>('duty'),
+      storage.read<StateOf<'settings'>>('settings'),
     ]);
     const change = findUnseenChange();
     if (change && duty?.shift?.orgId === change.orgId) {

@@ -46,7 +46,7 @@ export class Location implements Runner {
   }
 
   /** The receiver runs only while someone listens. */
-  listen(listener: (fix: Fix) => void): Unsubscribe {
+  subscribe(listener: (fix: Fix) => void): Unsubscribe {
     this.listeners.add(listener);
     this.stopWatch ??= this.context.device.location.watch(
       fix => this.receive(fix),
@@ -76,7 +76,7 @@ export class Location implements Runner {
     let stop: Unsubscribe = noop;
     return new Promise<Fix>((resolve, reject) => {
       timeout.set(waitForFixMs, () => reject(localError('no_fix')));
-      stop = this.listen(fix => isFresh(fix) && resolve(fix));
+      stop = this.subscribe(fix => isFresh(fix) && resolve(fix));
     }).finally(() => {
       timeout.clear();
       stop();
@@ -95,7 +95,7 @@ export class Location implements Runner {
     if (this.listeners.size === 0 || !Number.isFinite(reading.at)) {
       return;
     }
-    const fix = { ...reading, at: clock.fromDevice(reading.at) };
+    const fix = { ...reading, at: clock.toServerTime(reading.at) };
     if (FixReport.safeParse(toFixReport(fix)).success) {
       stores.location.setState({ fix });
       this.listeners.forEach(listener => listener(fix));

@@ -18,7 +18,7 @@ interface SendQuestion {
 }
 
 /** What to send, if anything, now that the device has a new fix. */
-export function fixToSend(question: SendQuestion): Fix | null {
+export function selectFixToSend(question: SendQuestion): Fix | null {
   const { last, fix, now, policy, lowBandwidth } = question;
   if (!last) {
     return fix;

@@ -6,10 +6,15 @@ import { i18n } from '../../i18n';
 import { isLinked } from '../../stores/connectionStore';
 import { canLocate } from '../../stores/locationStore';
 import type { Connection } from '../connection/connection';
-import { lowBandwidth, ownId, type Context, type Runner } from '../context';
+import {
+  isLowBandwidthMode,
+  getOwnUserId,
+  type Context,
+  type Runner,
+} from '../context';
 import type { Duty } from './duty';
 import type { Location } from './location';
-import { fixToSend } from './sendRule';
+import { selectFixToSend } from './sendRule';
 
 /** Reports this device's position for as long as its shift shares it. It needs no screen. */
 export class Tracking implements Runner {
@@ -55,7 +60,7 @@ export class Tracking implements Runner {
     // Android must hold its location service before the watch begins.
     this.showStatus(shift !== null, sharing);
     if (sharing) {
-      this.stopListening ??= this.location.listen(fix => {
+      this.stopListening ??= this.location.subscribe(fix => {
         this.latest = fix;
         this.report();
       });
@@ -74,7 +79,7 @@ export class Tracking implements Runner {
   private recipient() {
     const { duty, directory, session, connection } = this.context.stores;
     const held = directory.getState().byOrg[duty.getState().shift?.orgId ?? ''];
-    const state = held?.duties[ownId(this.context)];
+    const state = held?.duties[getOwnUserId(this.context)];
     return state &&
       isLinked(connection.getState()) &&
       isTracked(state, held.org.policy) &&
@@ -94,13 +99,13 @@ export class Tracking implements Runner {
       return;
     }
     const now = this.context.clock.now();
-    const fix = fixToSend({
+    const fix = selectFixToSend({
       // A clock that has been put right must not hold fixes back until it catches up.
       last: this.lastSent && this.lastSent.at <= now ? this.lastSent : null,
       fix: this.latest,
       now,
       policy: org.policy,
-      lowBandwidth: lowBandwidth(this.context),
+      lowBandwidth: isLowBandwidthMode(this.context),
     });
     if (fix) {
       this.lastSent = fix;

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { i18n } from '../../i18n';
 import type { AlertsState } from '../../stores/alertsStore';
 import { alertsOf, getOwnMayday } from '../../stores/views/alerts';
-import { ownId, type Context, type Runner } from '../context';
+import { getOwnUserId, type Context, type Runner } from '../context';
 
 const countNeedHelp = (alert: Alert | undefined) => alert?.tally?.needHelp ?? 0;
 
@@ -44,7 +44,7 @@ export class HelpNotifier implements Runner {
     // A clear made on this device is still in the outbox, so it hides the mayday in both states.
     const { items } = this.context.stores.outbox.getState();
     const findMayday = ({ byId }: AlertsState) =>
-      getOwnMayday(alertsOf(byId, items), items, ownId(this.context));
+      getOwnMayday(alertsOf(byId, items), items, getOwnUserId(this.context));
     const previousAlert = findMayday(previous)?.alert;
     if (previousAlert && !findMayday(state)) {
       this.showNotification(

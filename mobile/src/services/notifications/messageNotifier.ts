@@ -5,7 +5,12 @@ import { i18n } from '../../i18n';
 import { conversationViewOf } from '../../stores/views/conversations';
 import { previewOf, senderNameOf, titleOf } from '../../stores/views/names';
 import type { Connection } from '../connection/connection';
-import { isOnScreen, ownId, type Context, type Runner } from '../context';
+import {
+  isOnScreen,
+  getOwnUserId,
+  type Context,
+  type Runner,
+} from '../context';
 import { Timer } from '../timer';
 
 type Wording = Pick<LocalNotification, 'id' | 'title' | 'body' | 'target'>;
@@ -53,7 +58,10 @@ export class MessageNotifier implements Runner {
 
   private receive(frame: ServerFrame) {
     for (const message of this.messagesIn(frame)) {
-      if (!message.critical && message.senderId !== ownId(this.context)) {
+      if (
+        !message.critical &&
+        message.senderId !== getOwnUserId(this.context)
+      ) {
         this.news.set(message.conversationId, message);
       }
     }
@@ -126,7 +134,7 @@ export class MessageNotifier implements Runner {
     const { stores } = this.context;
     const { id, orgId, type, unreadCount: count } = conversation;
     const directory = stores.directory.getState().byOrg[orgId];
-    const title = titleOf(conversation, directory, ownId(this.context));
+    const title = titleOf(conversation, directory, getOwnUserId(this.context));
     const text = previewOf(message);
     const sender = senderNameOf(directory, message.senderId);
     const preview =

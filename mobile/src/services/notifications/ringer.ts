@@ -6,7 +6,7 @@ import { formatAlertSender } from '../../stores/views/names';
 import { formatAgo } from '../../utils/time';
 import type { Alerts } from '../alerts';
 import type { Connection } from '../connection/connection';
-import { activeOrgId, type Context, type Runner } from '../context';
+import { getActiveOrgId, type Context, type Runner } from '../context';
 
 const urgent = { channel: 'critical', sound: true } as const;
 
@@ -83,7 +83,7 @@ export class Ringer implements Runner {
         id: 'test',
         title: i18n.t('notifications.alert.test.title'),
         body: i18n.t('notifications.alert.test.body'),
-        target: { orgId: activeOrgId(this.context) },
+        target: { orgId: getActiveOrgId(this.context) },
       });
     }
     const before = this.shown;

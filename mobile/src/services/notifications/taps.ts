@@ -23,13 +23,13 @@ export class Taps implements Runner {
   }
 
   private async receive({ tapId, target }: NotificationTap) {
-    const { stores, vault } = this.context;
+    const { stores, storage } = this.context;
     if (!target || this.seen.has(tapId)) {
       return;
     }
     this.seen.add(tapId);
     // Android reports the tap that once started the app again at a later start.
-    if ((await vault.read('lastTap')) === tapId) {
+    if ((await storage.read('lastTap')) === tapId) {
       return;
     }
     const { memberships } = stores.session.getState();
@@ -37,6 +37,6 @@ export class Taps implements Runner {
       stores.session.setState({ activeOrgId: target.orgId });
       stores.notifications.setState({ tap: target });
     }
-    await vault.write('lastTap', tapId);
+    await storage.write('lastTap', tapId);
   }
 }

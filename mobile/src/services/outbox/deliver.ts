@@ -7,7 +7,7 @@ import { isFor, type OutboxItem } from '../../stores/outboxStore';
 import type { Connection } from '../connection/connection';
 import type { Context } from '../context';
 import { Timer } from '../timer';
-import { fileKeyOf } from './fileKey';
+import { getFileKey } from './fileKey';
 import type { Outbox } from './outbox';
 
 interface Means {
@@ -37,7 +37,7 @@ async function upload(
   const form = new FormData();
   // Platforms escape a multipart file name in different ways; a field arrives as it is.
   form.append('name', file.name);
-  await device.files.appendTo(form, fileKeyOf(userId, clientId), file);
+  await device.files.appendTo(form, getFileKey(userId, clientId), file);
   stopIfCancelled(signal);
 
   const request = new AbortController();
@@ -99,7 +99,7 @@ async function deliverMessage(means: Means, item: OutboxItem<'sendMessage'>) {
 }
 
 /** One try at getting an item to the server. */
-export async function deliver(means: Means, item: OutboxItem) {
+export async function deliverItem(means: Means, item: OutboxItem) {
   stopIfCancelled(means.signal);
   if (isFor(item, 'sendMessage')) {
     return deliverMessage(means, item);

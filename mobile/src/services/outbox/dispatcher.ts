@@ -4,17 +4,17 @@ import { errorReplyOf, isRefusal } from '../../api/errors';
 import { isLinked, type ConnectionState } from '../../stores/connectionStore';
 import type { OutboxItem } from '../../stores/outboxStore';
 import type { Connection } from '../connection/connection';
-import { mediaHold, type Context, type Runner } from '../context';
+import { getMediaHold, type Context, type Runner } from '../context';
 import { Timer } from '../timer';
-import { deliver } from './deliver';
+import { deliverItem } from './deliver';
 import type { Outbox } from './outbox';
 import {
   isInMaydayLane,
   maxAttempts,
   needsUpload,
-  nextDue,
-  retryDelayMs,
-  unblocked,
+  findNextDue,
+  getRetryDelayMs,
+  filterSendable,
 } from './queueRules';
 
 /** Both run while the item is still in the outbox, so that nothing flickers. */
@@ -86,7 +86,7 @@ export class Dispatcher implements Runner {
     }
     await this.outbox.load().catch(noop);
     if (hasReconnected) {
-      this.outbox.redate();
+      this.outbox.correctFutureTimestamps();
     }
     this.free.clear();
     this.outbox.items.forEach(item => this.free.add(item.clientId));
@@ -98,10 +98,10 @@ export class Dispatcher implements Runner {
     }
     const { clock, stores } = this.context;
     const link = stores.connection.getState();
-    const mediaHeld = mediaHold(this.context) !== null;
+    const mediaHeld = getMediaHold(this.context) !== null;
     this.abortUnwanted(mediaHeld || !link.network.connected);
 
-    const candidates = unblocked(this.outbox.items, mediaHeld)
+    const candidates = filterSendable(this.outbox.items, mediaHeld)
       // A mayday does not wait for the socket: HTTPS may work where that does not.
       .filter(
         item =>
@@ -111,7 +111,7 @@ export class Dispatcher implements Runner {
         this.free.has(item.clientId) ? { ...item, nextTryAt: 0 } : item,
       );
     const now = clock.now();
-    const next = nextDue(candidates, now);
+    const next = findNextDue(candidates, now);
     if (next) {
       this.attempt(next);
     } else if (candidates.length > 0) {
@@ -138,7 +138,7 @@ export class Dispatcher implements Runner {
     try {
       await this.outbox.update(clientId, { state: 'sending', tried: true });
       const { context, outbox, connection } = this;
-      const reply = await deliver(
+      const reply = await deliverItem(
         { context, outbox, connection, signal: request.signal },
         item,
       );
@@ -176,7 +176,7 @@ export class Dispatcher implements Runner {
         });
       }
     } else {
-      const waitMs = retryDelayMs(isInMaydayLane(item) ? 1 : attempts);
+      const waitMs = getRetryDelayMs(isInMaydayLane(item) ? 1 : attempts);
       const nextTryAt = clock.now() + waitMs;
       this.outbox.update(clientId, {
         state: 'queued',

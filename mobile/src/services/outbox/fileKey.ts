@@ -1,3 +1,3 @@
 /** Names a message's attachment on the device, so that the outbox's copy also serves once it is sent. */
-export const fileKeyOf = (senderId: string, clientId: string) =>
+export const getFileKey = (senderId: string, clientId: string) =>
   `${senderId}-${clientId}`;

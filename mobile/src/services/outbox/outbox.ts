@@ -3,8 +3,8 @@ import { noop, omit } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { localError } from '../../api/errors';
 import type { OutboxItem, PayloadOf } from '../../stores/outboxStore';
-import { ownId, type Context } from '../context';
-import { placingOf } from './queueRules';
+import { getOwnUserId, type Context } from '../context';
+import { getOrdering } from './queueRules';
 
 type Extras = Partial<Pick<OutboxItem, 'clientId' | 'opens' | 'file'>>;
 
@@ -37,8 +37,8 @@ export class Outbox {
   }
 
   /** Everyone's, since an outbox waits for a user whom the server signed out. */
-  stored() {
-    return this.context.vault.readAll<OutboxItem>(keyOf(''));
+  readStoredItems() {
+    return this.context.storage.readAll<OutboxItem>(keyOf(''));
   }
 
   /**
@@ -48,7 +48,7 @@ export class Outbox {
   async load() {
     const previousIds = collectClientIds(this.items);
     this.pendingLoadCount++;
-    const storedItems = await this.stored().finally(
+    const storedItems = await this.readStoredItems().finally(
       () => this.pendingLoadCount--,
     );
     const storedIds = collectClientIds(storedItems);
@@ -59,7 +59,7 @@ export class Outbox {
       !storedIds.has(clientId) &&
       !this.memoryOnlyIds.has(clientId);
     const isAddedElsewhere = ({ clientId, userId }: OutboxItem) =>
-      userId === ownId(this.context) &&
+      userId === getOwnUserId(this.context) &&
       !previousIds.has(clientId) &&
       !currentIds.has(clientId);
 
@@ -86,11 +86,11 @@ export class Outbox {
   ) {
     const item: OutboxItem = {
       clientId: uuid(),
-      userId: ownId(this.context),
+      userId: getOwnUserId(this.context),
       orgId,
       route,
       payload,
-      priority: placingOf({ route, payload }).lane,
+      priority: getOrdering({ route, payload }).lane,
       writtenAt: this.stamp(),
       state: 'queued',
       attempts: 0,
@@ -104,7 +104,7 @@ export class Outbox {
     } else {
       storing.catch(() => this.memoryOnlyIds.add(item.clientId));
     }
-    if (item.userId === ownId(this.context)) {
+    if (item.userId === getOwnUserId(this.context)) {
       this.context.stores.outbox.setState(({ items }) => ({
         items: inOrderWritten([...items, item]),
       }));
@@ -143,14 +143,14 @@ export class Outbox {
 
   /** Deletes a failed message, cancels an upload, or withdraws what is still queued. */
   remove(clientId: string) {
-    return this.discard(item => item.clientId === clientId);
+    return this.removeWhere(item => item.clientId === clientId);
   }
 
-  async discard(matches: (item: OutboxItem) => boolean) {
-    const { stores, vault } = this.context;
+  async removeWhere(matches: (item: OutboxItem) => boolean) {
+    const { stores, storage } = this.context;
     const ids = this.items.filter(matches).map(item => item.clientId);
     if (ids.length > 0) {
-      const removals = ids.map(id => vault.remove(keyOf(id)));
+      const removals = ids.map(id => storage.remove(keyOf(id)));
       stores.outbox.setState(({ items, progress }) => ({
         items: items.filter(item => !ids.includes(item.clientId)),
         progress: omit(progress, ids),
@@ -163,7 +163,7 @@ export class Outbox {
    * Moves items that a wrong clock dated in the future back to the present, in order.
    * The server would cap each at its arrival, and so lose the order they were written in.
    */
-  redate() {
+  correctFutureTimestamps() {
     const now = this.context.clock.now();
     const excess = (this.items.at(-1)?.writtenAt ?? 0) - now;
     if (excess > 0) {
@@ -175,7 +175,7 @@ export class Outbox {
   }
 
   private store(item: OutboxItem) {
-    return this.context.vault.write(keyOf(item.clientId), item);
+    return this.context.storage.write(keyOf(item.clientId), item);
   }
 
   private stamp() {

@@ -5,7 +5,7 @@ import type { OutboxItem, PayloadOf } from '../../stores/outboxStore';
 export const maxAttempts = 20;
 
 /** 2, 4, 8 … seconds, up to five minutes. */
-export const retryDelayMs = (attempts: number) =>
+export const getRetryDelayMs = (attempts: number) =>
   Math.min(2 ** Math.max(attempts, 1), 300) * 1000;
 
 interface Placing {
@@ -35,7 +35,7 @@ const placings: {
   setMuted: () => ({ lane: lanes.pin, line: 'marks' }),
 };
 
-export const placingOf = <Name extends SocketRouteName>({
+export const getOrdering = <Name extends SocketRouteName>({
   route,
   payload,
 }: Pick<OutboxItem<Name>, 'route' | 'payload'>): Placing =>
@@ -53,7 +53,7 @@ export const needsUpload = ({ file, payload }: OutboxItem): boolean =>
  * a time, and an earlier lane may start beside a later one, so that an upload
  * never holds up text, nor text an alert.
  */
-export function unblocked(items: OutboxItem[], mediaHeld: boolean) {
+export function filterSendable(items: OutboxItem[], mediaHeld: boolean) {
   const busyLane = Math.min(
     ...items.filter(i => i.state === 'sending').map(i => i.priority),
   );
@@ -63,14 +63,14 @@ export function unblocked(items: OutboxItem[], mediaHeld: boolean) {
     if (item.state === 'failed' || held) {
       return false;
     }
-    const { line } = placingOf(item);
+    const { line } = getOrdering(item);
     const ahead = earliestLaneAhead.get(line) ?? Infinity;
     earliestLaneAhead.set(line, Math.min(ahead, item.priority));
     return item.state === 'queued' && item.priority < Math.min(ahead, busyLane);
   });
 }
 
-export const nextDue = (candidates: OutboxItem[], now: number) =>
+export const findNextDue = (candidates: OutboxItem[], now: number) =>
   minBy(
     candidates.filter(item => item.nextTryAt <= now),
     item => item.priority,

@@ -34,14 +34,14 @@ export class Credentials {
   ) {}
 
   /** Names the sign-in to act as, whose tokens are read when first needed. */
-  use(deviceId: string | null) {
+  setDeviceId(deviceId: string | null) {
     this.deviceId = deviceId;
     this.tokens = null;
     this.renewal = null;
   }
 
   /** Stores a new sign-in, or none. The one that it replaces is ended when the server can be told. */
-  async replace(signIn: SignIn | null) {
+  async replaceSignIn(signIn: SignIn | null) {
     try {
       await this.change(stored => ({
         signIn,
@@ -61,7 +61,7 @@ export class Credentials {
   }
 
   /** Rejects while any is left to tell. */
-  async reportEnded() {
+  async revokeEndedSignIns() {
     for (const refreshToken of (await this.read()).ended) {
       await this.api.signOut({ body: { refreshToken } }).catch(error => {
         if (!isRefusal(error) && !isUnauthorized(error)) {

@@ -2,11 +2,11 @@ import { isOpenFor, type UnitFix } from '@turnout/contract';
 import { noop, pick, pickBy } from 'es-toolkit';
 import type { StateOf } from '../../stores';
 import { isLinked } from '../../stores/connectionStore';
-import { newestOf } from '../../stores/threadsStore';
+import { trimThread } from '../../stores/threadsStore';
 import type { SavedClock } from '../clock';
 import type { Context, Runner } from '../context';
 import { Timer } from '../timer';
-import type { Precondition } from '../vault';
+import type { Precondition } from '../jsonStorage';
 
 const sessionFields = [
   'user',
@@ -51,22 +51,22 @@ export class Persistence implements Runner {
 
   /** What applies whoever is signed in. */
   async loadSettings() {
-    const { stores, vault } = this.context;
-    stores.settings.setState((await vault.read('settings')) ?? {});
+    const { stores, storage } = this.context;
+    stores.settings.setState((await storage.read('settings')) ?? {});
     return stores.settings.subscribe(settings => {
-      vault.write('settings', settings).catch(noop);
+      storage.write('settings', settings).catch(noop);
     });
   }
 
   async load() {
-    const { stores, vault, clock } = this.context;
+    const { stores, storage, clock } = this.context;
     const [savedClock, duty, drafts, cache, positions] = await Promise.all([
-      vault.read<SavedClock>('clock'),
-      vault.read<StateOf<'duty'>>('duty'),
-      vault.read<StateOf<'drafts'>>(this.getKey('drafts')),
+      storage.read<SavedClock>('clock'),
+      storage.read<StateOf<'duty'>>('duty'),
+      storage.read<StateOf<'drafts'>>(this.getKey('drafts')),
       // The server can send these again, so an unreadable copy must not stop the app from starting.
-      vault.readLarge<Cache>(this.getKey('cache')).catch(() => undefined),
-      vault
+      storage.readLarge<Cache>(this.getKey('cache')).catch(() => undefined),
+      storage
         .readLarge<SavedPositions>(this.getKey('positions'))
         .catch(() => undefined),
     ]);
@@ -86,7 +86,7 @@ export class Persistence implements Runner {
   }
 
   run() {
-    const { stores, vault } = this.context;
+    const { stores, storage } = this.context;
     const later = (part: keyof typeof waitMs) => () => {
       if (!this.timers[part].pending) {
         this.timers[part].set(waitMs[part], () => this.save(part));
@@ -122,7 +122,9 @@ export class Persistence implements Runner {
           this.flush();
         }
         if (current.active && !previous.active) {
-          this.requireStoredSession(precondition => vault.isMet(precondition));
+          this.requireStoredSession(precondition =>
+            storage.isMet(precondition),
+          );
         }
       }),
       () => Object.values(this.timers).forEach(timer => timer.clear()),
@@ -139,7 +141,7 @@ export class Persistence implements Runner {
   }
 
   erase() {
-    return this.context.vault.removeAll([
+    return this.context.storage.removeAll([
       'session',
       'clock',
       'duty',
@@ -154,7 +156,7 @@ export class Persistence implements Runner {
 
   /** A failed write leaves the earlier copy, from which the app catches up. */
   private save(part: keyof typeof waitMs) {
-    const { stores, vault, clock } = this.context;
+    const { stores, storage, clock } = this.context;
     const key = this.getKey(part);
     if (part === 'drafts') {
       this.writeValue(key, stores.drafts.getState());
@@ -162,14 +164,14 @@ export class Persistence implements Runner {
     }
     const value = part === 'cache' ? this.cache() : this.positions();
     this.requireStoredSession(precondition =>
-      vault.writeLarge(key, value, precondition),
+      storage.writeLarge(key, value, precondition),
     );
     this.writeValue('clock', clock.save());
   }
 
   private writeValue(key: string, value: unknown) {
     this.requireStoredSession(precondition =>
-      this.context.vault.write(key, value, precondition),
+      this.context.storage.write(key, value, precondition),
     );
   }
 
@@ -200,7 +202,7 @@ export class Persistence implements Runner {
     const threads = Object.entries(stores.threads.getState().byId)
       .sort(([a], [b]) => activity(b) - activity(a))
       .slice(0, keptThreads)
-      .map(([id, thread]) => [id, newestOf(thread, keptMessages)] as const);
+      .map(([id, thread]) => [id, trimThread(thread, keptMessages)] as const);
     const alerts = pickBy(
       stores.alerts.getState().byId,
       alert =>

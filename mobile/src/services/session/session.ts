@@ -41,7 +41,7 @@ export class Session {
   }
 
   async start() {
-    const { device, stores, vault, credentials } = this.context;
+    const { device, stores, storage, credentials } = this.context;
     stores.connection.setState({ active: device.lifecycle.isActive() });
     this.always = [
       device.lifecycle.subscribe(active =>
@@ -53,12 +53,12 @@ export class Session {
       }),
       await this.persistence.loadSettings(),
     ];
-    const saved = await vault.read<SavedSession>('session');
+    const saved = await storage.read<SavedSession>('session');
     if (saved) {
       await this.enter(saved);
     } else {
       // An iPhone's keystore outlives the app that was deleted.
-      await credentials.replace(null).catch(noop);
+      await credentials.replaceSignIn(null).catch(noop);
       stores.session.setState({ phase: 'signedOut' });
       this.reportSignOuts();
     }
@@ -70,7 +70,7 @@ export class Session {
     this.always.splice(0).forEach(stop => stop());
     this.signOutRetry.clear();
     await this.leaving;
-    await this.context.vault.settled();
+    await this.context.storage.settled();
   }
 
   requestCode(identifier: string) {
@@ -78,7 +78,7 @@ export class Session {
   }
 
   async signIn(identifier: string, code: string) {
-    const { api, credentials, device, vault } = this.context;
+    const { api, credentials, device, storage } = this.context;
     const deviceName = [...device.name].slice(0, limits.nameChars).join('');
     const { user, memberships, ...signIn } = await api.verifyCode({
       body: { identifier, code, attemptId: this.attemptId, deviceName },
@@ -89,10 +89,10 @@ export class Session {
       ...withMemberships(memberships, null),
     };
     await this.leaving;
-    await credentials.replace(signIn);
+    await credentials.replaceSignIn(signIn);
     // Another browser tab may have stored a different sign-in's data.
     await this.persistence.erase();
-    await vault.write('session', saved);
+    await storage.write('session', saved);
     this.attemptId = uuid();
     await this.enter(saved);
     this.reportSignOuts();
@@ -119,7 +119,7 @@ export class Session {
   private async enter(saved: SavedSession) {
     const { stores, credentials, device } = this.context;
     this.halt();
-    credentials.use(saved.deviceId);
+    credentials.setDeviceId(saved.deviceId);
     stores.session.setState(saved);
     await this.persistence.load();
     await this.outbox.load();
@@ -127,7 +127,7 @@ export class Session {
     device.tray.dismiss(signedOutNotificationId).catch(noop);
     device.push.register(saved.deviceId).catch(noop);
     this.whileSignedIn = this.runners.flatMap(runner => runner.run());
-    this.media.sweep().catch(noop);
+    this.media.deleteUnusedFiles().catch(noop);
   }
 
   private halt() {
@@ -141,7 +141,7 @@ export class Session {
       return this.leaving;
     }
     this.halt();
-    credentials.use(null);
+    credentials.setDeviceId(null);
     const cleared = this.clearDevice(notice === null).finally(() => {
       Object.values(
         omit(stores, ['session', 'settings', 'connection']),
@@ -152,31 +152,31 @@ export class Session {
         notice,
       });
       this.reportSignOuts();
-      return this.media.sweep();
+      return this.media.deleteUnusedFiles();
     });
     this.leaving = cleared.catch(noop);
     return cleared;
   }
 
   private async clearDevice(byChoice: boolean) {
-    const { stores, credentials, device, vault } = this.context;
-    const stored = await vault.read<SavedSession>('session');
+    const { stores, credentials, device, storage } = this.context;
+    const stored = await storage.read<SavedSession>('session');
     if (stored && stored.deviceId !== stores.session.getState().deviceId) {
       // Another browser tab has signed in since, and the storage is now its own.
       return;
     }
     await this.persistence.erase();
     if (byChoice) {
-      await this.outbox.discard(() => true);
+      await this.outbox.removeWhere(() => true);
       reset(stores.settings);
     } else {
       // The shift ends with the sign-in, so the next sign-in must not start it.
-      await this.outbox.discard(
+      await this.outbox.removeWhere(
         item => isFor(item, 'setDuty') && item.payload.onDuty,
       );
     }
     await Promise.allSettled([
-      credentials.replace(null),
+      credentials.replaceSignIn(null),
       device.tray.dismissAll(),
     ]);
     if (!byChoice && !stores.connection.getState().active) {
@@ -199,7 +199,7 @@ export class Session {
   private reportSignOuts() {
     const { stores, credentials } = this.context;
     if (stores.connection.getState().network.connected) {
-      credentials.reportEnded().catch(() => {
+      credentials.revokeEndedSignIns().catch(() => {
         if (this.always.length > 0) {
           this.signOutRetry.set(signOutRetryMs, () => this.reportSignOuts());
         }

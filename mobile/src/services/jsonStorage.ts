@@ -15,10 +15,10 @@ export interface Precondition {
 }
 
 /** JSON in the device's storage. Operations run in the order asked. */
-export class Vault {
+export class JsonStorage {
   private last: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(private readonly keyValueStorage: KeyValueStorage) {}
 
   async read<Value>(name: string): Promise<Value | undefined> {
     const [value] = await this.inTurn(() => this.parse<Value>([prefix + name]));
@@ -40,7 +40,9 @@ export class Vault {
     precondition?: Precondition,
   ): Promise<boolean> {
     const entry = { [prefix + name]: JSON.stringify(value) };
-    return this.enqueueWrite(precondition, () => this.storage.setMany(entry));
+    return this.enqueueWrite(precondition, () =>
+      this.keyValueStorage.setMany(entry),
+    );
   }
 
   /** `write` for a value of any size. It is written whole or not at all. */
@@ -56,7 +58,7 @@ export class Vault {
     );
     return this.enqueueWrite(precondition, async () => {
       const old = await this.keysUnder([`${name}:`]);
-      await this.storage.setMany(
+      await this.keyValueStorage.setMany(
         Object.fromEntries([
           ...old.map(key => [key, '""']),
           ...parts.map((part, n) => [`${prefix}${name}:${1000 + n}`, part]),
@@ -71,12 +73,12 @@ export class Vault {
   }
 
   remove(name: string): Promise<void> {
-    return this.inTurn(() => this.storage.removeMany([prefix + name]));
+    return this.inTurn(() => this.keyValueStorage.removeMany([prefix + name]));
   }
 
   removeAll(starts: string[]): Promise<void> {
     return this.inTurn(async () =>
-      this.storage.removeMany(await this.keysUnder(starts)),
+      this.keyValueStorage.removeMany(await this.keysUnder(starts)),
     );
   }
 
@@ -85,14 +87,14 @@ export class Vault {
   }
 
   private async keysUnder(starts: string[]) {
-    const keys = await this.storage.keys();
+    const keys = await this.keyValueStorage.keys();
     return keys
       .filter(key => starts.some(start => key.startsWith(prefix + start)))
       .sort();
   }
 
   private async parse<Value>(keys: string[]): Promise<Value[]> {
-    const found = await this.storage.getMany(keys);
+    const found = await this.keyValueStorage.getMany(keys);
     return keys.flatMap(key =>
       found[key] ? [JSON.parse(found[key]) as Value] : [],
     );
