@@ -14,9 +14,11 @@ import {
   acknowledge,
   confirmReached,
   endAlert,
+  openBroadcast,
   raiseMayday,
   refusal,
   rosterOf,
+  send,
 } from '../support/comms';
 import { startServer } from '../support/server';
 import { connect } from '../support/socket';
@@ -257,4 +259,18 @@ describe('clearing a mayday', () => {
     await endAlert(admin, mayday);
     expect(await listOpenAlerts()).toEqual([]);
   });
+});
+
+test('a relay alerts neither the unit in distress nor the admin who relays it', async () => {
+  const mayday = await raiseMayday(sender);
+
+  const relay = await send(admin, await openBroadcast(admin), 'MAYDAY', {
+    kind: 'alert',
+    relayOf: mayday.id,
+  });
+
+  const { roster } = await rosterOf(admin, relay);
+  expect(new Set(roster.map(({ userId }) => userId))).toEqual(
+    new Set([secondAdmin.userId, member.userId]),
+  );
 });

@@ -61,6 +61,8 @@ export const NewMessage = z
     attachment: Attachment.nullish(),
     pin: Pin.nullish(),
     critical: z.boolean().optional(),
+    /** The mayday that this broadcast relays. Its sender is not a recipient. */
+    relayOf: id.optional(),
     createdAt: instant.optional(),
   })
   .refine(

@@ -65,12 +65,19 @@ export class Messages implements Runner {
     return this.send(conversationId, { kind: 'pin', pin });
   }
 
-  /** A critical alert that shows a place. */
-  sendPinnedAlert(conversationId: string, text: string, pin: Pin) {
+  /** A critical alert that relays the mayday `relayOf` to everyone but its sender. */
+  relayMayday(
+    conversationId: string,
+    relayOf: string,
+    text: string,
+    pin: Pin | null,
+  ) {
+    const kind = pin ? 'pin' : 'alert';
     return this.send(conversationId, {
-      kind: 'pin',
+      kind,
       text,
       pin,
+      relayOf,
       critical: true,
     });
   }

@@ -1,16 +1,27 @@
-import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
 import type { Recipients } from '../access/recipients';
 import { only, type Queryable } from '../database/database';
 import { holdsSlot, runsOf, runsValue } from '../database/slot-runs';
 import { Refusal } from '../http/refusal';
 import { isActive, memberships } from '../members/members.tables';
+import { alerts } from './alerts.tables';
 
 /** `isInAudience`, as a condition on memberships. */
 export const isInAgencies = (agencyIds: string[]) =>
   and(
     ne(memberships.role, 'guest'),
     agencyIds.length > 0 ? inArray(memberships.agencyId, agencyIds) : undefined,
+  );
+
+/** Selects every membership except that of the alert's sender. */
+export const isNotSenderOf = (db: Queryable, orgId: string, alertId: string) =>
+  notInArray(
+    memberships.userId,
+    db
+      .select({ senderId: alerts.senderId })
+      .from(alerts)
+      .where(and(eq(alerts.orgId, orgId), eq(alerts.id, alertId))),
   );
 
 /** Selects the memberships that an alert was sent to. */

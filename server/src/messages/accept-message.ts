@@ -1,5 +1,5 @@
 import { isCritical, type Message, type NewMessage } from '@turnout/contract';
-import { sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import {
@@ -8,7 +8,11 @@ import {
 } from '../access/conversation-access.queries';
 import type { Recipients } from '../access/recipients';
 import { openAlert } from '../alerts/alert-changes';
-import { isInAgencies, requireRecipients } from '../alerts/audience';
+import {
+  isInAgencies,
+  isNotSenderOf,
+  requireRecipients,
+} from '../alerts/audience';
 import { broadcastStarts } from '../conversations/conversations.tables';
 import { isInConversation } from '../conversations/group-members';
 import { requireBothPresent } from '../conversations/invitees';
@@ -42,7 +46,7 @@ export async function acceptMessage(
   draft: NewMessage,
 ): Promise<Message> {
   const { tx } = change;
-  const { conversationId } = draft;
+  const { conversationId, relayOf } = draft;
   const critical = isCritical(draft);
   const { conversation } = await requireConversation(tx, actor, conversationId);
   requireSendingRight(actor, conversation, critical || draft.kind === 'alert');
@@ -53,7 +57,14 @@ export async function acceptMessage(
 
   const recipients =
     conversation.type === 'broadcast'
-      ? await requireRecipients(tx, actor, isInAgencies(conversation.agencyIds))
+      ? await requireRecipients(
+          tx,
+          actor,
+          and(
+            isInAgencies(conversation.agencyIds),
+            relayOf ? isNotSenderOf(tx, actor.orgId, relayOf) : undefined,
+          ),
+        )
       : null;
   const attached = draft.attachment
     ? await takeAttachment(tx, actor, draft.attachment.url)

@@ -8,7 +8,7 @@ import { showError, showToast } from '../common';
 import { getAlertPin } from './alertWords';
 
 /**
- * Returns a function that relays a mayday to its whole organization as a critical alert.
+ * Returns a function that relays a mayday to the rest of its organization as a critical alert.
  * Returns null for other kinds of alert, and once any admin has relayed it.
  */
 export function useRelay(mayday: Alert): (() => void) | null {
@@ -29,9 +29,7 @@ export function useRelay(mayday: Alert): (() => void) | null {
     mutationFn() {
       const conversationId = conversations.broadcast([], mayday.orgId);
       const pin = getAlertPin(mayday);
-      return pin
-        ? messages.sendPinnedAlert(conversationId, text, pin)
-        : messages.sendAlert(conversationId, text);
+      return messages.relayMayday(conversationId, mayday.id, text, pin);
     },
     onSuccess: () => showToast(t('alerts.mayday.relaying')),
     onError: showError,
