@@ -1,25 +1,7 @@
-import type { Download, FileStore } from '@turnout/mobile/src/device/files';
+import type { FileStore } from '@turnout/mobile/src/device/files';
 import * as idb from 'idb-keyval';
 import { copyOf, inertUrl } from './blobs';
-
-function readBody(
-  { body, headers }: Response,
-  onProgress: Download['onProgress'],
-): Promise<Blob> {
-  // A compressed reply states its compressed length, while we count plain bytes.
-  const length = headers.has('content-encoding')
-    ? null
-    : headers.get('content-length');
-  let received = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, output) {
-      received += chunk.length;
-      onProgress?.(received, length === null ? null : Number(length));
-      output.enqueue(chunk);
-    },
-  });
-  return new Response(body?.pipeThrough(counter)).blob();
-}
+import { fetchBlob } from './fetchBlob';
 
 export function createFileStore(database: string): FileStore {
   const store = idb.createStore(database, 'files');
@@ -51,13 +33,12 @@ export function createFileStore(database: string): FileStore {
 
   return {
     keep: async (key, file) => save(key, await copyOf(file)),
-    async download(key, { url, headers, signal, onProgress }) {
-      // Signing out clears this store, and cannot clear the browser's cache.
-      const response = await fetch(url, { headers, signal, cache: 'no-store' });
-      if (response.status === 200) {
-        await save(key, await readBody(response, onProgress));
+    async download(key, download) {
+      const { status, blob } = await fetchBlob(download);
+      if (blob) {
+        await save(key, blob);
       }
-      return response.status;
+      return status;
     },
     async uriOf(key) {
       const blob = await idb.get<Blob>(key, store);

@@ -48,26 +48,34 @@ export function useMediaFile(
       return false;
     }
     const { signal } = controller;
-    const onProgress = (receivedBytes: number) =>
-      cache.setQueryData<Transfer>(downloadKey, {
-        direction: 'Download',
-        progress: receivedBytes / (source.attachment?.sizeBytes || 1),
-        cancel: () => controller.abort(),
-      });
+    // The state ends with `signal`, not with `media.fetch`, which cannot be aborted while it
+    // refreshes the access token or writes to storage.
+    signal.addEventListener('abort', () =>
+      cache.setQueryData(downloadKey, null),
+    );
+    const onProgress = (receivedBytes: number) => {
+      if (!signal.aborted) {
+        cache.setQueryData<Transfer>(downloadKey, {
+          direction: 'Download',
+          progress: receivedBytes / (source.attachment?.sizeBytes || 1),
+          cancel: () => controller.abort(),
+        });
+      }
+    };
     onProgress(0);
     try {
-      cache.setQueryData(
-        fileKey,
-        await media.fetch(source, size, { signal, onProgress }),
-      );
-      return true;
+      const storedUri = await media.fetch(source, size, { signal, onProgress });
+      // A pending `media.find` from before the file was stored would overwrite `storedUri` with null.
+      await cache.cancelQueries({ queryKey: fileKey });
+      cache.setQueryData(fileKey, storedUri);
+      return !signal.aborted;
     } catch (error) {
       if (signal.aborted) {
         return false;
       }
       throw error;
     } finally {
-      cache.setQueryData(downloadKey, null);
+      controller.abort();
     }
   }
 
