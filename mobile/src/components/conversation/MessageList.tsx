@@ -6,12 +6,7 @@ import {
 import { startOfDay } from 'date-fns';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-} from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useChangeEffect } from '../../hooks/useChangeEffect';
 import { useNow } from '../../hooks/useNow';
 import type { ConversationView } from '../../stores/views/conversations';
@@ -23,33 +18,19 @@ import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { PhotoViewer } from './PhotoViewer';
 import type { Entry } from './timeline';
+import { useFollowEnd } from './useFollowEnd';
 import { useIncomingAnnouncement } from './useIncomingAnnouncement';
 import { useListKey } from './useListKey';
 import { useTimeline } from './useTimeline';
 import { useViewport } from './useViewport';
 
-/** The list scrolls to a new message when it is within this fraction of its height from the end. */
-const autoscrollThreshold = 0.2;
-
-const contentPosition = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: autoscrollThreshold,
-  animateAutoScrollToBottom: false,
-};
+const contentPosition = { startRenderingFromBottom: true };
 
 // Android closes the keyboard with its back button; iOS has none.
 const keyboardDismissMode = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 const getKey = ({ key }: Entry) => key;
 const getItemType = ({ kind }: Entry) => kind;
-
-const isNearEnd = ({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y <=
-  layoutMeasurement.height * (1 + autoscrollThreshold);
 
 interface MessageListProps {
   conversation: ConversationView;
@@ -60,8 +41,11 @@ export function MessageList({ conversation, visible }: MessageListProps) {
   const { t } = useTranslation();
   const today = startOfDay(useNow(60_000)).getTime();
   const list = useRef<FlashListRef<Entry>>(null);
-  const previousOffset = useRef(Infinity);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const scrollToEnd = () => list.current?.scrollToEnd({ animated: false });
+  const { isAtEnd, followEnd, onScroll, onContentSizeChange } = useFollowEnd(
+    scrollToEnd,
+    visible,
+  );
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const [photoKey, setPhotoKey] = useState<string | null>(null);
   const timeline = useTimeline(conversation, visible, isAtEnd);
@@ -81,7 +65,6 @@ export function MessageList({ conversation, visible }: MessageListProps) {
     }
   }, [isAtStart, loadPage]);
 
-  const scrollToEnd = () => list.current?.scrollToEnd({ animated: false });
   const lastWrittenAt = conversation.unsent.at(-1)?.writtenAt ?? 0;
   useChangeEffect(lastWrittenAt, previousWrittenAt => {
     if (lastWrittenAt > previousWrittenAt) {
@@ -89,25 +72,7 @@ export function MessageList({ conversation, visible }: MessageListProps) {
       scrollToEnd();
     }
   });
-  // FlashList's autoscroll falls behind in a burst of messages, and on a covered screen.
-  function followLastEntry() {
-    if (visible && isAtEnd) {
-      scrollToEnd();
-    }
-  }
-  useChangeEffect(entries.at(-1)?.key, followLastEntry);
-  useChangeEffect(visible, followLastEntry);
-
-  /** Only scrolling up leaves the end. Content that grows below the viewport does not. */
-  function handleScroll(event: NativeScrollEvent) {
-    const offset = event.contentOffset.y;
-    if (isNearEnd(event)) {
-      setIsAtEnd(true);
-    } else if (offset < previousOffset.current) {
-      setIsAtEnd(false);
-    }
-    previousOffset.current = offset;
-  }
+  useChangeEffect(entries.at(-1)?.key, followEnd);
 
   const showsSenders = conversation.type !== 'direct';
   const renderItem = useCallback<ListRenderItem<Entry>>(
@@ -154,7 +119,10 @@ export function MessageList({ conversation, visible }: MessageListProps) {
         onStartReached={loadPage}
         onStartReachedThreshold={1}
         onViewableItemsChanged={onViewableItemsChanged}
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onScroll={onScroll}
+        onContentSizeChange={onContentSizeChange}
+        // The keyboard and a growing composer shrink the viewport.
+        onLayout={followEnd}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <HistoryEdge
