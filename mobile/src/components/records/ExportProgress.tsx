@@ -1,17 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { formatBytes } from '../../utils/bytes';
+import { useNow } from '../../hooks/useNow';
 import { Banner } from '../common';
-import type { ExportJob } from './useExport';
+import { formatExportDetail } from './exportDetail';
+import type { ExportStatus } from './useExport';
 
-/** An export is made as it is sent, so there is no total to show a share of. */
-export function ExportProgress({ job }: { job: ExportJob }) {
+interface ExportProgressProps {
+  status: ExportStatus;
+  onCancel(): void;
+}
+
+export function ExportProgress({ status, onCancel }: ExportProgressProps) {
   const { t } = useTranslation();
+  const now = useNow(1000);
   return (
     <Banner
       icon="downloading"
-      title={t('records.export.running')}
-      body={t('records.export.received', { size: formatBytes(job.received) })}
-      action={{ label: t('common.cancel'), onPress: job.cancel }}
+      title={t('records.export.running', { name: status.fileName })}
+      body={formatExportDetail(status, now)}
+      action={{ label: t('common.cancel'), onPress: onCancel }}
     />
   );
 }

@@ -8,31 +8,47 @@ import { showError, showToast } from '../common';
 
 const mimes = { csv: 'text/csv', zip: 'application/zip' };
 
-/** One export at a time, with how much of it has come. Leaving the screen cancels it. */
+export interface ExportStatus {
+  fileName: string;
+  startedAt: number;
+  receivedBytes: number;
+  /** When data last arrived, or `startedAt` before any has. */
+  updatedAt: number;
+}
+
+/** Runs one export at a time. Leaving the screen cancels it. */
 export function useExport() {
   const { t } = useTranslation();
   const { media, clock } = useClient();
-  const [received, setReceived] = useState<number | null>(null);
+  const [status, setStatus] = useState<ExportStatus | null>(null);
   const request = useRef<AbortController>(null);
   const cancel = () => request.current?.abort();
   useEffect(() => () => request.current?.abort(), []);
 
   async function start<Name extends ExportName>(
     route: Name,
-    what: RequestOf<Routes[Name]>,
+    input: RequestOf<Routes[Name]>,
     title: string,
     type: keyof typeof mimes = 'csv',
   ) {
     request.current = new AbortController();
     const { signal } = request.current;
-    const name = `${title.replace(/[\\/:*?"<>|]/g, '-')} ${format(clock.now(), 'yyyy-MM-dd HHmm')}.${type}`;
-    setReceived(0);
+    const startedAt = clock.now();
+    const name = `${title.replace(/[\\/:*?"<>|]/g, '-')} ${format(startedAt, 'yyyy-MM-dd HHmm')}.${type}`;
+    const onProgress = (receivedBytes: number) =>
+      setStatus({
+        fileName: name,
+        startedAt,
+        receivedBytes,
+        updatedAt: clock.now(),
+      });
+    onProgress(0);
     try {
       await media.saveExport(
         route,
-        what,
+        input,
         { name, mime: mimes[type] },
-        { signal, onProgress: setReceived },
+        { signal, onProgress },
       );
       showToast(t('records.export.done'));
     } catch (error) {
@@ -40,10 +56,10 @@ export function useExport() {
         showError(error);
       }
     }
-    setReceived(null);
+    setStatus(null);
   }
 
-  return { running: received !== null, received: received ?? 0, start, cancel };
+  return { running: status !== null, status, start, cancel };
 }
 
 export type ExportJob = ReturnType<typeof useExport>;

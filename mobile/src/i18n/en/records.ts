@@ -130,8 +130,12 @@ export default {
   export: {
     csv: 'Export CSV',
     zip: 'Export ZIP',
-    running: 'Exporting…',
+    running: 'Exporting {{name}}',
+    starting: 'Starting…',
     received: '{{size}} so far',
+    rate: '{{size}}/s',
+    elapsed: 'Running for {{age}}',
+    stalled: 'Nothing received for {{age}}',
     done: 'Export ready',
   },
 } as const;

@@ -47,7 +47,11 @@ function AdminRoster({ alertId }: { alertId: string }) {
           }
         />
       }
-      footer={job.running && <ExportProgress job={job} />}
+      footer={
+        job.status && (
+          <ExportProgress status={job.status} onCancel={job.cancel} />
+        )
+      }
     >
       <Roster alertId={alertId} />
     </Screen>

@@ -47,7 +47,11 @@ export function RecordsScreen() {
           }
         />
       }
-      footer={job.running && <ExportProgress job={job} />}
+      footer={
+        job.status && (
+          <ExportProgress status={job.status} onCancel={job.cancel} />
+        )
+      }
     >
       <View role="tablist" aria-label={t('records.title')} style={styles.tabs}>
         {tabs.map(each => (
