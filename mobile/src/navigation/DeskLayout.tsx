@@ -1,8 +1,4 @@
-import type {
-  NavigationState,
-  Route,
-  RouteProp,
-} from '@react-navigation/native';
+import type { NavigationState, Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { UrgentStrips } from '../components/alerts/UrgentStrips';
 import { ConnectionStrip, IsRootScreenContext } from '../components/common';
@@ -10,7 +6,7 @@ import { DeskBoard, type ScreenPlacement } from '../components/desk/DeskBoard';
 import { DeskFrame } from '../components/desk/DeskFrame';
 import { useIsDesk } from '../hooks/useDesk';
 import { useMembership } from '../hooks/useOrg';
-import type { StackParams } from '../types/navigation';
+import { isConversationRoute } from '../utils/conversationRoutes';
 import { getDeskSection, isSectionRoot } from './deskRoutes';
 import { DeskSidebar } from './DeskSidebar';
 
@@ -20,11 +16,6 @@ const notices = (
     <ConnectionStrip />
   </>
 );
-
-const isConversationRoute = (
-  route: Route<string>,
-): route is RouteProp<StackParams, 'Conversation'> =>
-  route.name === 'Conversation';
 
 function getPlacement(route: Route<string>): ScreenPlacement {
   if (getDeskSection(route) !== 'Board') {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreOf } from '../../hooks/useClient';
 import { nameOf } from '../../stores/views/names';
 import { radius, size, space } from '../../theme';
+import { getCloseConversationAction } from '../../utils/conversationRoutes';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Header, Touchable } from '../common';
 import { ConversationAvatar } from '../comms/Avatars';
@@ -73,7 +74,10 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps) {
   const navigation = useNavigation();
   const identity = <Identity conversation={conversation} />;
   return (
-    <Header right={<ConversationMenu conversation={conversation} />}>
+    <Header
+      onLeave={() => navigation.dispatch(getCloseConversationAction)}
+      right={<ConversationMenu conversation={conversation} />}
+    >
       {conversation.type === 'group' ? (
         <Touchable
           accessibilityHint={t('comms.group.info')}

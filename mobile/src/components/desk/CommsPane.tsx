@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -6,6 +5,7 @@ import { space, themedStyles } from '../../theme';
 import { SearchBox } from '../common';
 import { ConversationList } from '../comms/ConversationList';
 import { NewButton } from '../comms/NewButton';
+import { useGoTo } from '../comms/useGoTo';
 
 interface CommsPaneProps {
   selectedId: string | undefined;
@@ -15,7 +15,7 @@ interface CommsPaneProps {
 export function CommsPane({ selectedId, style }: CommsPaneProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const [query, setQuery] = useState('');
 
   return (
@@ -40,11 +40,7 @@ export function CommsPane({ selectedId, style }: CommsPaneProps) {
         selectedId={selectedId}
         onOpen={({ id }) => {
           setQuery('');
-          navigation.navigate(
-            'Conversation',
-            { conversationId: id },
-            { pop: true },
-          );
+          goTo.conversation(id);
         }}
       />
     </View>

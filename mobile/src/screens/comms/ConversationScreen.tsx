@@ -1,5 +1,6 @@
 import {
   useIsFocused,
+  useNavigationState,
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
@@ -8,11 +9,22 @@ import { ConversationGate } from '../../components/comms/ConversationGate';
 import { ConversationHeader } from '../../components/conversation/ConversationHeader';
 import { ConversationPane } from '../../components/conversation/ConversationPane';
 import type { StackParams } from '../../types/navigation';
+import { isConversationRoute } from '../../utils/conversationRoutes';
 
 export function ConversationScreen() {
-  const { conversationId } =
-    useRoute<RouteProp<StackParams, 'Conversation'>>().params;
+  const { key, params } = useRoute<RouteProp<StackParams, 'Conversation'>>();
+  const { conversationId } = params;
   const focused = useIsFocused();
+  // A route under another conversation exists only as a browser history entry.
+  const isReplaced = useNavigationState(({ routes }) =>
+    isConversationRoute(
+      routes[routes.findIndex(route => route.key === key) + 1],
+    ),
+  );
+  if (isReplaced) {
+    return null;
+  }
+
   return (
     <ConversationGate conversationId={conversationId}>
       {conversation => (
