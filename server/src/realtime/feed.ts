@@ -10,7 +10,7 @@ import { isSameHead, type Head } from '../events/stored-event';
 import { getAlertPacket, type AlertPacket } from './alert-packet';
 import type { Outlet } from './outlet';
 import { getLivePacket, readReplayPage, visibleTo } from './replay';
-import { canResume, parts, readSnapshotPage } from './snapshot';
+import { canResume, parts, SnapshotReader } from './snapshot';
 
 export interface FeedHost {
   readonly db: Database;
@@ -18,6 +18,8 @@ export interface FeedHost {
   readonly userId: string;
   readonly outlet: Outlet;
   sendAlert(packet: AlertPacket): void;
+  /** The units that the client's map is waiting for, those in view first. */
+  listMapSlots(orgId: string): number[];
   /** The feed has fallen behind, and needs `advance` to be called when there is room. */
   onBehind(): void;
   /** The feed has stopped, because what it was sending no longer holds. */
@@ -35,6 +37,7 @@ export class Feed implements Follower {
   state: 'opening' | 'behind' | 'live' | 'stopped' = 'opening';
   readonly channel: OrgChannel;
   private standing: Standing | null = null;
+  private snapshot: SnapshotReader | null = null;
   /** What happened while the standing was being read. */
   private readonly early: EventBatch[] = [];
   /** Not advanced while `live`, when it equals the channel's head. */
@@ -82,6 +85,10 @@ export class Feed implements Follower {
       (isSameHead(held, asOf) || (await isInHistory(db, this.orgId, held)));
     this.cursor = resumes ? held : { ...asOf, page: parts.head };
     this.toldSeq = this.cursor.seq;
+    // A resumed snapshot keeps to slot order, so that it finishes on a link that keeps dropping.
+    this.snapshot = new SnapshotReader(db, standing.viewer, () =>
+      resumes ? [] : this.host.listMapSlots(this.orgId),
+    );
     if (!isSameHead(asOf, this.channel.head)) {
       await this.channel.catchUp();
     }
@@ -93,10 +100,21 @@ export class Feed implements Follower {
     }
   }
 
+  /** Whether the client has been sent this member and every event since. */
+  hasSentUnit(slot: number): boolean {
+    const { state, snapshot, cursor, channel } = this;
+    return (
+      state === 'live' ||
+      (snapshot !== null &&
+        cursor.seq >= channel.head.seq &&
+        snapshot.hasSentMember(cursor, slot))
+    );
+  }
+
   /** Sends the next page of the snapshot or of the missed events. */
   async advance(room: number): Promise<void> {
-    const { viewer, cursor, channel, host } = this;
-    if (!viewer) {
+    const { viewer, snapshot, cursor, channel, host } = this;
+    if (!viewer || !snapshot) {
       return;
     }
     // Events go ahead of the unit list, which can take minutes on a slow link.
@@ -105,7 +123,7 @@ export class Feed implements Follower {
       (cursor.page ?? parts.members).startsWith(parts.members);
     const packet = await (replays
       ? readReplayPage(host.db, viewer, cursor, channel.head.seq, room)
-      : readSnapshotPage(host.db, viewer, cursor, room));
+      : snapshot.readPage(cursor, room));
     if (!packet || this.state === 'stopped') {
       return this.expire();
     }

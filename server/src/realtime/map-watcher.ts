@@ -3,7 +3,7 @@ import type { OrgChannel } from '../events/org-channel';
 import type { BoardWatcher, PositionBoard } from '../positions/position-board';
 import type { PositionBoards } from '../positions/position-boards';
 import type { Outlet } from './outlet';
-import { fill, Packet } from './packet';
+import { fillPacket, Packet } from './packet';
 import { PendingSlots } from './pending-slots';
 import type { Task, TimeSlicedQueue } from './time-sliced-queue';
 
@@ -13,10 +13,11 @@ export interface MapHost {
   readonly outlet: Outlet;
   /** Whether no page or event is waiting to be sent. */
   isSynced(): boolean;
+  hasSentUnit(orgId: string, slot: number): boolean;
 }
 
-/** How often the selected unit may go ahead of pages and events. */
-const overtakeEveryMs = 5000;
+/** How often one frame of fixes may go ahead of pages and events. */
+const overtakeIntervalMs = 10_000;
 /** A low estimate. Smaller fixes only leave part of a frame unused. */
 const minBytesPerFix = 11;
 /** Keeps one step well inside a time slice. */
@@ -47,7 +48,7 @@ export const fillWithFixes = (
   { watchId }: Watch,
   candidates: UnitFix[],
 ) =>
-  fill(room, candidates.slice(0, getMaxFixCount(room)), fixes => ({
+  fillPacket(room, candidates.slice(0, getMaxFixCount(room)), fixes => ({
     t: 'positions' as const,
     watchId,
     fixes,
@@ -62,7 +63,7 @@ export class MapWatcher implements BoardWatcher, Task {
   /** The newest batch, until its turn. Watchers that keep up share its encoded frame. */
   private unsentBatch: readonly UnitFix[] | null = null;
   private readonly pending = new PendingSlots();
-  private overtook: { fix?: UnitFix; at: number } = { at: -Infinity };
+  private overtookAt = -Infinity;
 
   constructor(
     private readonly host: MapHost,
@@ -76,7 +77,7 @@ export class MapWatcher implements BoardWatcher, Task {
   update(watch: Watch): void {
     const isNewWatch = watch.watchId !== this.watch.watchId;
     if (isNewWatch || watch.selectedSlot !== this.watch.selectedSlot) {
-      this.overtook = { at: -Infinity };
+      this.overtookAt = -Infinity;
     }
     this.watch = watch;
     this.markPending(
@@ -104,10 +105,37 @@ export class MapWatcher implements BoardWatcher, Task {
       return false;
     }
     this.moveBatchToPending();
-    if (room === 0) {
+    if (room === 0 || !isSynced) {
       return false;
     }
-    return isSynced ? this.sendPending(room) : this.sendSelected();
+    const limit = Math.min(getMaxFixCount(room), maxFixesPerStep);
+    this.sendPending(room, this.pending.listSlots(limit));
+    return !this.pending.isEmpty();
+  }
+
+  /**
+   * Keeps the map moving during a long snapshot or replay, with the selected unit
+   * and those that the client already has. Returns whether it sent a frame.
+   */
+  sendAheadOfSync(room: number): boolean {
+    const now = performance.now();
+    if (now - this.overtookAt < overtakeIntervalMs) {
+      return false;
+    }
+    const slots = this.listPendingSlots().filter(slot =>
+      this.host.hasSentUnit(this.watch.orgId, slot),
+    );
+    const hasSent = this.sendPending(room, slots);
+    if (hasSent) {
+      this.overtookAt = now;
+    }
+    return hasSent;
+  }
+
+  /** Returns the units whose latest fix has not been sent, those in view first. */
+  listPendingSlots(): number[] {
+    this.moveBatchToPending();
+    return this.pending.listSlots();
   }
 
   stop(): void {
@@ -129,34 +157,11 @@ export class MapWatcher implements BoardWatcher, Task {
     return true;
   }
 
-  /**
-   * Sends the selected unit's fix out of turn, if it is due. It stays pending,
-   * since the client may not know the unit until the pages have reached it.
-   */
-  sendSelected(): boolean {
-    const fix = this.getPendingSelectedFix();
-    const now = performance.now();
-    if (
-      !fix ||
-      fix === this.overtook.fix ||
-      now - this.overtook.at < overtakeEveryMs
-    ) {
-      return false;
-    }
-    this.overtook = { fix, at: now };
-    this.host.outlet.send(getSharedPacket([fix], this.watch.watchId));
-    return true;
-  }
-
-  /**
-   * Sends up to `room` bytes: the selected unit, then those in view, then the
-   * rest. Returns whether any are still pending.
-   */
-  private sendPending(room: number): boolean {
+  /** Sends up to `room` bytes: the selected unit, then `slots`. Returns whether it sent a frame. */
+  private sendPending(room: number, slots: number[]): boolean {
     const selected = this.getPendingSelectedFix();
     const candidates = selected ? [selected] : [];
-    const limit = Math.min(getMaxFixCount(room), maxFixesPerStep);
-    for (const slot of this.pending.listSlots(limit)) {
+    for (const slot of slots) {
       const fix = this.board.fixOf(slot);
       if (!fix) {
         this.pending.removeSlot(slot);
@@ -164,17 +169,18 @@ export class MapWatcher implements BoardWatcher, Task {
         candidates.push(fix);
       }
     }
-
-    if (candidates.length > 0) {
-      const packet = fillWithFixes(room, this.watch, candidates);
-      if (selected) {
-        // It went out of turn, so it must not advance the round-robin scan.
-        this.pending.removeSlot(selected.slot);
-      }
-      packet.frame.fixes.forEach(({ slot }) => this.pending.markSent(slot));
-      this.host.outlet.send(packet);
+    if (candidates.length === 0) {
+      return false;
     }
-    return !this.pending.isEmpty();
+
+    const packet = fillWithFixes(room, this.watch, candidates);
+    if (selected) {
+      // It went out of turn, so it must not advance the round-robin scan.
+      this.pending.removeSlot(selected.slot);
+    }
+    packet.frame.fixes.forEach(({ slot }) => this.pending.markSent(slot));
+    this.host.outlet.send(packet);
+    return true;
   }
 
   private getPendingSelectedFix(): UnitFix | undefined {

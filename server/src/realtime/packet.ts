@@ -20,17 +20,21 @@ export class Packet<Frame extends ServerFrame = ServerFrame> {
   }
 }
 
-/** Frames as many of the first items as fit, and always one if there is one. */
-export function fill<Item, Frame extends ServerFrame>(
+/** Frames as many of the first items as fit in `room` bytes, but at least `minCount`. */
+export function fillPacket<Item, Frame extends ServerFrame>(
   room: number,
   items: readonly Item[],
-  frameOf: (some: Item[]) => Frame,
+  createFrame: (items: Item[]) => Frame,
+  minCount = 1,
 ): Packet<Frame> {
   for (let count = items.length; ;) {
-    const packet = new Packet(frameOf(items.slice(0, count)));
-    if (packet.bytes.length <= room || count <= 1) {
+    const packet = new Packet(createFrame(items.slice(0, count)));
+    if (packet.bytes.length <= room || count <= minCount) {
       return packet;
     }
-    count = Math.max(1, Math.floor((count * room) / packet.bytes.length));
+    count = Math.max(
+      minCount,
+      Math.floor((count * room) / packet.bytes.length),
+    );
   }
 }

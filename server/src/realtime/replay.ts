@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import type { EventBatch } from '../events/event-batch';
 import { readEvents } from '../events/events.queries';
 import { headOf, type StoredEvent } from '../events/stored-event';
-import { fill, Packet } from './packet';
+import { fillPacket, Packet } from './packet';
 
 type EventsFrame = Extract<SyncFrame, { t: 'events' }>;
 
@@ -85,7 +85,7 @@ export async function readReplayPage(
     return null;
   }
   const visible = visibleTo(viewer, read);
-  return fill(room, visible.slice(0, most), some => {
+  return fillPacket(room, visible.slice(0, most), some => {
     const end =
       some.length < visible.length ? some.at(-1)?.stored : read.at(-1);
     return frameOf(viewer.orgId, { ...cursor, ...headOf(end ?? cursor) }, some);

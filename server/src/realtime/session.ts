@@ -99,6 +99,16 @@ export class Session implements FeedHost, MapHost {
     return this.first.length + this.last.length === 0 && !this.feedBehind();
   }
 
+  hasSentUnit(orgId: string, slot: number): boolean {
+    return this.feeds.get(orgId)?.hasSentUnit(slot) ?? false;
+  }
+
+  listMapSlots(orgId: string): number[] {
+    return this.watcher?.watch.orgId === orgId
+      ? this.watcher.listPendingSlots()
+      : [];
+  }
+
   sendAlert(packet: AlertPacket): void {
     this.alerts.add(packet.frame.alert.id);
     this.outlet.send(packet);
@@ -170,10 +180,10 @@ export class Session implements FeedHost, MapHost {
     if (room === 0 || this.isSynced()) {
       return false;
     }
-    if (this.watcher?.sendSelected()) {
+    const feed = this.feedBehind();
+    if (feed && this.watcher?.sendAheadOfSync(room)) {
       return true;
     }
-    const feed = this.feedBehind();
     const isSettled = !feed && this.refreshes === 0;
     const packet = this.first.shift() ?? (isSettled && this.last.shift());
     if (packet) {
