@@ -5,10 +5,16 @@ import { emptyThread, withMessages } from '../../stores/threadsStore';
 import type { ConversationView } from '../../stores/views/conversations';
 
 /** A conversation's messages on this device. The newest page loads as soon as the link allows. */
-export function useThread({ id, lastMessage }: ConversationView) {
+export function useThread({ id, orgId, lastMessage }: ConversationView) {
   const { conversations } = useClient();
   const thread = useStoreOf('threads', state => state.byId[id] ?? emptyThread);
-  const isLive = useStoreOf('connection', state => state.phase === 'live');
+  const phase = useStoreOf('connection', state => state.phase);
+  const isInSnapshot = useStoreOf(
+    'directory',
+    state => !!state.byOrg[orgId]?.cursor.page,
+  );
+  // History waits for missed events, but not for the unit list, which can take minutes.
+  const isReady = phase === 'live' || (phase === 'syncing' && isInSnapshot);
   const isOnServer = useStoreOf('conversations', state => id in state.byId);
   const { mutate, reset, isPending, isError } = useMutation({
     mutationFn: () => conversations.loadMore(id),
@@ -17,7 +23,7 @@ export function useThread({ id, lastMessage }: ConversationView) {
   const isLoaded = thread.loaded || !lastMessage;
   const hasEarlier = !isLoaded || thread.olderThan !== null;
   const canLoad =
-    isLive &&
+    isReady &&
     isOnServer &&
     (hasEarlier || !thread.loaded) &&
     !isPending &&
@@ -36,10 +42,10 @@ export function useThread({ id, lastMessage }: ConversationView) {
 
   // Clearing the error while the link is down makes the request repeat on reconnect.
   useEffect(() => {
-    if (!isLive && isError) {
+    if (!isReady && isError) {
       reset();
     }
-  }, [isLive, isError, reset]);
+  }, [isReady, isError, reset]);
 
   // Until the newest page loads, the conversation's own copy of its last message is shown.
   const { messages } = useMemo(
