@@ -4,10 +4,10 @@ import type { OrgActor } from './actor';
 
 export type OrgAudience = Exclude<Audience, 'anyone' | 'signed_in'>;
 
-type Standing = Pick<OrgActor, 'role' | 'policy'>;
+type ViewerState = Pick<OrgActor, 'role' | 'policy'>;
 
 interface Rule {
-  allows: (standing: Standing) => boolean;
+  allows: (standing: ViewerState) => boolean;
   reason: string;
   message: string;
 }
@@ -38,7 +38,7 @@ export const notAMember = () =>
   );
 
 /** Refuses an active member who is not in the audience. */
-export function requireAudience(who: OrgAudience, standing: Standing): void {
+export function requireAudience(who: OrgAudience, standing: ViewerState): void {
   if (who !== 'participant' && !rules[who].allows(standing)) {
     throw new Refusal(403, rules[who].reason, rules[who].message);
   }

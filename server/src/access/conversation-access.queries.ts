@@ -60,7 +60,7 @@ export const matchConversationMembers = (
   );
 
 /** The place after which a person's part of a conversation starts. Null for a broadcast that never went to them. */
-export function historyStart({
+export function selectHistoryStart({
   role,
   slot,
 }: {
@@ -97,7 +97,7 @@ const getConversationStatements = cacheStatement(db =>
       .select({
         conversation: conversations,
         joinedSeq: conversationMembers.joinedSeq,
-        start: historyStart({ role, slot: sql.placeholder('slot') }),
+        start: selectHistoryStart({ role, slot: sql.placeholder('slot') }),
       })
       .from(conversations)
       .leftJoin(

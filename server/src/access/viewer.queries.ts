@@ -12,7 +12,7 @@ import { organizations } from '../orgs/orgs.tables';
 import { matchConversationMembers } from './conversation-access.queries';
 import type { Viewer } from './viewer';
 
-export interface Standing {
+export interface ViewerState {
   viewer: Viewer;
   /** The event at which the viewer was read. */
   asOf: Head;
@@ -46,7 +46,7 @@ async function readPeers(db: Queryable, orgId: string, userId: string) {
 }
 
 // One statement, so that the rights and the head come from the same snapshot.
-const getStandingLoader = cacheStatement(db => {
+const getViewerStateLoader = cacheStatement(db => {
   const statement = db
     .select({
       userId: memberships.userId,
@@ -68,7 +68,7 @@ const getStandingLoader = cacheStatement(db => {
         isActive,
       ),
     )
-    .prepare('standing');
+    .prepare('viewer_state');
   return createBatchLoader(
     userIds => statement.execute({ userIds }),
     row => row.userId,
@@ -76,12 +76,12 @@ const getStandingLoader = cacheStatement(db => {
 });
 
 /** Null for someone who is not an active member. */
-export async function readStanding(
+export async function readViewerState(
   db: Database,
   orgId: string,
   userId: string,
-): Promise<Standing | null> {
-  const rows = await getStandingLoader(db).load(userId);
+): Promise<ViewerState | null> {
+  const rows = await getViewerStateLoader(db).load(userId);
   const row = rows.find(candidate => candidate.orgId === orgId);
   if (!row) {
     return null;

@@ -12,7 +12,10 @@ export interface Viewer extends Reader {
 }
 
 /** Whether this event changes the viewer's rights so much that they must be read afresh. */
-export function outdates(viewer: Viewer, { event }: StoredEvent): boolean {
+export function invalidatesViewer(
+  viewer: Viewer,
+  { event }: StoredEvent,
+): boolean {
   switch (event.type) {
     case 'rights_reset':
       return event.userIds.includes(viewer.userId);

@@ -38,7 +38,7 @@ export const findRequested = (tx: Tx, request: AlertRequest) =>
   );
 
 /** Gives a repeated request the alert that it got the first time, even one that has since ended. */
-export async function answerOnce(
+export async function openAlertOnce(
   tx: Tx,
   request: AlertRequest,
   answer: () => Promise<Alert>,

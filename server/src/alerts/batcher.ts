@@ -7,8 +7,8 @@ interface Waiting<Item, Result> {
 }
 
 /** Bounds how long one batch keeps a new alert waiting for the organization's lock. */
-const mostPerBatch = 1000;
-const gatherMs = 50;
+const maxBatchSize = 1000;
+const batchDelayMs = 50;
 
 /**
  * Handles the items of one key together. A lone item goes at once; those that
@@ -35,13 +35,13 @@ export class Batcher<Item, Result> {
   private async drain(key: string, queue: Waiting<Item, Result>[]) {
     this.queues.set(key, queue);
     while (queue.length > 0) {
-      const batch = queue.splice(0, mostPerBatch);
+      const batch = queue.splice(0, maxBatchSize);
       await this.handle(batch.map(({ item }) => item)).then(
         result => batch.forEach(({ resolve }) => resolve(result)),
         (error: unknown) => batch.forEach(({ reject }) => reject(error)),
       );
-      if (queue.length > 0 && queue.length < mostPerBatch) {
-        await delay(gatherMs);
+      if (queue.length > 0 && queue.length < maxBatchSize) {
+        await delay(batchDelayMs);
       }
     }
     this.queues.delete(key);

@@ -8,7 +8,7 @@ const steps = ['repeatAt', 'textUnreachedAt', 'textSilentAt'] as const;
 
 type Plan = Record<(typeof steps)[number], Date>;
 
-export const stepAfter = (plan: Plan, time: Date): Date | null =>
+export const findNextStepTime = (plan: Plan, time: Date): Date | null =>
   minBy(
     steps.map(step => plan[step]).filter(due => due > time),
     Number,
@@ -22,5 +22,5 @@ export function planEscalation(sentAt: Date, policy: OrgPolicy) {
     textUnreachedAt: after(unreachedAfterSec),
     textSilentAt: after(policy.textAfterSec),
   };
-  return { ...plan, nextStepAt: stepAfter(plan, sentAt) };
+  return { ...plan, nextStepAt: findNextStepTime(plan, sentAt) };
 }

@@ -13,11 +13,15 @@ import {
   type AlertRow,
 } from './alerts.tables';
 import { isRecipientOf, readRecipients } from './audience';
-import { stepAfter } from './escalation-plan';
+import { findNextStepTime } from './escalation-plan';
 import { Ticker } from './ticker';
 
 /** Selects the memberships of the recipients who have no such time yet. */
-const lacking = (tx: Tx, alert: AlertRow, time: 'reachedAt' | 'ackAt') =>
+const matchRecipientsWithout = (
+  tx: Tx,
+  alert: AlertRow,
+  time: 'reachedAt' | 'ackAt',
+) =>
   and(
     isRecipientOf(alert),
     notExists(
@@ -48,7 +52,7 @@ async function runDueSteps({ tx, append }: OrgChange, alertId: string) {
     const recipients = await readRecipients(
       tx,
       sender,
-      lacking(tx, alert, 'ackAt'),
+      matchRecipientsWithout(tx, alert, 'ackAt'),
     );
     append(
       { type: 'alert_repeated', alertId },
@@ -60,12 +64,12 @@ async function runDueSteps({ tx, append }: OrgChange, alertId: string) {
     await tx.execute(sql`
       insert into ${alertTexts} (alert_id, user_id, due_at)
       select ${alertId}::uuid, ${memberships.userId}, ${now}::timestamptz
-      from ${memberships} where ${lacking(tx, alert, awaited)}
+      from ${memberships} where ${matchRecipientsWithout(tx, alert, awaited)}
       on conflict do nothing`);
   }
   await tx
     .update(alerts)
-    .set({ nextStepAt: stepAfter(alert, now) })
+    .set({ nextStepAt: findNextStepTime(alert, now) })
     .where(eq(alerts.id, alertId));
 }
 

@@ -5,9 +5,9 @@ import type { OrgActor } from '../access/actor';
 import { DutyService } from '../duty/duty.service';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { memberships } from '../members/members.tables';
-import { arrivalTimes } from '../messages/timing';
+import { getArrivalTimes } from '../messages/timing';
 import { endAlert, openAlert } from './alert-changes';
-import { answerOnce, findOwnAlert, findRequested } from './alert-requests';
+import { openAlertOnce, findOwnAlert, findRequested } from './alert-requests';
 import { toView } from './alert-views';
 import { alerts, type AlertRow } from './alerts.tables';
 import { readRecipients } from './audience';
@@ -28,7 +28,7 @@ export class MaydaysService {
     return this.log.transact(
       actor.orgId,
       change =>
-        answerOnce(change.tx, { actor, kind, clientId: call.clientId }, () =>
+        openAlertOnce(change.tx, { actor, kind, clientId: call.clientId }, () =>
           this.findOrOpen(change, actor, call),
         ),
       { urgent: true },
@@ -61,7 +61,7 @@ export class MaydaysService {
       return toView(open);
     }
     const mayday = await openAlert(change, {
-      ...arrivalTimes(call.createdAt),
+      ...getArrivalTimes(call.createdAt),
       kind,
       senderId: actor.userId,
       text: '',

@@ -104,7 +104,7 @@ function recount(tally: Tally, before: Responses, after: Responses): Tally {
 }
 
 /** Each acknowledgement goes to its author's devices. Only the last carries the tally to those who follow. */
-function announce(
+function appendResponseEvents(
   { append }: OrgChange,
   alert: AlertRow,
   acks: Acknowledgement[],
@@ -170,7 +170,7 @@ export async function recordResponses(
       deedOn(alert, 'answered', userId, answer ? { answer } : {}),
     ),
   );
-  announce(change, { ...alert, tally }, acks);
+  appendResponseEvents(change, { ...alert, tally }, acks);
   await endIfAnswered(change, { ...alert, tally });
   return after;
 }

@@ -6,9 +6,9 @@ import { requireGroup } from '../access/conversation-access.queries';
 import { isInConversation } from '../conversations/group-members';
 import { duties, dutyOfMembership } from '../duty/duty.tables';
 import { EventLog, type OrgChange } from '../events/event-log';
-import { arrivalTimes } from '../messages/timing';
+import { getArrivalTimes } from '../messages/timing';
 import { openAlert } from './alert-changes';
-import { answerOnce } from './alert-requests';
+import { openAlertOnce } from './alert-requests';
 import { isInAgencies, requireRecipients } from './audience';
 
 type Question = InputOf<Routes['startRollCall']>['body'];
@@ -30,7 +30,7 @@ async function ask(change: OrgChange, actor: OrgActor, question: Question) {
     ? isInConversation(tx, group.id)
     : isInAgencies(agencyIds);
   return openAlert(change, {
-    ...arrivalTimes(question.createdAt),
+    ...getArrivalTimes(question.createdAt),
     kind,
     conversationId,
     privateTo: conversationId,
@@ -49,7 +49,7 @@ export class RollCallsService {
     return this.log.transact(
       actor.orgId,
       change =>
-        answerOnce(change.tx, { actor, kind, clientId }, () =>
+        openAlertOnce(change.tx, { actor, kind, clientId }, () =>
           ask(change, actor, question),
         ),
       { urgent: true },

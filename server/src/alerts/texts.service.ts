@@ -15,10 +15,10 @@ import { Ticker } from './ticker';
 
 type Text = typeof alertTexts.$inferSelect;
 
-const atOnce = 5;
+const maxConcurrency = 5;
 /** Longer than the gateways' timeouts. A text whose instance died is tried again after this. */
 const claimMs = 2 * 60_000;
-const mostAttempts = 60;
+const maxAttempts = 60;
 const retryDelayMs = (attempts: number) => Math.min(2 ** attempts, 60) * 1000;
 
 /** Sends the queued SMS and e-mails. */
@@ -42,7 +42,7 @@ export class TextsService extends Ticker {
 
   /** Does not wait for the senders, so one stalled gateway call holds up no other text. */
   protected async tick() {
-    while (this.senders.size < atOnce) {
+    while (this.senders.size < maxConcurrency) {
       const text = await this.claim();
       if (!text) {
         return;
@@ -118,7 +118,7 @@ export class TextsService extends Ticker {
       return { dueAt: null, sentAt: new Date() };
     }
     const retryAt = new Date(Date.now() + retryDelayMs(attempts));
-    return { dueAt: attempts < mostAttempts ? retryAt : null };
+    return { dueAt: attempts < maxAttempts ? retryAt : null };
   }
 
   /** Tries their number for missed alerts, then the address or number that they sign in with. */

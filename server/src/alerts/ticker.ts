@@ -1,7 +1,7 @@
 import type { OnApplicationBootstrap, OnModuleDestroy } from '@nestjs/common';
 import type { Log } from '../logging/log';
 
-const everyMs = 500;
+const intervalMs = 500;
 
 /**
  * Looks for due work twice a second. The due times are in the database, so a
@@ -29,7 +29,7 @@ export abstract class Ticker
         .finally(() => {
           this.running = undefined;
         });
-    }, everyMs);
+    }, intervalMs);
   }
 
   async onModuleDestroy() {

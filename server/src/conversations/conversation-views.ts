@@ -13,14 +13,14 @@ import {
 } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import {
-  historyStart,
+  selectHistoryStart,
   matchConversationMembers,
   memberOf,
   messagesSeenBy,
   type OrgPerson,
 } from '../access/conversation-access.queries';
 import { only, type Queryable } from '../database/database';
-import { shownOrder, toMessage } from '../messages/message-views';
+import { displayOrder, toMessage } from '../messages/message-views';
 import { messages, type MessageRow } from '../messages/messages.tables';
 import {
   conversationMarks,
@@ -48,7 +48,7 @@ const latestOf = (db: Queryable, which: SQL | undefined) => ({
     .select()
     .from(messages)
     .where(which)
-    .orderBy(...shownOrder.map(column => desc(column)))
+    .orderBy(...displayOrder.map(column => desc(column)))
     .limit(1)
     .as('last'),
   newest: db
@@ -108,7 +108,7 @@ async function selectViews(
 ): Promise<Conversation[]> {
   const visible = and(
     eq(messages.conversationId, conversations.id),
-    messagesSeenBy(person, historyStart(person)),
+    messagesSeenBy(person, selectHistoryStart(person)),
   );
   const { last, newest } = latestOf(db, visible);
   const readSeq = sql`coalesce(${conversationMarks.readSeq}, 0)`;

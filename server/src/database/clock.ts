@@ -10,4 +10,4 @@ export const secondsFromNow = (seconds: number) =>
 export const secondsAgo = (seconds: number) => secondsFromNow(-seconds);
 
 /** `now` is when the transaction began. This is read after any lock that it waited for. */
-export const thisInstant = sql`clock_timestamp()`;
+export const clockTimestamp = sql`clock_timestamp()`;

@@ -100,7 +100,9 @@ export class Bus implements OnModuleInit, BeforeApplicationShutdown {
     };
     this.client = client;
     client.on('error', retry);
-    client.on('notification', ({ payload }) => this.hear(payload));
+    client.on('notification', ({ payload }) =>
+      this.handleNotification(payload),
+    );
     try {
       await client.connect();
       await client.query(`listen ${channel}`);
@@ -117,7 +119,7 @@ export class Bus implements OnModuleInit, BeforeApplicationShutdown {
     }
   }
 
-  private hear(text = '') {
+  private handleNotification(text = '') {
     try {
       const [topic, payload, skippedInstance] = JSON.parse(text) as Envelope;
       if (skippedInstance !== this.instance) {

@@ -37,7 +37,7 @@ type Work<Result> = (change: OrgChange) => Promise<Result>;
 
 // One holds the lock and one waits for it. More would only empty the pool.
 const connectionsPerOrg = 2;
-const userIdsPerNotice = 150;
+const userIdsPerNotification = 150;
 
 // FOR UPDATE would deadlock with inserts that refer to this row.
 const getLockStatement = cacheStatement(db =>
@@ -55,7 +55,7 @@ const getLockStatement = cacheStatement(db =>
  */
 @Injectable()
 export class EventLog {
-  private readonly turns = new Map<string, Semaphore>();
+  private readonly semaphores = new Map<string, Semaphore>();
 
   constructor(
     private readonly db: Database,
@@ -68,11 +68,11 @@ export class EventLog {
     work: Work<Result>,
     { urgent, prepare }: ChangeOptions = {},
   ): Promise<Result> {
-    const release = urgent ? undefined : await this.takeTurn(orgId);
+    const release = urgent ? undefined : await this.acquirePermit(orgId);
     const { result, batch } = await this.db
       .transaction(async tx => {
         await prepare?.(tx);
-        return this.underLock(tx, orgId, work);
+        return this.runWithLock(tx, orgId, work);
       })
       .finally(release);
     if (batch.events.length > 0) {
@@ -81,19 +81,20 @@ export class EventLog {
     return result;
   }
 
-  private async takeTurn(orgId: string) {
-    const turns = this.turns.get(orgId) ?? new Semaphore(connectionsPerOrg);
-    this.turns.set(orgId, turns);
-    await turns.acquire();
+  private async acquirePermit(orgId: string) {
+    const semaphore =
+      this.semaphores.get(orgId) ?? new Semaphore(connectionsPerOrg);
+    this.semaphores.set(orgId, semaphore);
+    await semaphore.acquire();
     return () => {
-      turns.release();
-      if (turns.available === connectionsPerOrg) {
-        this.turns.delete(orgId);
+      semaphore.release();
+      if (semaphore.available === connectionsPerOrg) {
+        this.semaphores.delete(orgId);
       }
     };
   }
 
-  private async underLock<Result>(tx: Tx, orgId: string, work: Work<Result>) {
+  private async runWithLock<Result>(tx: Tx, orgId: string, work: Work<Result>) {
     const [org] = await getLockStatement(tx).execute({ orgId });
     if (!org) {
       throw notFound('organization');
@@ -139,7 +140,7 @@ export class EventLog {
         ),
       );
     // Someone who has just joined follows no events yet, and hears of it this way.
-    for (const some of chunk(userIds, userIdsPerNotice)) {
+    for (const some of chunk(userIds, userIdsPerNotification)) {
       await this.bus.publish('rights_changed', { userIds: some }, tx);
     }
   }

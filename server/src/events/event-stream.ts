@@ -11,7 +11,7 @@ import { readHeads } from './events.queries';
 import { OrgChannel, type Follower } from './org-channel';
 import { isSameHead, type Head } from './stored-event';
 
-const compareEveryMs = 3000;
+const compareIntervalMs = 3000;
 
 /** The live events of the organizations that someone on this instance follows. */
 @Injectable()
@@ -26,13 +26,13 @@ export class EventStream implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   onModuleInit() {
-    const compare = () => void this.compareHeads().catch(this.noteFailure);
-    this.timer = setInterval(compare, compareEveryMs).unref();
+    const compare = () => void this.compareHeads().catch(this.logReadFailure);
+    this.timer = setInterval(compare, compareIntervalMs).unref();
     this.bus.onReconnect(compare);
     this.bus.on('events', ({ orgId, seq }) => {
       const channel = this.channels.get(orgId);
       if (channel && channel.head.seq !== seq) {
-        channel.catchUp().catch(this.noteFailure);
+        channel.catchUp().catch(this.logReadFailure);
       }
     });
   }
@@ -64,7 +64,7 @@ export class EventStream implements OnModuleInit, OnModuleDestroy {
   deliver(orgId: string, batch: EventBatch): void {
     const channel = this.channels.get(orgId);
     if (channel && !channel.offer(batch)) {
-      channel.catchUp().catch(this.noteFailure);
+      channel.catchUp().catch(this.logReadFailure);
     }
   }
 
@@ -81,6 +81,6 @@ export class EventStream implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  private readonly noteFailure = (err: unknown) =>
+  private readonly logReadFailure = (err: unknown) =>
     this.log.warn({ err }, 'New events could not be read yet');
 }

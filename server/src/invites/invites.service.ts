@@ -14,7 +14,7 @@ import { randomInt } from 'node:crypto';
 import type { OrgActor } from '../access/actor';
 import { requireGroup } from '../access/conversation-access.queries';
 import { requireStillAdmin } from '../access/current-membership';
-import { day, now, secondsAgo, thisInstant } from '../database/clock';
+import { day, now, secondsAgo, clockTimestamp } from '../database/clock';
 import { Database, type Tx } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { Housekeeping } from '../housekeeping/housekeeping';
@@ -62,7 +62,7 @@ async function insertWithNewCode(
 ): Promise<InviteRow> {
   const [row] = await tx
     .insert(invites)
-    .values({ ...values, code: randomCode(), createdAt: thisInstant })
+    .values({ ...values, code: randomCode(), createdAt: clockTimestamp })
     .onConflictDoNothing()
     .returning();
   return row ?? insertWithNewCode(tx, values);

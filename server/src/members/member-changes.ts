@@ -8,7 +8,7 @@ import { findAgency } from '../orgs/orgs.queries';
 import { recordAudit } from '../records/audit';
 import { activeIn, readMember } from './members.queries';
 import { isActive, membershipOf, memberships } from './members.tables';
-import { thisInstant } from '../database/clock';
+import { clockTimestamp } from '../database/clock';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 type MembershipRow = typeof memberships.$inferSelect;
@@ -74,7 +74,7 @@ export async function enrol(change: OrgChange, userId: string, role: Role) {
     role,
     status: 'active',
     agencyId: null,
-    joinedAt: thisInstant,
+    joinedAt: clockTimestamp,
     formerName: null,
     formerCallsign: null,
   } as const;
@@ -107,7 +107,7 @@ export async function changeRole(
   }
   await saveMember(change, userId, {
     role: to,
-    restrictedAt: to === 'guest' ? thisInstant : undefined,
+    restrictedAt: to === 'guest' ? clockTimestamp : undefined,
   });
   if (from === 'guest') {
     await setConversationsSuspended(change, userId, false);

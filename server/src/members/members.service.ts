@@ -6,7 +6,7 @@ import { requireStillAdmin } from '../access/current-membership';
 import { users } from '../accounts/accounts.tables';
 import { dropFromOpenAlerts } from '../alerts/alert-changes';
 import { leaveGroups } from '../conversations/group-members';
-import { thisInstant } from '../database/clock';
+import { clockTimestamp } from '../database/clock';
 import { Database } from '../database/database';
 import { DutyService } from '../duty/duty.service';
 import { EventLog, type OrgChange } from '../events/event-log';
@@ -87,7 +87,7 @@ export class MembersService {
       await requireAnotherAdmin(tx, org, userId);
       const { rowCount } = await tx
         .update(memberships)
-        .set({ restrictedAt: thisInstant })
+        .set({ restrictedAt: clockTimestamp })
         .where(membershipOf(org.id, userId));
       if (!rowCount) {
         throw notFound('member');

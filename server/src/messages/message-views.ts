@@ -21,8 +21,8 @@ export const toMessage = (row: MessageRow): Message => ({
 });
 
 /** The order of `compareMessages`. */
-export const shownOrder = [messages.place, messages.createdAt, messages.seq];
+export const displayOrder = [messages.place, messages.createdAt, messages.seq];
 
 /** The messages that show before (`<`) or after (`>`) this one. */
-export const shown = (side: '<' | '>', row: MessageRow): SQL =>
-  sql`${shownOrder} ${sql.raw(side)} ${[row.place, row.createdAt, row.seq]}`;
+export const compareDisplayOrder = (side: '<' | '>', row: MessageRow): SQL =>
+  sql`${displayOrder} ${sql.raw(side)} ${[row.place, row.createdAt, row.seq]}`;

@@ -9,7 +9,7 @@ import { cacheStatement } from '../database/prepared';
 import { EventLog } from '../events/event-log';
 import { notFound } from '../http/refusal';
 import { acceptMessage } from './accept-message';
-import { shown, shownOrder, toMessage } from './message-views';
+import { compareDisplayOrder, displayOrder, toMessage } from './message-views';
 import { messages } from './messages.tables';
 
 const getDuplicateStatement = cacheStatement(db =>
@@ -71,8 +71,8 @@ export class MessagesService {
       tx
         .select()
         .from(messages)
-        .where(and(visible, edge && shown('<', edge)))
-        .orderBy(...shownOrder.map(column => desc(column)))
+        .where(and(visible, edge && compareDisplayOrder('<', edge)))
+        .orderBy(...displayOrder.map(column => desc(column)))
         .limit(limit + 1),
     );
     return {

@@ -13,7 +13,7 @@ import { only, type Tx } from '../database/database';
 import { messages } from './messages.tables';
 
 /** When something arrived, and when it was written, which cannot be later. */
-export function arrivalTimes(claimed: string | undefined) {
+export function getArrivalTimes(claimed: string | undefined) {
   const sentAt = new Date();
   const written = claimed ? new Date(claimed) : sentAt;
   return { sentAt, createdAt: written < sentAt ? written : sentAt };
@@ -24,7 +24,7 @@ export function arrivalTimes(claimed: string | undefined) {
  * those that passed it: `place` is then theirs, and otherwise null.
  */
 export async function timeMessage(tx: Tx, deviceId: string, draft: NewMessage) {
-  const { sentAt, createdAt } = arrivalTimes(draft.createdAt);
+  const { sentAt, createdAt } = getArrivalTimes(draft.createdAt);
   const deviceTime = new Date(draft.createdAt ?? sentAt);
   const lane = laneOf(draft);
   const timing = { deviceId, deviceTime, lane, sentAt, createdAt, place: null };

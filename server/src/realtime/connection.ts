@@ -32,29 +32,31 @@ export interface ConnectionServices {
 
 type FrameOf<T extends ClientFrame['t']> = Extract<ClientFrame, { t: T }>;
 
-const helloWithinMs = 30_000;
+const helloTimeoutMs = 30_000;
 const frameRate = { perSecond: 50, burst: 500 };
-const typingEveryMs = 1000;
+const typingIntervalMs = 1000;
 
 /** Reads one socket's frames and acts on them. */
 export class Connection {
   private readonly link: Link;
   private session: Session | null = null;
-  private greeted = false;
+  private hasHello = false;
   private closed = false;
-  private heardAt = performance.now();
+  private receivedAt = performance.now();
   private typedAt = -Infinity;
-  private allowance = frameRate.burst;
+  private frameTokens = frameRate.burst;
   /** Frames take effect in the order sent: a fix must not overtake the call that starts its duty. */
-  private inOrder: Promise<unknown> = Promise.resolve();
-  private waiting = 0;
+  private frameQueue: Promise<unknown> = Promise.resolve();
+  private queuedFrameCount = 0;
 
   constructor(
     private readonly socket: WebSocket,
     private readonly services: ConnectionServices,
   ) {
     this.link = new Link(socket, services.log, code => this.close(code));
-    socket.on('message', (data, isBinary) => this.hear(data, isBinary));
+    socket.on('message', (data, isBinary) =>
+      this.handleMessage(data, isBinary),
+    );
     // The library has already closed the socket, with the code for its cause.
     socket.on('error', () => this.release());
     socket.on('close', () => this.release());
@@ -65,10 +67,10 @@ export class Connection {
   }
 
   closeIfSilent(now: number): void {
-    const limit = this.greeted
+    const limit = this.hasHello
       ? heartbeat(this.session?.lowBandwidth ?? true).deadMs
-      : helloWithinMs;
-    if (now - this.heardAt > limit) {
+      : helloTimeoutMs;
+    if (now - this.receivedAt > limit) {
       this.close(closeCodes.silent);
     }
   }
@@ -85,33 +87,36 @@ export class Connection {
     }
   }
 
-  private hear(data: RawData, isBinary: boolean) {
+  private handleMessage(data: RawData, isBinary: boolean) {
     if (this.closed) {
       return;
     }
     const now = performance.now();
-    this.allowance = Math.min(
+    this.frameTokens = Math.min(
       frameRate.burst,
-      this.allowance + ((now - this.heardAt) * frameRate.perSecond) / 1000,
+      this.frameTokens + ((now - this.receivedAt) * frameRate.perSecond) / 1000,
     );
-    this.heardAt = now;
+    this.receivedAt = now;
 
     const [, frame] = attempt(() => decodeClientFrame(data as Buffer));
-    if (!isBinary || !frame || (frame.t === 'hello') === this.greeted) {
+    if (!isBinary || !frame || (frame.t === 'hello') === this.hasHello) {
       this.close(closeCodes.malformed);
     } else if (frame.t === 'confirm') {
       this.confirm();
-    } else if (--this.allowance < 0 || this.waiting >= frameRate.burst) {
+    } else if (
+      --this.frameTokens < 0 ||
+      this.queuedFrameCount >= frameRate.burst
+    ) {
       this.close(closeCodes.tooFast);
     } else if (frame.t === 'ping') {
       this.link.send(new Packet({ t: 'pong', now: Date.now() }));
     } else {
-      this.greeted = true;
-      this.waiting++;
-      this.inOrder = this.inOrder
-        .then(() => (this.closed ? undefined : this.act(frame)))
+      this.hasHello = true;
+      this.queuedFrameCount++;
+      this.frameQueue = this.frameQueue
+        .then(() => (this.closed ? undefined : this.handleFrame(frame)))
         .catch((error: unknown) => this.link.fail(error))
-        .then(() => this.waiting--);
+        .then(() => this.queuedFrameCount--);
     }
   }
 
@@ -123,10 +128,10 @@ export class Connection {
     }
   }
 
-  private act(frame: ClientFrame): Promise<void> | void {
+  private handleFrame(frame: ClientFrame): Promise<void> | void {
     const { session } = this;
     if (!session) {
-      return frame.t === 'hello' ? this.greet(frame) : undefined;
+      return frame.t === 'hello' ? this.handleHello(frame) : undefined;
     }
     switch (frame.t) {
       case 'mode':
@@ -135,7 +140,7 @@ export class Connection {
       case 'watch':
         return session.setWatch(frame.watch);
       case 'typing':
-        return this.passOnTyping(session, frame);
+        return this.forwardTyping(session, frame);
       case 'call':
         return this.answer(session, frame);
       case 'fix':
@@ -143,7 +148,7 @@ export class Connection {
     }
   }
 
-  private async greet({ token, ...resume }: FrameOf<'hello'>) {
+  private async handleHello({ token, ...resume }: FrameOf<'hello'>) {
     const { gate, sessions, handshakes } = this.services;
     await handshakes.runHandshake(async () => {
       const actor = await gate.identify(token);
@@ -159,19 +164,19 @@ export class Connection {
     this.link.send(new Packet(reply));
   }
 
-  private passOnTyping(
+  private forwardTyping(
     { feeds, lowBandwidth, userId }: Session,
     { orgId, conversationId }: FrameOf<'typing'>,
   ) {
     if (
       !lowBandwidth &&
-      this.heardAt - this.typedAt >= typingEveryMs &&
+      this.receivedAt - this.typedAt >= typingIntervalMs &&
       feeds.get(orgId)?.viewer?.conversations.has(conversationId)
     ) {
-      this.typedAt = this.heardAt;
+      this.typedAt = this.receivedAt;
       this.services.bus
         .publish('typing', { orgId, conversationId, userId })
-        .catch(this.noteLoss);
+        .catch(this.logDroppedFrame);
     }
   }
 
@@ -182,11 +187,11 @@ export class Connection {
       for (const orgId of feeds.keys()) {
         this.services.positions
           .report(actor, orgId, report)
-          .catch(this.noteLoss);
+          .catch(this.logDroppedFrame);
       }
     }
   }
 
-  private readonly noteLoss = (err: unknown) =>
+  private readonly logDroppedFrame = (err: unknown) =>
     this.services.log.debug({ err }, 'A disposable frame was lost');
 }

@@ -1,6 +1,6 @@
 import type { Cursor } from '@turnout/contract';
-import { outdates, updateViewer, type Viewer } from '../access/viewer';
-import { readStanding, type Standing } from '../access/viewer.queries';
+import { invalidatesViewer, updateViewer, type Viewer } from '../access/viewer';
+import { readViewerState, type ViewerState } from '../access/viewer.queries';
 import type { Database } from '../database/database';
 import type { EventBatch } from '../events/event-batch';
 import type { EventStream } from '../events/event-stream';
@@ -9,7 +9,7 @@ import type { Follower, OrgChannel } from '../events/org-channel';
 import { isSameHead, type Head } from '../events/stored-event';
 import { getAlertPacket, type AlertPacket } from './alert-packet';
 import type { Outlet } from './outlet';
-import { getLivePacket, readReplayPage, visibleTo } from './replay';
+import { getLivePacket, readReplayPage, filterVisibleEvents } from './replay';
 import { canResume, parts, SnapshotReader } from './snapshot';
 
 export interface FeedHost {
@@ -27,7 +27,7 @@ export interface FeedHost {
 }
 
 /** A client that sees none of this many events is told the cursor anyway, to keep its next replay short. */
-const mostUnseenEvents = 500;
+const maxUnseenEvents = 500;
 
 /**
  * One organization on its way to one client. It is `live` while the client keeps
@@ -36,13 +36,13 @@ const mostUnseenEvents = 500;
 export class Feed implements Follower {
   state: 'opening' | 'behind' | 'live' | 'stopped' = 'opening';
   readonly channel: OrgChannel;
-  private standing: Standing | null = null;
+  private viewerState: ViewerState | null = null;
   private snapshot: SnapshotReader | null = null;
-  /** What happened while the standing was being read. */
-  private readonly early: EventBatch[] = [];
+  /** The batches that arrived while `viewerState` was being read. */
+  private readonly earlyBatches: EventBatch[] = [];
   /** Not advanced while `live`, when it equals the channel's head. */
   private cursor: Cursor;
-  private toldSeq = 0;
+  private sentSeq = 0;
 
   constructor(
     private readonly host: FeedHost,
@@ -58,7 +58,7 @@ export class Feed implements Follower {
   }
 
   get viewer(): Viewer | undefined {
-    return this.standing?.viewer;
+    return this.viewerState?.viewer;
   }
 
   /** Whether all that the client holds of the organization is about to be replaced. */
@@ -69,14 +69,14 @@ export class Feed implements Follower {
   /** Reads the person's rights, and chooses between replay and a snapshot. */
   async open(held: Cursor | null | undefined): Promise<void> {
     const { db, userId } = this.host;
-    const standing = await readStanding(db, this.orgId, userId);
-    if (!standing || this.state === 'stopped') {
+    const viewerState = await readViewerState(db, this.orgId, userId);
+    if (!viewerState || this.state === 'stopped') {
       return this.expire();
     }
-    this.standing = standing;
-    this.early.splice(0).forEach(batch => this.onUrgent(batch));
+    this.viewerState = viewerState;
+    this.earlyBatches.splice(0).forEach(batch => this.onUrgent(batch));
 
-    const { asOf, rightsSeq } = standing;
+    const { asOf, rightsSeq } = viewerState;
     const resumes =
       held &&
       canResume(held) &&
@@ -84,9 +84,9 @@ export class Feed implements Follower {
       held.seq <= asOf.seq &&
       (isSameHead(held, asOf) || (await isInHistory(db, this.orgId, held)));
     this.cursor = resumes ? held : { ...asOf, page: parts.head };
-    this.toldSeq = this.cursor.seq;
+    this.sentSeq = this.cursor.seq;
     // A resumed snapshot keeps to slot order, so that it finishes on a link that keeps dropping.
-    this.snapshot = new SnapshotReader(db, standing.viewer, () =>
+    this.snapshot = new SnapshotReader(db, viewerState.viewer, () =>
       resumes ? [] : this.host.listMapSlots(this.orgId),
     );
     if (!isSameHead(asOf, this.channel.head)) {
@@ -130,28 +130,28 @@ export class Feed implements Follower {
     const { frame } = packet;
     const count = frame.t === 'events' ? frame.events.length : 1;
     this.moveTo(frame.cursor);
-    if (this.isWorthSending(count, frame.cursor)) {
-      this.toldSeq = frame.cursor.seq;
+    if (this.shouldSend(count, frame.cursor)) {
+      this.sentSeq = frame.cursor.seq;
       host.outlet.send(packet);
     }
   }
 
   stop(): void {
     this.state = 'stopped';
-    this.standing = null;
+    this.viewerState = null;
     this.host.stream.unfollow(this.orgId, this);
   }
 
   /** Rights change and alerts go out at once, however far behind the cursor is. */
   onUrgent(batch: EventBatch): void {
-    if (!this.standing) {
-      this.early.push(batch);
+    if (!this.viewerState) {
+      this.earlyBatches.push(batch);
       return;
     }
-    const { viewer, asOf } = this.standing;
+    const { viewer, asOf } = this.viewerState;
     for (const stored of batch.getEventsFor(viewer.userId)) {
       if (stored.seq > asOf.seq) {
-        if (outdates(viewer, stored)) {
+        if (invalidatesViewer(viewer, stored)) {
           return this.expire();
         }
         updateViewer(viewer, stored);
@@ -168,15 +168,18 @@ export class Feed implements Follower {
     if (this.state !== 'live' || !viewer) {
       return;
     }
-    const visible = visibleTo(viewer, batch.getEventsFor(viewer.userId));
-    if (this.isWorthSending(visible.length, batch.head)) {
+    const visible = filterVisibleEvents(
+      viewer,
+      batch.getEventsFor(viewer.userId),
+    );
+    if (this.shouldSend(visible.length, batch.head)) {
       const room = host.outlet.roomForEvents();
       const packet = room > 0 && getLivePacket(this.orgId, batch, visible);
       if (!packet || (packet.bytes.length > room && visible.length > 1)) {
         this.moveTo(batch.after);
         return host.onBehind();
       }
-      this.toldSeq = batch.head.seq;
+      this.sentSeq = batch.head.seq;
       host.outlet.send(packet);
     }
   }
@@ -185,8 +188,8 @@ export class Feed implements Follower {
     this.expire();
   }
 
-  private isWorthSending(count: number, { seq }: Head) {
-    return count > 0 || seq - this.toldSeq >= mostUnseenEvents;
+  private shouldSend(count: number, { seq }: Head) {
+    return count > 0 || seq - this.sentSeq >= maxUnseenEvents;
   }
 
   private moveTo(cursor: Cursor) {

@@ -7,7 +7,7 @@ import { Packet } from './packet';
 import { SendWindow } from './send-window';
 
 /** Only a client that keeps asking for replies, and never reads them, can reach this. */
-const mostUnconfirmedBytes = 4 * 1024 * 1024;
+const maxUnconfirmedBytes = 4 * 1024 * 1024;
 
 /** The smallest frame that means nothing. */
 const probe = new Packet({ t: 'positions', watchId: 0, fixes: [] });
@@ -55,7 +55,7 @@ export class Link implements Outlet {
     const { bytes } = packet;
     const asks = this.window.onSend(bytes.length, kind, performance.now());
     this.socket.send(asks ? packet.askingBytes : bytes);
-    if (asks && this.window.unconfirmed > mostUnconfirmedBytes) {
+    if (asks && this.window.unconfirmed > maxUnconfirmedBytes) {
       this.close(closeCodes.silent);
     }
   }

@@ -3,7 +3,7 @@ import type { Outlet } from './outlet';
 import { Packet } from './packet';
 
 /** Every reply has a `welcome` and most a `synced`: alone, they are no reason to answer. */
-function isNews(frame: ServerFrame): boolean {
+function isNewData(frame: ServerFrame): boolean {
   switch (frame.t) {
     case 'welcome':
       return frame.closedAlertIds.length > 0;
@@ -24,8 +24,8 @@ export class PollReply implements Outlet {
 
   constructor(public budget: number) {}
 
-  get hasNews(): boolean {
-    return this.has(isNews);
+  get hasNewData(): boolean {
+    return this.has(isNewData);
   }
 
   has(matches: (frame: ServerFrame) => boolean): boolean {

@@ -15,8 +15,8 @@ export class PollController {
     @Input() { body }: InputOf<Routes['poll']>,
     @Res({ passthrough: true }) response: FastifyReply,
   ) {
-    const hurry = new AbortController();
-    response.raw.once('close', () => hurry.abort());
-    return this.polls.poll(actor, body, hurry);
+    const abortController = new AbortController();
+    response.raw.once('close', () => abortController.abort());
+    return this.polls.poll(actor, body, abortController);
   }
 }

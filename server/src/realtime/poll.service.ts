@@ -11,8 +11,8 @@ type PollRequest = InputOf<Routes['poll']>['body'];
 type Answer = ReplyOf<Routes['poll']>;
 
 /** A map that is polled moves at most this often. */
-const fixesEveryMs = 1000;
-const catchUpWithinMs = 20_000;
+const fixIntervalMs = 1000;
+const catchUpTimeoutMs = 20_000;
 
 const isSynced = (reply: PollReply) => reply.has(({ t }) => t === 'synced');
 
@@ -26,20 +26,20 @@ export class PollService implements OnModuleDestroy {
     private readonly sessions: Sessions,
   ) {}
 
-  /** Aborting `hurry` makes it answer with what it has. */
-  poll(actor: Actor, request: PollRequest, hurry: AbortController) {
+  /** Aborting `abortController` makes it answer with what it has. */
+  poll(actor: Actor, request: PollRequest, abortController: AbortController) {
     const reply = new PollReply(request.budgetBytes);
     const session = this.sessions.open(actor, request, reply);
-    const answer = this.gather(session, reply, request, hurry.signal);
-    this.waiting.set(hurry, answer);
+    const answer = this.gather(session, reply, request, abortController.signal);
+    this.waiting.set(abortController, answer);
     return answer.finally(() => {
-      this.waiting.delete(hurry);
+      this.waiting.delete(abortController);
       this.sessions.close(session);
     });
   }
 
   async onModuleDestroy() {
-    this.waiting.forEach((_, hurry) => hurry.abort());
+    this.waiting.forEach((_, abortController) => abortController.abort());
     await Promise.allSettled(this.waiting.values());
   }
 
@@ -53,24 +53,28 @@ export class PollService implements OnModuleDestroy {
     await session.refresh();
     await reply.waitUntil(
       () => isSynced(reply) || reply.budget === 0,
-      catchUpWithinMs,
+      catchUpTimeoutMs,
       signal,
     );
 
     let positionsUpTo = 0;
-    let pauseMs = watch?.since === 0 ? 0 : fixesEveryMs;
+    let pauseMs = watch?.since === 0 ? 0 : fixIntervalMs;
     do {
       const leftMs = Math.max(0, deadline - performance.now());
       await reply.waitUntil(
-        () => reply.hasNews,
+        () => reply.hasNewData,
         watch ? Math.min(pauseMs, leftMs) : leftMs,
         signal,
       );
       if (watch) {
         positionsUpTo = await this.addPositions(session, reply, watch);
       }
-      pauseMs = fixesEveryMs;
-    } while (!reply.hasNews && !signal.aborted && performance.now() < deadline);
+      pauseMs = fixIntervalMs;
+    } while (
+      !reply.hasNewData &&
+      !signal.aborted &&
+      performance.now() < deadline
+    );
     return { frames: reply.frames(), positionsUpTo };
   }
 

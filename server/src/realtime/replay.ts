@@ -15,10 +15,13 @@ export interface Visible {
   event: OrgEvent;
 }
 
-const leastBytesPerEvent = 20;
-const eventsPerRead = { least: 50, most: 500 };
+const minBytesPerEvent = 20;
+const eventsPerRead = { min: 50, max: 500 };
 
-export function visibleTo(viewer: Viewer, events: readonly StoredEvent[]) {
+export function filterVisibleEvents(
+  viewer: Viewer,
+  events: readonly StoredEvent[],
+) {
   const visible: Visible[] = [];
   for (const stored of events) {
     const event = eventFor(viewer, stored);
@@ -29,7 +32,7 @@ export function visibleTo(viewer: Viewer, events: readonly StoredEvent[]) {
   return visible;
 }
 
-const frameOf = (
+const createFrame = (
   orgId: string,
   cursor: Cursor,
   visible: Visible[],
@@ -61,7 +64,7 @@ export function getLivePacket(
     packetsByBatch.set(batch, packets);
   }
   const packet =
-    packets.get(key) ?? new Packet(frameOf(orgId, batch.head, visible));
+    packets.get(key) ?? new Packet(createFrame(orgId, batch.head, visible));
   packets.set(key, packet);
   return packet;
 }
@@ -77,17 +80,21 @@ export async function readReplayPage(
   upTo: number,
   room: number,
 ): Promise<Packet<EventsFrame> | null> {
-  const most = Math.ceil(room / leastBytesPerEvent);
-  const count = clamp(most, eventsPerRead.least, eventsPerRead.most);
+  const maxCount = Math.ceil(room / minBytesPerEvent);
+  const count = clamp(maxCount, eventsPerRead.min, eventsPerRead.max);
   const last = Math.min(upTo, cursor.seq + count);
   const read = await readEvents(db, viewer.orgId, cursor.seq + 1, last);
   if (!read) {
     return null;
   }
-  const visible = visibleTo(viewer, read);
-  return fillPacket(room, visible.slice(0, most), some => {
+  const visible = filterVisibleEvents(viewer, read);
+  return fillPacket(room, visible.slice(0, maxCount), some => {
     const end =
       some.length < visible.length ? some.at(-1)?.stored : read.at(-1);
-    return frameOf(viewer.orgId, { ...cursor, ...headOf(end ?? cursor) }, some);
+    return createFrame(
+      viewer.orgId,
+      { ...cursor, ...headOf(end ?? cursor) },
+      some,
+    );
   });
 }

@@ -5,17 +5,17 @@ const targetMs = 750;
 /** Added to each measured time, so that jitter cannot make a link seem fast. */
 const jitterMs = 150;
 const initialBytes = 200;
-const leastBytes = 100;
-const mostBytes = 256 * 1024;
+const minBytes = 100;
+const maxBytes = 256 * 1024;
 /** What WebSocket and TLS add to a frame. */
 const framingBytes = 26;
 /** A fast link that keeps carrying data is checked this often, in case it has turned slow. */
-const check = { everyMs: 3000, afterBytes: 1000 };
+const check = { intervalMs: 3000, afterBytes: 1000 };
 /** A link whose round trip is this long may be slow, and is worth measuring well. */
-const farMs = 200;
+const highLatencyMs = 200;
 const probesPerLink = 3;
 
-interface Question {
+interface ConfirmationRequest {
   sentAt: number;
   /** All bytes sent, up to and including the frame that asked. */
   upTo: number;
@@ -31,14 +31,14 @@ interface Question {
  */
 export class SendWindow {
   private size = initialBytes;
-  private readonly questions: Question[] = [];
+  private readonly requests: ConfirmationRequest[] = [];
   private sent = 0;
   private confirmed = 0;
   private asked = { upTo: 0, at: -Infinity };
   private eventsUpTo = 0;
   private burst = { bytes: 0, at: 0 };
-  private leastRoundTrip = Infinity;
-  private leastBurst = Infinity;
+  private minRoundTripMs = Infinity;
+  private minBurstBytes = Infinity;
   private probes = 0;
 
   get unconfirmed(): number {
@@ -48,7 +48,7 @@ export class SendWindow {
   /** The bytes that the next frame may hold, or 0 to wait for a confirmation. */
   room(now: number): number {
     const free = this.size - this.unconfirmed - framingBytes;
-    if (this.questions.length === 0) {
+    if (this.requests.length === 0) {
       return Math.max(free, 1);
     }
     return free < initialBytes || this.isOverdue(now) ? 0 : free;
@@ -61,9 +61,12 @@ export class SendWindow {
 
   /** Whether a tiny frame should go first, to time the link while it is empty. */
   takeProbe(): boolean {
-    const isFar = this.leastRoundTrip > farMs && this.leastRoundTrip < Infinity;
+    const hasHighLatency =
+      this.minRoundTripMs > highLatencyMs && this.minRoundTripMs < Infinity;
     return (
-      isFar && this.questions.length === 0 && ++this.probes <= probesPerLink
+      hasHighLatency &&
+      this.requests.length === 0 &&
+      ++this.probes <= probesPerLink
     );
   }
 
@@ -84,10 +87,10 @@ export class SendWindow {
       this.asked.upTo === 0 ||
       unasked >= this.size / 2 ||
       this.unconfirmed >= this.size * 0.75 ||
-      (unasked >= check.afterBytes && now - this.asked.at >= check.everyMs);
+      (unasked >= check.afterBytes && now - this.asked.at >= check.intervalMs);
     if (asks) {
       const { sent: upTo, burst } = this;
-      this.questions.push({ sentAt: now, upTo, burst: burst.bytes });
+      this.requests.push({ sentAt: now, upTo, burst: burst.bytes });
       this.asked = { upTo, at: now };
     }
     return asks;
@@ -95,28 +98,28 @@ export class SendWindow {
 
   /** False if nothing was waiting to be confirmed. */
   onConfirm(now: number): boolean {
-    const question = this.questions.shift();
-    if (!question) {
+    const request = this.requests.shift();
+    if (!request) {
       return false;
     }
-    this.confirmed = question.upTo;
-    this.resize(question.burst, Math.max(now - question.sentAt, 1));
+    this.confirmed = request.upTo;
+    this.resize(request.burst, Math.max(now - request.sentAt, 1));
     return true;
   }
 
   private resize(burst: number, delay: number) {
-    this.leastRoundTrip = Math.min(this.leastRoundTrip, delay);
-    this.leastBurst = Math.min(this.leastBurst, burst);
-    const carrying = delay - Math.max(0, this.leastRoundTrip - jitterMs);
-    const measured = ((burst - this.leastBurst) * targetMs) / carrying;
+    this.minRoundTripMs = Math.min(this.minRoundTripMs, delay);
+    this.minBurstBytes = Math.min(this.minBurstBytes, burst);
+    const transferMs = delay - Math.max(0, this.minRoundTripMs - jitterMs);
+    const measured = ((burst - this.minBurstBytes) * targetMs) / transferMs;
     // A burst that got through in time says nothing against a larger window.
-    const choose = carrying > targetMs ? Math.min : Math.max;
+    const choose = transferMs > targetMs ? Math.min : Math.max;
     const size = Math.round(choose(this.size, measured));
-    this.size = clamp(size, leastBytes, mostBytes);
+    this.size = clamp(size, minBytes, maxBytes);
   }
 
   private isOverdue(now: number) {
-    const sentAt = this.questions[0]?.sentAt ?? now;
-    return now - sentAt > this.leastRoundTrip + 1.5 * targetMs;
+    const sentAt = this.requests[0]?.sentAt ?? now;
+    return now - sentAt > this.minRoundTripMs + 1.5 * targetMs;
   }
 }

@@ -96,7 +96,9 @@ export class Session implements FeedHost, MapHost {
   }
 
   isSynced(): boolean {
-    return this.first.length + this.last.length === 0 && !this.feedBehind();
+    return (
+      this.first.length + this.last.length === 0 && !this.findLaggingFeed()
+    );
   }
 
   hasSentUnit(orgId: string, slot: number): boolean {
@@ -157,7 +159,7 @@ export class Session implements FeedHost, MapHost {
     feeds.forEach(feed => feed.start());
   }
 
-  private async sendOpenAlerts(opened: Feed[], greets: boolean) {
+  private async sendOpenAlerts(opened: Feed[], isFirstSync: boolean) {
     const feedOf = (orgId: string) =>
       opened.find(feed => feed.orgId === orgId && feed.state !== 'stopped');
     const { urgent, others, closedAlertIds } = await this.alerts.reconcile(
@@ -168,7 +170,7 @@ export class Session implements FeedHost, MapHost {
       return;
     }
     urgent.forEach(packet => this.outlet.send(packet));
-    if (greets || closedAlertIds.length > 0) {
+    if (isFirstSync || closedAlertIds.length > 0) {
       const now = Date.now();
       this.outlet.send(new Packet({ t: 'welcome', now, closedAlertIds }));
     }
@@ -180,7 +182,7 @@ export class Session implements FeedHost, MapHost {
     if (room === 0 || this.isSynced()) {
       return false;
     }
-    const feed = this.feedBehind();
+    const feed = this.findLaggingFeed();
     if (feed && this.watcher?.sendAheadOfSync(room)) {
       return true;
     }
@@ -204,7 +206,7 @@ export class Session implements FeedHost, MapHost {
     this.pump();
   }
 
-  private feedBehind(): Feed | undefined {
+  private findLaggingFeed(): Feed | undefined {
     for (const feed of this.feeds.values()) {
       if (feed.state === 'behind') {
         return feed;

@@ -22,9 +22,9 @@ type Hint = Extract<ServerFrame, { t: 'typing' | 'receipt' }>;
 
 /** Browser tabs share a sign-in, and a dead link lingers until its heartbeat is missed. */
 const sessionsPerSignIn = 16;
-const recheckEveryMs = 30_000;
+const recheckIntervalMs = 30_000;
 
-const crowdedOut = () =>
+const createSessionLimitError = () =>
   new Refusal(429, 'rate_limited', 'This device has too many connections.');
 
 /** This instance's open sockets and polls, and what other instances have to tell them. */
@@ -52,10 +52,10 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
       this.refresh(({ userId }) => changed.has(userId));
     });
     bus.on('typing', ({ orgId, ...hint }) =>
-      this.tellConversation(orgId, { t: 'typing', ...hint }),
+      this.sendToConversation(orgId, { t: 'typing', ...hint }),
     );
     bus.on('receipt', ({ orgId, ...hint }) =>
-      this.tellConversation(orgId, { t: 'receipt', ...hint }),
+      this.sendToConversation(orgId, { t: 'receipt', ...hint }),
     );
 
     const recheck = () =>
@@ -63,7 +63,7 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
         this.log.warn({ err }, 'Open sign-ins could not be checked yet'),
       );
     bus.onReconnect(recheck);
-    this.timer = setInterval(recheck, recheckEveryMs).unref();
+    this.timer = setInterval(recheck, recheckIntervalMs).unref();
   }
 
   onModuleDestroy() {
@@ -84,7 +84,7 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
     );
     const siblings = byDevice.get(actor.deviceId) ?? [];
     byDevice.set(actor.deviceId, [...siblings, session]);
-    siblings.at(-sessionsPerSignIn)?.fail(crowdedOut());
+    siblings.at(-sessionsPerSignIn)?.fail(createSessionLimitError());
     return session;
   }
 
@@ -126,7 +126,7 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
   }
 
   /** Hints are worthless once late, so a link with no room goes without. */
-  private tellConversation(orgId: string, hint: Hint) {
+  private sendToConversation(orgId: string, hint: Hint) {
     let packet: Packet | undefined;
     for (const { userId, lowBandwidth, feeds, outlet } of this.all()) {
       if (

@@ -19,8 +19,8 @@ import { HandshakeQueue } from './handshake-queue';
 import { Sessions } from './sessions';
 import { SocketCalls } from './socket-calls';
 
-const sweepEveryMs = 2500;
-const goodbyeMs = 1000;
+const sweepIntervalMs = 2500;
+const closeTimeoutMs = 1000;
 
 /** Accepts the WebSocket on the HTTP server's port. */
 @Injectable()
@@ -65,31 +65,31 @@ export class SocketServer
     this.timer = setInterval(() => {
       const now = performance.now();
       this.connections.forEach(connection => connection.closeIfSilent(now));
-    }, sweepEveryMs).unref();
+    }, sweepIntervalMs).unref();
   }
 
   async onModuleDestroy() {
     clearInterval(this.timer);
     const allClosed = new Promise(resolve => this.server.close(resolve));
     this.connections.forEach(one => one.close(closeCodes.restarting));
-    const giveUp = setTimeout(
+    const terminateTimer = setTimeout(
       () => this.server.clients.forEach(socket => socket.terminate()),
-      goodbyeMs,
+      closeTimeoutMs,
     );
     await allClosed;
-    clearTimeout(giveUp);
+    clearTimeout(terminateTimer);
   }
 
   private accept(socket: WebSocket) {
     this.connections.set(socket, new Connection(socket, this));
     socket.on('close', () => this.connections.delete(socket));
     if (this.connections.size > this.settings.MAX_SOCKETS) {
-      this.dropOldestStranger();
+      this.closeOldestUnauthenticated();
     }
   }
 
-  /** That is the newcomer itself, unless sockets that never signed in are holding places. */
-  private dropOldestStranger() {
+  /** That is the new socket itself, unless an older one has not signed in. */
+  private closeOldestUnauthenticated() {
     for (const [socket, connection] of this.connections) {
       if (!connection.isSignedIn) {
         this.connections.delete(socket);

@@ -1,7 +1,7 @@
 import { and, getTableColumns, type SQL } from 'drizzle-orm';
 import { extname } from 'node:path/posix';
 import type { Database, Queryable } from '../database/database';
-import { shown, shownOrder } from '../messages/message-views';
+import { compareDisplayOrder, displayOrder } from '../messages/message-views';
 import { messages } from '../messages/messages.tables';
 import { selectSender } from '../messages/sender';
 import { readPages } from './pages';
@@ -21,8 +21,8 @@ export type Line = Awaited<ReturnType<typeof selectLines>>[number];
 export const readTranscript = (db: Database, condition: SQL | undefined) =>
   readPages<Line>(db, (tx, lastRow, limit) =>
     selectLines(tx)
-      .where(and(condition, lastRow && shown('>', lastRow)))
-      .orderBy(...shownOrder)
+      .where(and(condition, lastRow && compareDisplayOrder('>', lastRow)))
+      .orderBy(...displayOrder)
       .limit(limit),
   );
 

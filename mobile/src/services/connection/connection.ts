@@ -19,12 +19,12 @@ import { Timer } from '../timer';
 import { Poller } from './poller';
 import { SocketLink } from './socketLink';
 
-const longestWaitMs = 300_000;
+const maxReconnectDelayMs = 300_000;
 const restartSpreadMs = 4000;
 
 /** Up to five minutes, and random, so that phones do not all come back at once. */
 export const reconnectDelayMs = (failures: number) =>
-  Math.min(longestWaitMs, 1000 * 1.5 ** failures) * random(0.5, 1);
+  Math.min(maxReconnectDelayMs, 1000 * 1.5 ** failures) * random(0.5, 1);
 
 /** Keeps the device in touch with the server: by the socket, or by polling while that cannot open. */
 export class Connection implements Runner {
@@ -35,7 +35,7 @@ export class Connection implements Runner {
   private failures = 0;
   private refusedToken?: string;
   private watched: Watch | null = null;
-  private toldLowBandwidth = false;
+  private sentLowBandwidth = false;
   private readonly retry = new Timer();
   private readonly listeners = new Set<(frame: ServerFrame) => void>();
 
@@ -50,8 +50,10 @@ export class Connection implements Runner {
     const { stores, device } = this.context;
     this.restart();
     return [
-      stores.connection.subscribe((now, before) => this.react(now, before)),
-      stores.settings.subscribe(() => this.tellMode()),
+      stores.connection.subscribe((now, before) =>
+        this.handleStateChange(now, before),
+      ),
+      stores.settings.subscribe(() => this.sendMode()),
       device.push.onMessage(() => this.wake()),
       () => {
         this.watched = null;
@@ -110,7 +112,7 @@ export class Connection implements Runner {
     }
   }
 
-  private react(now: ConnectionState, before: ConnectionState) {
+  private handleStateChange(now: ConnectionState, before: ConnectionState) {
     if (!isEqual(now.network, before.network)) {
       // A socket does not survive a move to another network, and may never say so.
       this.restart();
@@ -124,10 +126,10 @@ export class Connection implements Runner {
     this.hurry();
   }
 
-  private tellMode() {
+  private sendMode() {
     const low = isLowBandwidthMode(this.context);
-    if (this.socket?.welcomed && low !== this.toldLowBandwidth) {
-      this.toldLowBandwidth = low;
+    if (this.socket?.welcomed && low !== this.sentLowBandwidth) {
+      this.sentLowBandwidth = low;
       this.socket.modeChanged();
     }
   }
@@ -169,15 +171,15 @@ export class Connection implements Runner {
         this.poller?.close();
         this.poller = null;
         const resume = this.sync.resume();
-        this.toldLowBandwidth = resume.lowBandwidth;
+        this.sentLowBandwidth = resume.lowBandwidth;
         return { t: 'hello', token, ...resume };
       },
       onFrame: frame => this.receive(frame, 'socket'),
-      onLost: code => this.loseSocket(code, token),
+      onLost: code => this.handleSocketLoss(code, token),
     });
   }
 
-  private loseSocket(code: number, token: string) {
+  private handleSocketLoss(code: number, token: string) {
     const worked = this.socket?.welcomed;
     this.socket = null;
     if (code === closeCodes.unauthorized) {
@@ -218,7 +220,7 @@ export class Connection implements Runner {
   private receive(frame: ServerFrame, transport: 'socket' | 'poll') {
     this.sync.receive(frame);
     if (frame.t === 'welcome' && this.state.transport !== transport) {
-      this.tellMode();
+      this.sendMode();
       this.update({ phase: 'syncing', transport });
       if (this.watched) {
         this.signal({ t: 'watch', watch: this.watched });

@@ -25,32 +25,32 @@ const slowRoundTripMs = 1000;
 export class SocketLink {
   welcomed = false;
   private readonly link: RealtimeLink;
-  private readonly pulse = new Timer();
+  private readonly heartbeatTimer = new Timer();
   private readonly calls = new Map<
     number,
     (outcome: ServerFrame | null) => void
   >();
   private nextCallId = 0;
-  private heardAt: number;
+  private receivedAt: number;
   private sentAt: number;
   /** When the unanswered hello or ping left. */
   private askedAt: number | null = null;
-  private leastRoundTrip = Infinity;
+  private minRoundTripMs = Infinity;
 
   constructor(
     private readonly context: Context,
     private readonly listener: Listener,
   ) {
-    this.heardAt = this.sentAt = this.now();
+    this.receivedAt = this.sentAt = this.now();
     this.link = context.device.realtime.connect({
       onOpen: () => {
-        this.heardAt = this.askedAt = this.now();
+        this.receivedAt = this.askedAt = this.now();
         this.send(listener.hello());
       },
       onFrame: frame => this.receive(frame),
-      onClose: code => this.lose(code),
+      onClose: code => this.handleLoss(code),
     });
-    this.beat();
+    this.checkHeartbeat();
   }
 
   send(frame: ClientFrame) {
@@ -68,9 +68,9 @@ export class SocketLink {
   /** Tells the server of a change of mode, which changes both sides' heartbeat. */
   modeChanged() {
     this.send({ t: 'mode', lowBandwidth: isLowBandwidthMode(this.context) });
-    this.heardAt = this.now();
+    this.receivedAt = this.now();
     this.ping();
-    this.beat();
+    this.checkHeartbeat();
   }
 
   call(route: SocketRouteName, orgId: string, body: unknown): Promise<unknown> {
@@ -93,27 +93,27 @@ export class SocketLink {
       timeout.set(
         callTimeoutMs + JSON.stringify(body).length * callMsPerChar,
         () =>
-          this.heardAt > startedAt
+          this.receivedAt > startedAt
             ? settle(null)
-            : this.lose(closeCodes.silent),
+            : this.handleLoss(closeCodes.silent),
       );
       this.send({ t: 'call', callId, route, orgId, body });
     });
   }
 
   close() {
-    this.pulse.clear();
+    this.heartbeatTimer.clear();
     this.link.close();
     this.calls.forEach(settle => settle(null));
   }
 
-  private lose(code: number) {
+  private handleLoss(code: number) {
     this.close();
     this.listener.onLost(code);
   }
 
   private receive(frame: ServerFrame) {
-    this.heardAt = this.now();
+    this.receivedAt = this.now();
     if (frame.t === 'reply') {
       this.calls.get(frame.callId)?.(frame);
       return;
@@ -126,12 +126,12 @@ export class SocketLink {
 
   private measure(serverNow: number) {
     const first = !this.welcomed;
-    const roundTrip = this.heardAt - (this.askedAt ?? -Infinity);
+    const roundTrip = this.receivedAt - (this.askedAt ?? -Infinity);
     this.context.clock.measure(serverNow, roundTrip);
     this.welcomed = true;
     this.askedAt = null;
-    this.leastRoundTrip = Math.min(this.leastRoundTrip, roundTrip);
-    const slow = this.leastRoundTrip > slowRoundTripMs;
+    this.minRoundTripMs = Math.min(this.minRoundTripMs, roundTrip);
+    const slow = this.minRoundTripMs > slowRoundTripMs;
     this.context.stores.connection.setState(state =>
       state.slow === slow ? state : { slow },
     );
@@ -139,22 +139,24 @@ export class SocketLink {
       // A busy server also welcomes late. A ping tells that from a slow link.
       this.ping();
     }
-    this.beat();
+    this.checkHeartbeat();
   }
 
-  private beat() {
+  private checkHeartbeat() {
     const { pingMs, deadMs } = heartbeat(isLowBandwidthMode(this.context));
     const now = this.now();
-    const deadAt = this.heardAt + deadMs;
-    const pingAt = Math.min(this.heardAt, this.sentAt) + pingMs;
+    const deadAt = this.receivedAt + deadMs;
+    const pingAt = Math.min(this.receivedAt, this.sentAt) + pingMs;
     if (now >= deadAt) {
-      this.lose(closeCodes.silent);
+      this.handleLoss(closeCodes.silent);
       return;
     }
     if (now >= pingAt) {
       this.ping();
     }
-    this.pulse.set((now >= pingAt ? deadAt : pingAt) - now, () => this.beat());
+    this.heartbeatTimer.set((now >= pingAt ? deadAt : pingAt) - now, () =>
+      this.checkHeartbeat(),
+    );
   }
 
   private now() {
