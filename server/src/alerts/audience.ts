@@ -2,7 +2,7 @@ import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
 import type { OrgActor } from '../access/actor';
 import type { Recipients } from '../access/recipients';
 import { only, type Queryable } from '../database/database';
-import { holdsSlot, runsOf, runsValue } from '../database/slot-runs';
+import { aggregateRuns, holdsSlot, runsValue } from '../database/slot-runs';
 import { Refusal } from '../http/refusal';
 import { isActive, memberships } from '../members/members.tables';
 import { alerts } from './alerts.tables';
@@ -41,7 +41,7 @@ export async function readRecipients(
   who: SQL | undefined,
 ): Promise<Recipients> {
   const rows = await db
-    .select({ recipients: runsOf(memberships.slot) })
+    .select({ recipients: aggregateRuns(memberships.slot) })
     .from(memberships)
     .where(
       and(

@@ -23,8 +23,20 @@ export const runsValue = (runs: SlotRuns): SQL =>
 export const holdsSlot = (runs: SQLWrapper, slot: SQLWrapper | number): SQL =>
   sql`${runs} @> ${slot}::int`;
 
-/** An aggregate: the runs of the selected rows' slots. */
-export const runsOf = (slot: SQLWrapper): SQL<SlotRuns> =>
-  sql`coalesce(range_agg(int4range(${slot}, ${slot} + 1)), '{}')`.mapWith(
-    parseRuns,
-  );
+/** Converts ascending `[1, 2, 5]` to `[[1, 3], [5, 6]]`. */
+function toRuns(slots: number[]): SlotRuns {
+  const runs: SlotRuns = [];
+  for (const slot of slots) {
+    const lastRun = runs.at(-1);
+    if (lastRun?.[1] === slot) {
+      lastRun[1] = slot + 1;
+    } else {
+      runs.push([slot, slot + 1]);
+    }
+  }
+  return runs;
+}
+
+/** Aggregates the selected rows' slots into runs. `range_agg` takes twice as long. */
+export const aggregateRuns = (slot: SQLWrapper): SQL<SlotRuns> =>
+  sql`coalesce(json_agg(${slot} order by ${slot}), '[]')`.mapWith(toRuns);
