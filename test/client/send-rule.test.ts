@@ -11,7 +11,7 @@ const fixAt = (metres, sec) => ({
   speedMps: null,
   at: sec * 1000,
 });
-const last = fixAt(0, 0);
+const lastSent = fixAt(0, 0);
 
 function check(shape, holds) {
   const situation = fc.record({
@@ -29,7 +29,7 @@ function check(shape, holds) {
       const now = fix.at + given.fixAgeSec * 1000;
       holds(
         selectFixToSend({
-          last,
+          lastSent,
           fix,
           now,
           policy: given,
@@ -77,7 +77,9 @@ test('low-bandwidth mode skips a fix within 25 m, and repeats the last position 
     { metres: between(0, 24), lowBandwidth: fc.constant(true) },
     (sent, fix, given) =>
       expect(sent).toEqual(
-        given.sec >= given.staleAfterSec - 45 ? { ...last, at: fix.at } : null,
+        given.sec >= given.staleAfterSec - 45
+          ? { ...lastSent, at: fix.at }
+          : null,
       ),
   );
 });

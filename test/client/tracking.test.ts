@@ -39,8 +39,7 @@ test('going off duty with no network stops tracking at once, and shows as unconf
   const { location } = phone.client.device;
   const { watch } = location;
   let lateCallback;
-  location.watch = (onFix, onTrouble) =>
-    watch((lateCallback = onFix), onTrouble);
+  location.watch = (onFix, onError) => watch((lateCallback = onFix), onError);
   await phone.client.duty.goOnDuty();
   await stayFor(phone, 5);
 

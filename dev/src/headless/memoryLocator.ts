@@ -15,9 +15,9 @@ export function createMemoryLocator(time: TimeSource) {
     permission: async () => permission.get(),
     requestPermission: async () => permission.get(),
     openSettings: null,
-    watch(onFix, onTrouble) {
+    watch(onFix, onError) {
       const report = (fix: Fix | null) => fix && onFix(fix);
-      const stops = [fixes.subscribe(report), permission.subscribe(onTrouble)];
+      const stops = [fixes.subscribe(report), permission.subscribe(onError)];
       queueMicrotask(() => report(fixes.get()));
       return () => stops.forEach(stop => stop());
     },

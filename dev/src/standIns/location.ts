@@ -11,12 +11,12 @@ export const createLocator = (phone: Phone): Locator => ({
     }
     return phone.get('locationPermission');
   },
-  watch(onFix, onTrouble) {
+  watch(onFix, onError) {
     function report() {
       const permission = phone.get('locationPermission');
       const position = phone.get('position');
       if (permission !== 'precise' && permission !== 'approximate') {
-        onTrouble();
+        onError();
       } else if (position) {
         const { ageMs = 0, ...reading } = position;
         onFix({

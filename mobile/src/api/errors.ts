@@ -4,7 +4,7 @@ import type errors from '../i18n/en/errors';
 
 type Reason = keyof typeof errors;
 
-/** A failure with a stable reason. `status` is 0 where the server gave no answer. */
+/** An error with a stable `reason`. `status` is 0 if there was no HTTP response. */
 export class AppError extends Error implements ErrorReply {
   constructor(
     readonly reason: string,
@@ -15,11 +15,11 @@ export class AppError extends Error implements ErrorReply {
   }
 }
 
-/** A failure that the device found by itself. */
+/** Creates an error that originates on the device. */
 export const localError = (reason: Reason, status = 0) =>
   new AppError(reason, i18n.t(`errors.${reason}`), status);
 
-/** An answer without our error shape came from something in between, so it refuses nothing. */
+/** A body that is not an `ErrorReply` comes from a proxy or captive portal, so the error is retryable. */
 export function replyError(status: number, body: unknown): AppError {
   const { data } = ErrorReply.safeParse(body);
   return data
@@ -27,7 +27,7 @@ export function replyError(status: number, body: unknown): AppError {
     : localError('unavailable');
 }
 
-/** Whether the server has said no for good, so that trying again is pointless. */
+/** Whether `error` is a permanent 4xx rejection, which must not be retried. */
 export const isRefusal = (error: unknown): error is AppError =>
   error instanceof AppError &&
   error.status >= 400 &&
@@ -40,7 +40,7 @@ export function errorReplyOf(error: unknown): ErrorReply {
   return { reason, message };
 }
 
-/** The sentence to show: ours for a reason that we know, otherwise the server's. */
+/** Returns the translation for a known `reason`, and otherwise the server's `message`. */
 export function errorText(error: unknown): string {
   const { reason, message } = errorReplyOf(error);
   return i18n.exists(`errors.${reason}`)

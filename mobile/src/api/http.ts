@@ -10,18 +10,18 @@ declare module 'axios' {
   }
 }
 
-/** Gives a usable access token, renewing it first if it is the one that was refused. */
-export type TokenSource = (refused?: string) => Promise<string>;
+/** Returns a valid access token, and refreshes it first if it equals `refusedToken`. */
+export type TokenSource = (refusedToken?: string) => Promise<string>;
 
 // Long enough for a TLS handshake and a page of messages at 2.4 kbit/s.
 export const requestTimeoutMs = 90_000;
 
-export function createHttp(baseURL: string, accessToken: TokenSource) {
+export function createHttp(baseURL: string, getAccessToken: TokenSource) {
   const http = axios.create({ baseURL, timeout: requestTimeoutMs });
 
   http.interceptors.request.use(async config => {
     if (!config.anonymous) {
-      const token = await accessToken(config.refusedToken);
+      const token = await getAccessToken(config.refusedToken);
       config.headers.Authorization = `Bearer ${token}`;
     }
     return config;

@@ -30,7 +30,7 @@ interface AnyRequest extends Options {
   body?: unknown;
 }
 
-const pathOf = (route: Route, params: AnyRequest['params']) =>
+const buildPath = (route: Route, params: AnyRequest['params']) =>
   route.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params?.[name] ?? ''),
   );
@@ -38,11 +38,11 @@ const pathOf = (route: Route, params: AnyRequest['params']) =>
 /** One typed function for each route in the contract, all on the one axios instance. */
 export function createApi(
   serverUrl: string,
-  accessToken: TokenSource,
-  activeOrgId: () => string | null,
+  getAccessToken: TokenSource,
+  getActiveOrgId: () => string | null,
 ) {
-  const http = createHttp(serverUrl, accessToken);
-  const orgHeader = (orgId = activeOrgId()): Record<string, string> =>
+  const http = createHttp(serverUrl, getAccessToken);
+  const getOrgHeader = (orgId = getActiveOrgId()): Record<string, string> =>
     orgId ? { 'X-Org-Id': orgId } : {};
 
   const calls = mapValues(
@@ -55,12 +55,12 @@ export function createApi(
         const reply = await http.request({
           ...options,
           method: route.method,
-          url: pathOf(route, params),
+          url: buildPath(route, params),
           params: query,
           data,
           anonymous,
           headers: {
-            ...(!anonymous && orgHeader(orgId)),
+            ...(!anonymous && getOrgHeader(orgId)),
             // Axios would label an empty POST as a form.
             ...(data === undefined && { 'Content-Type': false }),
           },
@@ -72,9 +72,9 @@ export function createApi(
   return {
     ...calls,
     /** For a download, which the platform streams to disk without axios. */
-    locate: (route: Route, { params, query }: AnyRequest) => ({
-      url: http.getUri({ url: pathOf(route, params), params: query }),
-      headers: orgHeader(),
+    buildDownloadRequest: (route: Route, { params, query }: AnyRequest) => ({
+      url: http.getUri({ url: buildPath(route, params), params: query }),
+      headers: getOrgHeader(),
     }),
   };
 }

@@ -52,7 +52,7 @@ export function createSocketRealtime(
           decodeServerFrame(new Uint8Array(data)),
         );
         if (!decoded) {
-          // Going on past a frame would skip the events in it.
+          // Ignoring an undecodable frame would skip its events.
           link.close();
           listener.onClose(closeCodes.malformed);
           return;

@@ -8,7 +8,7 @@ export interface BackgroundStatus {
   offDutyLabel: string | null;
 }
 
-/** What the system shows while the app works out of sight: Android's ongoing notification. */
+/** The notification of Android's foreground service. */
 export interface Background {
   show(status: BackgroundStatus): void;
   onGoOffDuty(listener: () => void): Unsubscribe;

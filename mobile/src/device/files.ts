@@ -4,7 +4,7 @@ export interface FileInfo {
   sizeBytes: number;
 }
 
-/** A file that the system lends for a short while. */
+/** A picker's result. Its `uri` is temporary. */
 export interface PickedFile extends FileInfo {
   uri: string;
 }
@@ -21,17 +21,17 @@ export interface Download {
 export interface FileStore {
   keep(key: string, file: PickedFile): Promise<void>;
   /**
-   * Gives the HTTP status, and stores the file only if that is 200 and all of it came.
-   * Rejects when the network fails.
+   * Returns the HTTP status, and stores the file only for a complete 200 response. Rejects
+   * on a network error.
    */
   download(key: string, download: Download): Promise<number>;
-  /** An address that `Image` can show; null if there is no such file. */
+  /** A URI for `Image`, or null if there is no such file. */
   uriOf(key: string): Promise<string | null>;
   /** Adds the file to a multipart form, as its field `file`. */
   appendTo(form: FormData, key: string, info: FileInfo): Promise<void>;
-  /** Hands the file, under its name, to the system's viewer or the browser's downloads. */
+  /** Opens the file in the system's viewer, or saves it to the browser's downloads. */
   open(key: string, info: Omit<FileInfo, 'sizeBytes'>): Promise<void>;
   keys(): Promise<string[]>;
-  /** Keys with no file are passed over. */
+  /** Ignores keys that have no file. */
   remove(keys: string[]): Promise<void>;
 }

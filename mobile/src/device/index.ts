@@ -16,9 +16,9 @@ import type { TextSharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 import type { TimeSource } from './time';
 
-/** All that a client needs to run with no screen. */
+/** The platform adapters that the services need. */
 export interface Device {
-  /** With no slash at the end. */
+  /** Has no trailing slash. */
   serverUrl: string;
   /** How it appears in the list of signed-in devices. */
   name: string;
@@ -34,11 +34,11 @@ export interface Device {
   tray: NotificationTray;
   alarm: Alarm;
   readiness: Readiness;
-  /** Null where the system shows nothing. */
+  /** Null on platforms with no foreground service. */
   background: Background | null;
 }
 
-/** What the screens need besides. */
+/** The additional adapters that the screens need. */
 export interface ScreenDevice {
   /** Null in a phone build with no Maps key. */
   MapView: ComponentType<MapViewProps> | null;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './unsubscribe';
 
-/** Whether the app is in front of its user. */
+/** Reports whether the app is in the foreground. */
 export interface Lifecycle {
   isActive(): boolean;
   subscribe(listener: (active: boolean) => void): Unsubscribe;

@@ -10,10 +10,10 @@ export interface Locator {
   permission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   /**
-   * Reports a fix every few seconds, moving or not, dated by the device's wall clock.
-   * The app holds at most one watch. After `onTrouble` it reads the permission again.
+   * Reports a fix every few seconds, even when stationary, timestamped by the device's wall
+   * clock. The app has at most one watch, and checks the permission again after `onError`.
    */
-  watch(onFix: (fix: Fix) => void, onTrouble: () => void): Unsubscribe;
+  watch(onFix: (fix: Fix) => void, onError: () => void): Unsubscribe;
   /** Null where an app cannot open them, as in a browser. */
   openSettings: (() => Promise<void>) | null;
 }

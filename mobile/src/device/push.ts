@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './unsubscribe';
 
-/** Where a tap leads: to an alert, to a conversation, or with neither to Comms. */
+/** The screen that a tap opens: an alert, a conversation, or Comms if neither id is set. */
 export interface NotificationTarget {
   orgId: string;
   conversationId?: string;
@@ -20,15 +20,15 @@ export interface LocalNotification {
 }
 
 export interface NotificationTap {
-  /** The same for each report of one tap, which a platform may repeat, and new with each showing. */
+  /** Unique per `showLocal` call. Identifies a tap that the platform reports more than once. */
   tapId: string;
   target?: NotificationTarget;
 }
 
 export interface PushGateway {
-  /** Asks that this sign-in be kept reachable while the app is closed; null ends that. */
+  /** Enables background delivery for a sign-in. Null disables it. */
   register(token: string | null): Promise<void>;
-  /** The system has woken the app, which should fetch what is new. */
+  /** Called when the system wakes the app, which should then sync. */
   onMessage(listener: () => void): Unsubscribe;
   /** Also reports the tap that started the app. */
   onOpen(listener: (tap: NotificationTap) => void): Unsubscribe;

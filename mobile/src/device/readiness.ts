@@ -1,6 +1,9 @@
 import type { Unsubscribe } from './unsubscribe';
 
-/** `criticalSound` passes Do Not Disturb and the mute switch; `sound` is a browser's leave to play any. */
+/**
+ * `criticalSound` bypasses Do Not Disturb and the mute switch. `sound` is a browser's
+ * autoplay permission.
+ */
 export type ReadinessCheck =
   'notifications' | 'criticalSound' | 'fullScreen' | 'battery' | 'sound';
 
@@ -15,6 +18,6 @@ export interface Readiness {
   report(): Promise<ReadinessReport>;
   /** Prompts, or opens the system setting. */
   fix(check: ReadinessCheck): Promise<void>;
-  /** For changes that come while the app is in front. */
+  /** Reports changes that occur while the app is in the foreground. */
   onChange?(listener: () => void): Unsubscribe;
 }

@@ -23,7 +23,7 @@ import type { Duty } from './duty/duty';
 import type { Dispatcher } from './outbox/dispatcher';
 import type { Outbox } from './outbox/outbox';
 
-/** Answering and ending alerts, maydays and roll calls. All of it goes through the outbox and never gives up. */
+/** Raises, answers and ends alerts, maydays and roll calls. The outbox retries these without limit. */
 export class Alerts implements Runner {
   constructor(
     private readonly context: Context,
@@ -32,17 +32,20 @@ export class Alerts implements Runner {
     private readonly duty: Duty,
     dispatcher: Dispatcher,
   ) {
-    const raised = { sent: (alert: Alert) => this.keep(alert), refused: noop };
-    dispatcher.on('raiseMayday', raised);
-    dispatcher.on('startRollCall', raised);
-    dispatcher.on('acknowledge', {
-      sent: ack => this.apply({ type: 'ack', ack, tally: null }),
-      // The server does not know it as this person's, so it must not sound for ever.
-      refused: ({ payload }) => this.close(payload.messageId),
+    const creationHandlers = {
+      onSent: (alert: Alert) => this.addIfAbsent(alert),
+      onRefused: noop,
+    };
+    dispatcher.setResultHandlers('raiseMayday', creationHandlers);
+    dispatcher.setResultHandlers('startRollCall', creationHandlers);
+    dispatcher.setResultHandlers('acknowledge', {
+      onSent: ack => this.applyEvent({ type: 'ack', ack, tally: null }),
+      // Closed locally, because an alert that cannot be acknowledged would sound indefinitely.
+      onRefused: ({ payload }) => this.markEnded(payload.messageId),
     });
-    dispatcher.on('endAlert', {
-      sent: (_, { payload }) => this.close(payload.alertId),
-      refused: noop,
+    dispatcher.setResultHandlers('endAlert', {
+      onSent: (_, { payload }) => this.markEnded(payload.alertId),
+      onRefused: noop,
     });
   }
 
@@ -125,19 +128,19 @@ export class Alerts implements Runner {
     return { lat: fix.lat, lng: fix.lng, label };
   }
 
-  /** The frame that may have come first is never older than a reply. */
-  private keep(alert: Alert) {
+  /** An `alert` frame that arrived before the reply is at least as new, so it is kept. */
+  private addIfAbsent(alert: Alert) {
     this.context.stores.alerts.setState(({ byId }) => ({
       byId: { [alert.id]: alert, ...byId },
     }));
   }
 
-  private close(alertId: string) {
+  private markEnded(alertId: string) {
     const endedAt = new Date(this.context.clock.now()).toISOString();
-    this.apply({ type: 'alert_ended', alertId, endedAt });
+    this.applyEvent({ type: 'alert_ended', alertId, endedAt });
   }
 
-  private apply(event: OrgEvent) {
+  private applyEvent(event: OrgEvent) {
     this.context.stores.alerts.setState(({ byId }) => ({
       byId: withAlertEvents(byId, [event], getOwnUserId(this.context)),
     }));

@@ -1,32 +1,32 @@
 import type { TimeSource } from '../device/time';
 
-const jumpMs = 2000;
+const jumpThresholdMs = 2000;
 
 export interface SavedClock {
-  /** The server's time less the device's. */
+  /** Server time minus device wall time. */
   offsetMs: number;
   lastKnown: number;
 }
 
-/** The server's time, carried forward on the device's monotonic clock. */
+/** Estimates server time from the last measurement and the device's monotonic clock. */
 export class Clock {
   private anchor: { server: number; wall: number; monotonic: number };
-  /** Called when the device slept or its date was changed, so that a new measure is due. */
+  /** Called when the device slept or its date was changed, which requires a new measurement. */
   onJump?: () => void;
 
   constructor(private readonly time: TimeSource) {
-    this.anchor = this.anchorAt(time.wall());
+    this.anchor = this.createAnchor(time.wall());
   }
 
   now(): number {
     const elapsed = this.time.monotonic() - this.anchor.monotonic;
     const jump = this.time.wall() - this.anchor.wall - elapsed;
-    if (Math.abs(jump) < jumpMs) {
+    if (Math.abs(jump) < jumpThresholdMs) {
       return Math.round(this.anchor.server + elapsed);
     }
-    // A leap forward is taken for sleep until the server says otherwise, since a
-    // fix that looks too old is safer than one that looks fresh.
-    this.anchor = this.anchorAt(
+    // A forward jump is treated as sleep until the next measurement, because overestimating a fix's
+    // age is safer than underestimating it.
+    this.anchor = this.createAnchor(
       this.anchor.server + elapsed + Math.max(jump, 0),
     );
     this.onJump?.();
@@ -42,10 +42,10 @@ export class Clock {
     const estimate = this.now();
     const isWithinBounds =
       estimate > serverNow && estimate <= serverNow + roundTripMs;
-    this.anchor = this.anchorAt(isWithinBounds ? estimate : serverNow);
+    this.anchor = this.createAnchor(isWithinBounds ? estimate : serverNow);
   }
 
-  /** The server's time for a moment that the device dated. */
+  /** Converts a device wall-clock timestamp. A future one is clamped to the present. */
   toServerTime(wallTime: number): number {
     return this.now() - Math.max(0, Math.round(this.time.wall() - wallTime));
   }
@@ -56,12 +56,12 @@ export class Clock {
   }
 
   restore({ offsetMs, lastKnown }: SavedClock) {
-    this.anchor = this.anchorAt(
+    this.anchor = this.createAnchor(
       Math.max(this.time.wall() + offsetMs, lastKnown),
     );
   }
 
-  private anchorAt(server: number) {
+  private createAnchor(server: number) {
     return { server, wall: this.time.wall(), monotonic: this.time.monotonic() };
   }
 }

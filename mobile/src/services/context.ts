@@ -7,7 +7,7 @@ import type { Clock } from './clock';
 import type { Credentials } from './session/credentials';
 import type { JsonStorage } from './jsonStorage';
 
-/** What every service is built on. */
+/** The dependencies that all services share. */
 export interface Context {
   device: Device;
   stores: Stores;
@@ -17,7 +17,7 @@ export interface Context {
   credentials: Credentials;
 }
 
-/** A service that works while someone is signed in. `run` returns what stops it. */
+/** A service that runs from sign-in to sign-out. `run` returns its cleanup functions. */
 export interface Runner {
   run(): Unsubscribe[];
 }
@@ -34,7 +34,7 @@ export const isLowBandwidthMode = ({ stores }: Context) =>
 export const getMediaHold = ({ stores }: Context) =>
   mediaHoldOf(stores.settings.getState(), stores.connection.getState());
 
-/** Whether every byte counts, by the user's choice or by measure. */
+/** True in low-bandwidth mode, or when the link was measured as slow. */
 export const isBandwidthLimited = (context: Context): boolean =>
   isLowBandwidthMode(context) || context.stores.connection.getState().slow;
 

@@ -19,43 +19,43 @@ import {
 import type { Dispatcher } from './outbox/dispatcher';
 import type { Outbox } from './outbox/outbox';
 
-const narrowPageSize = 10;
-const heldWhenClosed = 200;
+const limitedPageSize = 10;
+const closedThreadMessageLimit = 200;
 
-/** Starting conversations, and reading them. */
+/** Creates conversations, loads their history, and updates their read, mute and draft state. */
 export class Conversations {
   constructor(
     private readonly context: Context,
     private readonly outbox: Outbox,
     dispatcher: Dispatcher,
   ) {
-    dispatcher.on('markRead', {
-      sent: (_, { payload: { conversationId, seq } }) =>
-        this.edit(conversationId, ({ lastSeq }) =>
+    dispatcher.setResultHandlers('markRead', {
+      onSent: (_, { payload: { conversationId, seq } }) =>
+        this.updateConversation(conversationId, ({ lastSeq }) =>
           seq === lastSeq ? { readSeq: seq, unreadCount: 0 } : {},
         ),
     });
-    dispatcher.on('setMuted', {
-      sent: (_, { payload: { conversationId, muted } }) =>
-        this.edit(conversationId, () => ({ muted })),
+    dispatcher.setResultHandlers('setMuted', {
+      onSent: (_, { payload: { conversationId, muted } }) =>
+        this.updateConversation(conversationId, () => ({ muted })),
     });
   }
 
   /** The id of the direct conversation with this person. It needs no network. */
   direct(userId: string, orgId = getActiveOrgId(this.context)): string {
-    const me = getOwnUserId(this.context);
-    return this.begin({
-      id: directConversationId(orgId, me, userId),
+    const ownUserId = getOwnUserId(this.context);
+    return this.addUnopened({
+      id: directConversationId(orgId, ownUserId, userId),
       orgId,
       type: 'direct',
-      memberIds: [me, userId].sort(),
+      memberIds: [ownUserId, userId].sort(),
       agencyIds: [],
     });
   }
 
   /** The id of the broadcast to these agencies, or with none to everyone. It needs no network. */
   broadcast(agencyIds: string[], orgId = getActiveOrgId(this.context)): string {
-    return this.begin({
+    return this.addUnopened({
       id: broadcastConversationId(orgId, agencyIds),
       orgId,
       type: 'broadcast',
@@ -85,20 +85,20 @@ export class Conversations {
       byId: withConversationEvents(byId, [left], userId),
     }));
     this.setDraft(conversationId, '');
-    await this.dropQueued('sendMessage', conversationId);
+    await this.removeQueuedItems('sendMessage', conversationId);
   }
 
   /** Fetches the newest page if the thread is not loaded, and otherwise the page before what it holds. */
   async loadMore(id: string) {
     const { api, stores } = this.context;
-    const held = () => stores.threads.getState().byId[id];
+    const getThread = () => stores.threads.getState().byId[id];
     const conversation = stores.conversations.getState().byId[id];
-    const before = held()?.loaded ? held()?.olderThan : undefined;
+    const before = getThread()?.loaded ? getThread()?.olderThan : undefined;
     if (!conversation || before === null) {
       return;
     }
     const limit = isBandwidthLimited(this.context)
-      ? narrowPageSize
+      ? limitedPageSize
       : limits.pageSize;
     const { messages, hasMore } = conversation.lastMessage
       ? await api.listMessages({
@@ -108,11 +108,13 @@ export class Conversations {
         })
       : { messages: [], hasMore: false };
 
-    // A snapshot or another fetch may have moved the thread's edge meanwhile.
-    const edge = held()?.loaded ? held()?.olderThan : undefined;
-    if (edge === before && stores.conversations.getState().byId[id]) {
+    // A snapshot or a concurrent request may have changed `olderThan` during the request.
+    const currentCursor = getThread()?.loaded
+      ? getThread()?.olderThan
+      : undefined;
+    if (currentCursor === before && stores.conversations.getState().byId[id]) {
       const thread = {
-        ...withMessages(held(), messages),
+        ...withMessages(getThread(), messages),
         loaded: true,
         olderThan: hasMore ? (messages[0]?.id ?? null) : null,
       };
@@ -122,7 +124,7 @@ export class Conversations {
     }
   }
 
-  /** Says which conversation is on screen, so that it raises no notification. Returns what undoes that. */
+  /** Marks a conversation as on screen, which suppresses its notifications. Returns the cleanup function. */
   view(id: string) {
     const { presence, threads } = this.context.stores;
     presence.setState({ viewing: id });
@@ -132,7 +134,12 @@ export class Conversations {
       );
       threads.setState(({ byId }) =>
         byId[id]
-          ? { byId: { ...byId, [id]: trimThread(byId[id], heldWhenClosed) } }
+          ? {
+              byId: {
+                ...byId,
+                [id]: trimThread(byId[id], closedThreadMessageLimit),
+              },
+            }
           : {},
       );
     };
@@ -140,11 +147,12 @@ export class Conversations {
 
   /** Does nothing if all is read. In low-bandwidth mode only the user's own devices learn of it. */
   markRead(conversationId: string) {
-    const held =
+    const conversation =
       this.context.stores.conversations.getState().byId[conversationId];
-    const view = held && conversationViewOf(held, this.outbox.items);
+    const view =
+      conversation && conversationViewOf(conversation, this.outbox.items);
     if (view && view.unreadCount > 0) {
-      this.dropQueued('markRead', conversationId);
+      this.removeQueuedItems('markRead', conversationId);
       this.outbox.add('markRead', view.orgId, {
         conversationId,
         seq: view.lastSeq,
@@ -163,34 +171,39 @@ export class Conversations {
     }));
   }
 
-  private dropQueued(route: 'sendMessage' | 'markRead', id: string) {
+  private removeQueuedItems(route: 'sendMessage' | 'markRead', id: string) {
     return this.outbox.removeWhere(
       item => isFor(item, route) && item.payload.conversationId === id,
     );
   }
 
-  private edit(
+  private updateConversation(
     id: string,
-    change: (held: Conversation) => Partial<Conversation>,
+    change: (conversation: Conversation) => Partial<Conversation>,
   ) {
     this.context.stores.conversations.setState(({ byId }) => {
-      const held = byId[id];
-      return held
-        ? { byId: { ...byId, [id]: { ...held, ...change(held) } } }
+      const conversation = byId[id];
+      return conversation
+        ? {
+            byId: {
+              ...byId,
+              [id]: { ...conversation, ...change(conversation) },
+            },
+          }
         : {};
     });
   }
 
-  private begin(
-    start: Pick<
+  private addUnopened(
+    fields: Pick<
       Conversation,
       'id' | 'orgId' | 'type' | 'memberIds' | 'agencyIds'
     >,
   ) {
     const { stores, clock } = this.context;
     const createdAt = new Date(clock.now()).toISOString();
-    const fresh: Conversation = {
-      ...start,
+    const conversation: Conversation = {
+      ...fields,
       title: null,
       createdBy: getOwnUserId(this.context),
       createdAt,
@@ -202,8 +215,11 @@ export class Conversations {
       muted: false,
     };
     stores.conversations.setState(({ byId, unopened }) => ({
-      unopened: omit({ [start.id]: fresh, ...unopened }, Object.keys(byId)),
+      unopened: omit(
+        { [fields.id]: conversation, ...unopened },
+        Object.keys(byId),
+      ),
     }));
-    return start.id;
+    return fields.id;
   }
 }

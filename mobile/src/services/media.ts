@@ -15,105 +15,110 @@ import type { Outbox } from './outbox/outbox';
 
 export type MediaSize = 'full' | 'thumbnail';
 
-type Carrier = Message | OutboxItem;
-type Watching = Pick<Download, 'signal' | 'onProgress'>;
+type AttachmentOwner = Message | OutboxItem;
+type DownloadOptions = Pick<Download, 'signal' | 'onProgress'>;
 export type ExportName = Extract<keyof Routes, `export${string}`>;
 
-function keyOf(carrier: Carrier, size: MediaSize) {
-  const senderId = 'senderId' in carrier ? carrier.senderId : carrier.userId;
-  const key = getFileKey(senderId, carrier.clientId);
+function getAttachmentKey(owner: AttachmentOwner, size: MediaSize) {
+  const senderId = 'senderId' in owner ? owner.senderId : owner.userId;
+  const key = getFileKey(senderId, owner.clientId);
   return size === 'full' ? key : `${key}-small`;
 }
 
-/** Attachments and exports on their way to the device, and while they stay on it. */
+/** Downloads attachments and exports, and manages their local copies. */
 export class Media {
   constructor(
     private readonly context: Context,
     private readonly outbox: Outbox,
   ) {}
 
-  /** Where the attachment of a sent or unsent message is, if the device has it. */
-  find(carrier: Carrier, size: MediaSize) {
-    return this.context.device.files.uriOf(keyOf(carrier, size));
+  /** Returns the local URI of an attachment, or null if it is not on the device. */
+  find(owner: AttachmentOwner, size: MediaSize) {
+    return this.context.device.files.uriOf(getAttachmentKey(owner, size));
   }
 
-  /** As `find`, but downloads it if need be. */
-  async fetch(message: Message, size: MediaSize, watching: Watching = {}) {
-    const held = await this.find(message, size);
-    if (held) {
-      return held;
+  /** Like `find`, but downloads a missing attachment. */
+  async fetch(
+    message: Message,
+    size: MediaSize,
+    options: DownloadOptions = {},
+  ) {
+    const cachedUri = await this.find(message, size);
+    if (cachedUri) {
+      return cachedUri;
     }
     const id = message.attachment?.url.split('/').at(-1) ?? '';
     const route = size === 'full' ? routes.getMedia : routes.getThumbnail;
     await this.download(
-      keyOf(message, size),
+      getAttachmentKey(message, size),
       route,
       { params: { id } },
-      watching,
+      options,
     );
     return this.find(message, size);
   }
 
-  /** Opens what `find` or `fetch` has found. */
-  open(carrier: Carrier, file: FileInfo) {
-    return this.context.device.files.open(keyOf(carrier, 'full'), file);
+  /** Opens an attachment that is already on the device. */
+  open(owner: AttachmentOwner, file: FileInfo) {
+    return this.context.device.files.open(
+      getAttachmentKey(owner, 'full'),
+      file,
+    );
   }
 
   async saveExport<Name extends ExportName>(
     name: Name,
     request: RequestOf<Routes[Name]>,
     file: Omit<FileInfo, 'sizeBytes'>,
-    watching: Watching = {},
+    options: DownloadOptions = {},
   ) {
     const key = `export-${uuid()}`;
-    await this.download(key, routes[name], request, watching);
+    await this.download(key, routes[name], request, options);
     await this.context.device.files.open(key, file);
   }
 
-  /** Deletes the files that neither a held message nor anyone's outbox needs. */
+  /** Deletes the files that no cached message and no user's outbox refers to. */
   async deleteUnusedFiles() {
     const { device, stores } = this.context;
     const keys = await device.files.keys();
-    const unsent = await this.outbox.readStoredItems();
-    const held = Object.values(stores.threads.getState().byId)
+    const outboxItems = await this.outbox.readStoredItems();
+    const cachedMessages = Object.values(stores.threads.getState().byId)
       .flatMap(thread => thread.messages)
       .filter(message => message.attachment);
-    const needed = new Set(
-      [...unsent, ...held].flatMap(carrier => [
-        keyOf(carrier, 'full'),
-        keyOf(carrier, 'thumbnail'),
+    const usedKeys = new Set(
+      [...outboxItems, ...cachedMessages].flatMap(owner => [
+        getAttachmentKey(owner, 'full'),
+        getAttachmentKey(owner, 'thumbnail'),
       ]),
     );
-    await device.files.remove(keys.filter(key => !needed.has(key)));
+    await device.files.remove(keys.filter(key => !usedKeys.has(key)));
   }
 
   private async download(
     key: string,
     route: Route,
     request: object,
-    watching: Watching,
+    options: DownloadOptions,
     refusedToken?: string,
   ): Promise<void> {
     const { api, credentials, device } = this.context;
     const token = await credentials.accessToken(refusedToken);
-    const { url, headers } = api.locate(route, request);
+    const { url, headers } = api.buildDownloadRequest(route, request);
     const status = await device.files
       .download(key, {
-        ...watching,
+        ...options,
         url,
         headers: { ...headers, Authorization: `Bearer ${token}` },
       })
       .catch(() => {
-        throw localError(
-          watching.signal?.aborted ? 'cancelled' : 'unreachable',
-        );
+        throw localError(options.signal?.aborted ? 'cancelled' : 'unreachable');
       });
     if (status === 401 && !refusedToken) {
-      return this.download(key, route, request, watching, token);
+      return this.download(key, route, request, options, token);
     }
     if (status !== 200) {
-      const gone = status === 403 || status === 404;
-      throw localError(gone ? 'download_refused' : 'unavailable', status);
+      const isRefused = status === 403 || status === 404;
+      throw localError(isRefused ? 'download_refused' : 'unavailable', status);
     }
   }
 }

@@ -19,14 +19,17 @@ import type { Outbox } from './outbox/outbox';
 
 type Content = Omit<PayloadOf<'sendMessage'>, 'clientId' | 'conversationId'>;
 
-/** Throws, with the limit named, if a file is too large to send. */
+/** Throws `file_too_large` if `sizeBytes` exceeds `limits.fileBytes`. */
 export function checkFileSize({ sizeBytes }: PickedFile) {
   if (sizeBytes > limits.fileBytes) {
     throw localError('file_too_large');
   }
 }
 
-/** Writing messages. Each call resolves once its message is safely stored, and rejects with nothing queued. */
+/**
+ * Queues outgoing messages. Each call resolves once the message is persisted, or rejects
+ * with nothing queued.
+ */
 export class Messages implements Runner {
   constructor(
     private readonly context: Context,
@@ -34,7 +37,9 @@ export class Messages implements Runner {
     private readonly connection: Connection,
     dispatcher: Dispatcher,
   ) {
-    dispatcher.on('sendMessage', { sent: message => this.keep(message) });
+    dispatcher.setResultHandlers('sendMessage', {
+      onSent: message => this.addToThread(message),
+    });
   }
 
   run() {
@@ -54,15 +59,19 @@ export class Messages implements Runner {
   }
 
   sendText(conversationId: string, text: string) {
-    return this.send(conversationId, { kind: 'text', text });
+    return this.enqueueMessage(conversationId, { kind: 'text', text });
   }
 
   sendAlert(conversationId: string, text: string) {
-    return this.send(conversationId, { kind: 'alert', text, critical: true });
+    return this.enqueueMessage(conversationId, {
+      kind: 'alert',
+      text,
+      critical: true,
+    });
   }
 
   sendPin(conversationId: string, pin: Pin) {
-    return this.send(conversationId, { kind: 'pin', pin });
+    return this.enqueueMessage(conversationId, { kind: 'pin', pin });
   }
 
   /** A critical alert that relays the mayday `relayOf` to everyone but its sender. */
@@ -73,7 +82,7 @@ export class Messages implements Runner {
     pin: Pin | null,
   ) {
     const kind = pin ? 'pin' : 'alert';
-    return this.send(conversationId, {
+    return this.enqueueMessage(conversationId, {
       kind,
       text,
       pin,
@@ -82,7 +91,7 @@ export class Messages implements Runner {
     });
   }
 
-  /** A photo must already be shrunk. */
+  /** The caller must resize a photo first. */
   sendFile(
     conversationId: string,
     kind: 'photo' | 'file',
@@ -90,10 +99,10 @@ export class Messages implements Runner {
     caption = '',
   ) {
     const text = caption.trim() || undefined;
-    return this.send(conversationId, { kind, text }, file);
+    return this.enqueueMessage(conversationId, { kind, text }, file);
   }
 
-  private async send(
+  private async enqueueMessage(
     conversationId: string,
     content: Content,
     picked?: PickedFile,
@@ -113,12 +122,14 @@ export class Messages implements Runner {
       throw localError('unsendable');
     }
 
-    const me = getOwnUserId(this.context);
+    const ownUserId = getOwnUserId(this.context);
     const { orgId, type, agencyIds } = conversation;
-    const memberIds = conversation.memberIds.filter(id => id !== me);
+    const memberIds = conversation.memberIds.filter(id => id !== ownUserId);
     const opens: NewConversation | undefined =
       type === 'group' ? undefined : { type, memberIds, agencyIds };
-    const file = picked && (await this.copy(picked, getFileKey(me, clientId)));
+    const file =
+      picked &&
+      (await this.copyAttachment(picked, getFileKey(ownUserId, clientId)));
     return this.outbox.add('sendMessage', orgId, payload, {
       clientId,
       opens,
@@ -126,7 +137,7 @@ export class Messages implements Runner {
     });
   }
 
-  private async copy(picked: PickedFile, key: string) {
+  private async copyAttachment(picked: PickedFile, key: string) {
     checkFileSize(picked);
     await this.context.device.files.keep(key, picked).catch(() => {
       throw localError('device_full');
@@ -135,7 +146,7 @@ export class Messages implements Runner {
     return { name, mime, sizeBytes };
   }
 
-  private keep(message: Message) {
+  private addToThread(message: Message) {
     const { conversationId: id } = message;
     this.context.stores.threads.setState(({ byId }) => ({
       byId: { ...byId, [id]: withMessages(byId[id], [message]) },

@@ -9,13 +9,13 @@ import {
 } from './context';
 import { Timer } from './timer';
 
-const typingEveryMs = 4000;
-const typingShownMs = 6000;
+const typingIntervalMs = 4000;
+const typingTimeoutMs = 6000;
 
 /** Typing and read receipts, which are neither sent nor shown in low-bandwidth mode. */
 export class Presence implements Runner {
-  private readonly quiet = new Timer();
-  private readonly typists = new Map<string, Timer>();
+  private readonly typingThrottle = new Timer();
+  private readonly typingTimers = new Map<string, Timer>();
 
   constructor(
     private readonly context: Context,
@@ -24,15 +24,18 @@ export class Presence implements Runner {
 
   run() {
     return [
-      this.connection.onFrame(frame => this.receive(frame)),
-      () => [this.quiet, ...this.typists.values()].forEach(t => t.clear()),
+      this.connection.onFrame(frame => this.handleFrame(frame)),
+      () =>
+        [this.typingThrottle, ...this.typingTimers.values()].forEach(t =>
+          t.clear(),
+        ),
     ];
   }
 
-  /** May be called on every key. */
+  /** Throttled, so it can be called on every keystroke. */
   typing({ id: conversationId, orgId }: Conversation) {
-    if (!this.quiet.pending && !isBandwidthLimited(this.context)) {
-      this.quiet.set(typingEveryMs, noop);
+    if (!this.typingThrottle.pending && !isBandwidthLimited(this.context)) {
+      this.typingThrottle.set(typingIntervalMs, noop);
       this.connection.signal({ t: 'typing', orgId, conversationId });
     }
   }
@@ -47,11 +50,11 @@ export class Presence implements Runner {
       stores.presence.setState(state => ({
         joinedSeqs: { ...state.joinedSeqs, [id]: joinedSeqs },
       }));
-      this.keepReceipts(id, receipts);
+      this.mergeReceipts(id, receipts);
     }
   }
 
-  private receive(frame: ServerFrame) {
+  private handleFrame(frame: ServerFrame) {
     if (frame.t === 'events') {
       for (const event of frame.events) {
         if (event.type === 'message') {
@@ -67,16 +70,18 @@ export class Presence implements Runner {
     } else if (frame.t === 'typing') {
       this.setTyping(frame.conversationId, frame.userId, true);
     } else if (frame.t === 'receipt') {
-      this.keepReceipts(frame.conversationId, { [frame.userId]: frame.seq });
+      this.mergeReceipts(frame.conversationId, { [frame.userId]: frame.seq });
     }
   }
 
-  private keepReceipts(id: string, seqs: Record<string, number>) {
+  private mergeReceipts(id: string, seqs: Record<string, number>) {
     this.context.stores.presence.setState(({ receipts }) => ({
       receipts: {
         ...receipts,
-        [id]: mergeWith({ ...receipts[id] }, seqs, (held = 0, seq: number) =>
-          Math.max(held, seq),
+        [id]: mergeWith(
+          { ...receipts[id] },
+          seqs,
+          (previousSeq = 0, seq: number) => Math.max(previousSeq, seq),
         ),
       },
     }));
@@ -84,21 +89,23 @@ export class Presence implements Runner {
 
   private setTyping(id: string, userId: string, isTyping: boolean) {
     const key = id + userId;
-    if (!isTyping && !this.typists.has(key)) {
+    if (!isTyping && !this.typingTimers.has(key)) {
       return;
     }
-    const timer = this.typists.get(key) ?? new Timer();
+    const timer = this.typingTimers.get(key) ?? new Timer();
     if (isTyping) {
-      timer.set(typingShownMs, () => this.setTyping(id, userId, false));
-      this.typists.set(key, timer);
+      timer.set(typingTimeoutMs, () => this.setTyping(id, userId, false));
+      this.typingTimers.set(key, timer);
     } else {
       timer.clear();
-      this.typists.delete(key);
+      this.typingTimers.delete(key);
     }
     this.context.stores.presence.setState(({ typing }) => {
-      const held = typing[id] ?? [];
-      const now = isTyping ? union(held, [userId]) : without(held, userId);
-      return { typing: { ...typing, [id]: now } };
+      const previous = typing[id] ?? [];
+      const next = isTyping
+        ? union(previous, [userId])
+        : without(previous, userId);
+      return { typing: { ...typing, [id]: next } };
     });
   }
 }

@@ -1,4 +1,4 @@
-/** A timeout that is set again and again; each setting replaces the last. */
+/** A reusable timeout. `set` cancels the pending callback. */
 export class Timer {
   private handle?: ReturnType<typeof setTimeout>;
 
@@ -6,14 +6,14 @@ export class Timer {
     return this.handle !== undefined;
   }
 
-  set(ms: number, work: () => void) {
+  set(delayMs: number, callback: () => void) {
     this.clear();
     this.handle = setTimeout(
       () => {
         this.handle = undefined;
-        work();
+        callback();
       },
-      Math.max(0, ms),
+      Math.max(0, delayMs),
     );
   }
 

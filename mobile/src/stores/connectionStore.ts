@@ -3,12 +3,12 @@ import type { NetworkState } from '../device/network';
 
 export interface ConnectionState {
   network: NetworkState;
-  /** `offline` has no network; `unreachable` has one, and the last try at the server failed. */
+  /** `offline` has no network. `unreachable` has one, but the last connection attempt failed. */
   phase: 'offline' | 'connecting' | 'unreachable' | 'syncing' | 'live';
   transport: 'socket' | 'poll' | null;
-  /** Measured as slow as a satellite link, whatever the system calls it. */
+  /** True if the measured round trip is as long as a satellite link's. */
   slow: boolean;
-  /** Whether the app is in front of its user. */
+  /** Whether the app is in the foreground. */
   active: boolean;
 }
 

@@ -9,9 +9,9 @@ import { createStore } from 'zustand/vanilla';
 type ById = Record<string, Conversation>;
 
 export interface ConversationsState {
-  /** Of every organization, as the server has them. */
+  /** The conversations that exist on the server, across all organizations. */
   byId: ById;
-  /** Begun on this device; the server learns of one with its first message. */
+  /** Conversations that exist only on this device, until their first message is sent. */
   unopened: ById;
 }
 
@@ -19,35 +19,41 @@ export const createConversationsStore = () =>
   createStore<ConversationsState>(() => ({ byId: {}, unopened: {} }));
 
 function withMessage(
-  held: Conversation,
+  conversation: Conversation,
   message: Message,
   ownId: string,
 ): Conversation {
-  if (message.seq <= held.lastSeq) {
-    return held;
+  if (message.seq <= conversation.lastSeq) {
+    return conversation;
   }
   const overtaken =
-    held.lastMessage && compareMessages(message, held.lastMessage) < 0;
+    conversation.lastMessage &&
+    compareMessages(message, conversation.lastMessage) < 0;
   return {
-    ...held,
+    ...conversation,
     lastSeq: message.seq,
     lastMessageAt: message.sentAt,
-    lastMessage: overtaken ? held.lastMessage : message,
-    unreadCount: held.unreadCount + (message.senderId === ownId ? 0 : 1),
+    lastMessage: overtaken ? conversation.lastMessage : message,
+    unreadCount:
+      conversation.unreadCount + (message.senderId === ownId ? 0 : 1),
   };
 }
 
 export function withConversationEvents(
-  held: ById,
+  current: ById,
   events: OrgEvent[],
   ownId: string,
 ): ById {
-  let next = held;
-  const writable = () => (next = next === held ? { ...held } : next);
-  const change = (id: string, edit: (was: Conversation) => Conversation) => {
-    const was = next[id];
-    if (was) {
-      writable()[id] = edit(was);
+  let next = current;
+  const getMutableCopy = () =>
+    (next = next === current ? { ...current } : next);
+  const updateConversation = (
+    id: string,
+    edit: (previous: Conversation) => Conversation,
+  ) => {
+    const previous = next[id];
+    if (previous) {
+      getMutableCopy()[id] = edit(previous);
     }
   };
 
@@ -63,32 +69,37 @@ export function withConversationEvents(
           unreadCount: 0,
           muted: false,
         };
-        writable()[conversation.id] = { ...own, ...conversation };
+        getMutableCopy()[conversation.id] = { ...own, ...conversation };
         break;
       }
       case 'conversation_left':
         if (event.userId === ownId) {
-          delete writable()[event.conversationId];
+          delete getMutableCopy()[event.conversationId];
         }
-        change(event.conversationId, was => ({
-          ...was,
-          memberIds: was.memberIds.filter(id => id !== event.userId),
+        updateConversation(event.conversationId, previous => ({
+          ...previous,
+          memberIds: previous.memberIds.filter(id => id !== event.userId),
         }));
         break;
       case 'message':
-        change(event.message.conversationId, was =>
-          withMessage(was, event.message, ownId),
+        updateConversation(event.message.conversationId, previous =>
+          withMessage(previous, event.message, ownId),
         );
         break;
       case 'read': {
         const { readSeq, unreadCount } = event;
-        change(event.conversationId, was =>
-          readSeq > was.readSeq ? { ...was, readSeq, unreadCount } : was,
+        updateConversation(event.conversationId, previous =>
+          readSeq > previous.readSeq
+            ? { ...previous, readSeq, unreadCount }
+            : previous,
         );
         break;
       }
       case 'mute':
-        change(event.conversationId, was => ({ ...was, muted: event.muted }));
+        updateConversation(event.conversationId, previous => ({
+          ...previous,
+          muted: event.muted,
+        }));
         break;
     }
   }

@@ -24,15 +24,17 @@ export interface Directory {
 export const createDirectoryStore = () =>
   createStore<{ byOrg: Record<string, Directory> }>(() => ({ byOrg: {} }));
 
-function merged<Row extends { userId: string }>(
-  held: Record<string, Row>,
+function mergeByUserId<Row extends { userId: string }>(
+  current: Record<string, Row>,
   rows: Row[] = [],
 ) {
-  return rows.length ? { ...held, ...keyBy(rows, row => row.userId) } : held;
+  return rows.length
+    ? { ...current, ...keyBy(rows, row => row.userId) }
+    : current;
 }
 
 export function withPage(
-  held: Directory | undefined,
+  current: Directory | undefined,
   { head, cursor, members, duties }: SnapshotPage,
 ): Directory | undefined {
   const base = head
@@ -42,28 +44,28 @@ export function withPage(
         members: {},
         duties: {},
       }
-    : held;
+    : current;
   return (
     base && {
       ...base,
       cursor,
-      members: merged(base.members, members),
-      duties: merged(base.duties, duties),
+      members: mergeByUserId(base.members, members),
+      duties: mergeByUserId(base.duties, duties),
     }
   );
 }
 
 /** Copies each large table once for a whole batch, and only if the batch changes it. */
 export function withEvents(
-  held: Directory,
+  current: Directory,
   cursor: Cursor,
   events: OrgEvent[],
   ownId: string,
 ): Directory {
-  const next = { ...held, cursor };
-  const writable = <Key extends 'members' | 'duties'>(key: Key) => {
-    if (next[key] === held[key]) {
-      next[key] = { ...held[key] };
+  const next = { ...current, cursor };
+  const getMutableCopy = <Key extends 'members' | 'duties'>(key: Key) => {
+    if (next[key] === current[key]) {
+      next[key] = { ...current[key] };
     }
     return next[key];
   };
@@ -85,7 +87,7 @@ export function withEvents(
         );
         break;
       case 'member':
-        writable('members')[event.member.userId] = event.member;
+        getMutableCopy('members')[event.member.userId] = event.member;
         break;
       case 'duty': {
         const { duty } = event;
@@ -94,9 +96,9 @@ export function withEvents(
           break;
         }
         if (duty.onDuty || duty.maydayId || duty.userId === ownId) {
-          writable('duties')[duty.userId] = duty;
+          getMutableCopy('duties')[duty.userId] = duty;
         } else {
-          delete writable('duties')[duty.userId];
+          delete getMutableCopy('duties')[duty.userId];
         }
         break;
       }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export interface Shift {
   orgId: string;
   sharing: boolean;
-  /** The newest change to the person's duty that this shift follows from. */
+  /** The latest `changedAt` that this device had seen. A later one means a change made elsewhere. */
   seenAt: string | null;
 }
 

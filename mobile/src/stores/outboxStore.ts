@@ -18,29 +18,29 @@ export interface OutboxItem<Name extends SocketRouteName = SocketRouteName> {
   orgId: string;
   route: Name;
   payload: PayloadOf<Name>;
-  /** Its lane; lower goes first. */
+  /** A value of `lanes`. Lower values are sent first. */
   priority: number;
-  /** By the server's clock, and later for each item than for the one before. */
+  /** In server time, and strictly increasing from item to item. */
   writtenAt: number;
   state: 'queued' | 'sending' | 'failed';
   attempts: number;
   nextTryAt: number;
-  /** Whether any try has begun, so that the server may have it. */
+  /** Whether an attempt has started, so the server may have received the item. */
   tried: boolean;
-  /** Why the last try did not succeed. */
+  /** The error of the last attempt. */
   failure?: ErrorReply;
   /** A conversation to create before the message is sent. */
   opens?: NewConversation;
   /** The outbox's own copy of the attachment. */
   file?: FileInfo;
-  /** The user let it go on a constrained or metered network. */
+  /** The user allowed this upload on a constrained or metered network. */
   sendNow?: boolean;
 }
 
 export interface OutboxState {
-  /** In the order written. */
+  /** Sorted by `writtenAt`. */
   items: OutboxItem[];
-  /** By clientId, the share of an upload that has left. */
+  /** Upload progress from 0 to 1, by `clientId`. */
   progress: Record<string, number>;
 }
 

@@ -1,7 +1,7 @@
 import type { ErrorReply, Membership, User } from '@turnout/contract';
 import { createStore } from 'zustand/vanilla';
 
-/** Something that happened away from the screen, to be told once. */
+/** A background event that the UI shows once. */
 export type Notice =
   | { kind: 'signedOut' }
   | { kind: 'joined' }
@@ -30,10 +30,10 @@ export const createSessionStore = () =>
 /** Keeps the active organization among the memberships. */
 export const withMemberships = (
   memberships: Membership[],
-  wantedOrgId: string | null,
+  preferredOrgId: string | null,
 ) => ({
   memberships,
   activeOrgId:
-    (memberships.find(m => m.orgId === wantedOrgId) ?? memberships[0])?.orgId ??
-    null,
+    (memberships.find(m => m.orgId === preferredOrgId) ?? memberships[0])
+      ?.orgId ?? null,
 });

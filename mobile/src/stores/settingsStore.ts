@@ -4,7 +4,7 @@ export interface Settings {
   theme: 'light' | 'dark' | 'system';
   lowBandwidth: boolean;
   mediaOnMetered: boolean;
-  /** The user's wish while on duty. Policy and the permission may overrule it. */
+  /** The user's preference while on duty. The policy and the permission can override it. */
   shareLocation: boolean;
   coordinateFormat: 'decimal' | 'minutes' | 'usng';
   distanceUnit: 'metric' | 'imperial';
@@ -15,7 +15,7 @@ export interface Settings {
     group: boolean;
     broadcast: boolean;
     sound: boolean;
-    /** Whether a notification shows the message's words. */
+    /** Whether a notification includes the message text. */
     preview: boolean;
   };
 }

@@ -6,9 +6,9 @@ import { createStore } from 'zustand/vanilla';
 export interface Thread {
   /** Oldest first. */
   messages: Message[];
-  /** Whether the newest page has been fetched. Events keep it whole from then on. */
+  /** Whether the newest page has been fetched. Events keep the thread complete from then on. */
   loaded: boolean;
-  /** The message before which the next page lies; null when there is none. */
+  /** The paging cursor: the `before` message id for the next page, or null if there is none. */
   olderThan: string | null;
 }
 
@@ -32,12 +32,13 @@ export const withMessages = (
   ).sort(compareMessages),
 });
 
-/** Its newest messages, with paging set to fetch the rest again. */
+/** Keeps the newest `count` messages, and sets `olderThan` so that the rest can be fetched again. */
 export function trimThread(thread: Thread, count: number): Thread {
   if (thread.messages.length <= count) {
     return thread;
   }
   const messages = thread.messages.slice(-count);
-  const edge = messages.find(m => m.id === thread.olderThan) ?? messages[0];
-  return { ...thread, messages, olderThan: edge?.id ?? null };
+  const cursorMessage =
+    messages.find(m => m.id === thread.olderThan) ?? messages[0];
+  return { ...thread, messages, olderThan: cursorMessage?.id ?? null };
 }

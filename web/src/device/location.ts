@@ -59,10 +59,10 @@ export function createLocator(): Locator {
     permission,
     requestPermission: () => locate().then(permission),
     // `watchPosition` is silent while the device stands still, so the unit would turn stale.
-    watch: (onFix, onTrouble) =>
+    watch: (onFix, onError) =>
       listen(async options => {
         const status = await permissionStatus();
-        status.addEventListener('change', onTrouble, options);
+        status.addEventListener('change', onError, options);
         while (!options.signal.aborted) {
           const fix = await locate();
           if (options.signal.aborted) {
@@ -71,7 +71,7 @@ export function createLocator(): Locator {
           if (fix) {
             onFix(fix);
           } else {
-            onTrouble();
+            onError();
           }
           await delay(askEveryMs);
         }

@@ -16,7 +16,7 @@ import type { Dispatcher } from '../outbox/dispatcher';
 import type { Outbox } from '../outbox/outbox';
 import type { Location } from './location';
 
-/** Going on and off duty. Word from the server may end this device's shift; only its user starts one. */
+/** Manages this device's shift. A server event can end it, but only the user can start it. */
 export class Duty implements Runner {
   constructor(
     private readonly context: Context,
@@ -25,40 +25,43 @@ export class Duty implements Runner {
     private readonly location: Location,
     dispatcher: Dispatcher,
   ) {
-    dispatcher.on('setDuty', {
-      sent: state => this.confirmed(state),
-      refused: item => this.refused(item),
+    dispatcher.setResultHandlers('setDuty', {
+      onSent: state => this.handleConfirmation(state),
+      onRefused: item => this.handleRefusal(item),
     });
-    dispatcher.on('setStatus', { sent: state => this.keep(state) });
+    dispatcher.setResultHandlers('setStatus', {
+      onSent: state => this.storeDutyState(state),
+    });
   }
 
   run() {
     const { directory, location, settings, outbox } = this.context.stores;
-    let permissionKnown = false;
-    let stopped = false;
-    const follow = () => permissionKnown && !stopped && this.follow();
+    let isPermissionKnown = false;
+    let isStopped = false;
+    const reconcile = () =>
+      isPermissionKnown && !isStopped && this.reconcileShift();
     this.location.recheck().then(() => {
-      permissionKnown = true;
-      follow();
+      isPermissionKnown = true;
+      reconcile();
     });
     return [
       ...[directory, location, settings, outbox].map(store =>
-        store.subscribe(follow),
+        store.subscribe(reconcile),
       ),
       this.connection.onFrame(frame => {
         if (frame.t === 'synced') {
-          this.restate();
+          this.resendShiftIfLost();
         }
         if (frame.t === 'synced' || frame.t === 'events') {
           this.adoptShiftFromOtherTab().catch(noop);
         }
       }),
-      () => (stopped = true),
+      () => (isStopped = true),
     ];
   }
 
   get current() {
-    return ownDutyOf(this.states, this.shift, this.outbox.items);
+    return ownDutyOf(this.serverStates, this.shift, this.outbox.items);
   }
 
   /** The outbox reloads on each reconnect, and can bring an "off duty" that another browser tab queued. */
@@ -66,15 +69,15 @@ export class Duty implements Runner {
     return this.outbox.isLoading || this.isOffDutyQueued;
   }
 
-  /** Also takes over reporting from another device. It asks for the permission, and works without. */
+  /** Makes this the reporting device. Requests the location permission, but succeeds without it. */
   async goOnDuty(orgId = getActiveOrgId(this.context)) {
     const { session } = this.context.stores;
     const { deviceId } = session.getState();
-    await this.askIfWanted(orgId);
+    await this.requestPermissionIfNeeded(orgId);
     // The sign-in can end while the permission prompt is open.
     if (session.getState().deviceId === deviceId) {
-      const seenAt = this.newestChange();
-      this.begin({ orgId, seenAt, sharing: this.sharingIn(orgId) });
+      const seenAt = this.getLatestChangedAt();
+      this.submitShift({ orgId, seenAt, sharing: this.shouldShare(orgId) });
     }
   }
 
@@ -86,23 +89,25 @@ export class Duty implements Runner {
     }
     // Until a move to `orgId` is confirmed, the server can have a shift in another organization.
     const orgIds = new Set([
-      ...this.states.filter(state => state.onDuty).map(state => state.orgId),
-      ...this.pending.map(item => item.orgId),
+      ...this.serverStates
+        .filter(state => state.onDuty)
+        .map(state => state.orgId),
+      ...this.queuedChanges.map(item => item.orgId),
       orgId,
     ]);
     const change = {
       onDuty: false,
       sharing: false,
-      seenAt: this.newestChange(),
+      seenAt: this.getLatestChangedAt(),
     };
     this.setShift(null);
-    orgIds.forEach(id => this.request(id, change));
+    orgIds.forEach(id => this.enqueueChange(id, change));
   }
 
   async setSharing(shareLocation: boolean) {
     this.context.stores.settings.setState({ shareLocation });
     if (this.shift) {
-      await this.askIfWanted(this.shift.orgId);
+      await this.requestPermissionIfNeeded(this.shift.orgId);
     }
   }
 
@@ -118,45 +123,45 @@ export class Duty implements Runner {
     return this.context.stores.duty.getState().shift;
   }
 
-  private get states() {
+  private get serverStates() {
     const { byOrg } = this.context.stores.directory.getState();
     return ownDutyStates(byOrg, getOwnUserId(this.context));
   }
 
-  private get pending() {
+  private get queuedChanges() {
     return itemsFor(this.outbox.items, 'setDuty');
   }
 
   private get isOffDutyQueued() {
-    return this.pending.at(-1)?.payload.onDuty === false;
+    return this.queuedChanges.at(-1)?.payload.onDuty === false;
   }
 
-  private newestChange() {
-    const times = this.states.map(state => state.changedAt);
+  private getLatestChangedAt() {
+    const times = this.serverStates.map(state => state.changedAt);
     return times.sort().at(-1) ?? null;
   }
 
-  private reportsHere({ onDuty, deviceId }: DutyState) {
+  private isReportingDevice({ onDuty, deviceId }: DutyState) {
     return (
       onDuty && deviceId === this.context.stores.session.getState().deviceId
     );
   }
 
-  private wantedIn(orgId: string) {
+  private isSharingEnabled(orgId: string) {
     const { settings, directory } = this.context.stores;
     const policy = directory.getState().byOrg[orgId]?.org.policy;
     return settings.getState().shareLocation || !!policy?.forceSharingOnDuty;
   }
 
-  private sharingIn(orgId: string) {
+  private shouldShare(orgId: string) {
     const { permission } = this.context.stores.location.getState();
-    return canLocate(permission) && this.wantedIn(orgId);
+    return canLocate(permission) && this.isSharingEnabled(orgId);
   }
 
-  private async askIfWanted(orgId: string) {
+  private async requestPermissionIfNeeded(orgId: string) {
     await this.location.recheck();
     const { permission } = this.context.stores.location.getState();
-    if (permission === 'unasked' && this.wantedIn(orgId)) {
+    if (permission === 'unasked' && this.isSharingEnabled(orgId)) {
       await this.location.requestPermission().catch(noop);
     }
   }
@@ -165,14 +170,20 @@ export class Duty implements Runner {
     this.context.stores.duty.setState({ shift });
   }
 
-  private begin(shift: Shift) {
+  private submitShift(shift: Shift) {
     const { orgId, sharing, seenAt } = shift;
     this.setShift(shift);
-    this.request(orgId, { onDuty: true, sharing, seenAt });
+    this.enqueueChange(orgId, { onDuty: true, sharing, seenAt });
   }
 
-  /** Replaces a change that has not left yet, so that a shift which is over does not flash on the map. */
-  private request(orgId: string, change: OutboxItem<'setDuty'>['payload']) {
+  /**
+   * Going off duty removes unsent duty and status changes, so that an ended shift never
+   * appears on the map.
+   */
+  private enqueueChange(
+    orgId: string,
+    change: OutboxItem<'setDuty'>['payload'],
+  ) {
     const outdated = this.outbox.items.filter(
       item =>
         !change.onDuty &&
@@ -184,38 +195,43 @@ export class Duty implements Runner {
     this.outbox.removeWhere(item => outdated.includes(item));
   }
 
-  /** Ends the shift if someone else has changed the duty, and keeps its sharing true. */
-  private follow() {
+  /**
+   * Ends the shift if duty was changed elsewhere. Otherwise updates `sharing` to match the
+   * permission, setting and policy.
+   */
+  private reconcileShift() {
     const { shift } = this;
     if (!shift) {
       return;
     }
     const { memberships } = this.context.stores.session.getState();
-    const changedElsewhere = this.states.some(
+    const changedElsewhere = this.serverStates.some(
       state =>
         state.orgId === shift.orgId &&
         state.changedAt > (shift.seenAt ?? '') &&
-        !this.reportsHere(state),
+        !this.isReportingDevice(state),
     );
-    const sharing = this.sharingIn(shift.orgId);
+    const sharing = this.shouldShare(shift.orgId);
     if (
       !memberships.some(({ orgId }) => orgId === shift.orgId) ||
       this.isOffDutyQueued ||
-      (changedElsewhere && this.pending.length === 0)
+      (changedElsewhere && this.queuedChanges.length === 0)
     ) {
       this.setShift(null);
     } else if (sharing !== shift.sharing) {
-      this.begin({ ...shift, sharing });
+      this.submitShift({ ...shift, sharing });
     }
   }
 
-  /** A server restored from a backup has not heard of the shift that its user began here. */
-  private restate() {
+  /** A server that was restored from a backup can have a duty state older than `shift.seenAt`. */
+  private resendShiftIfLost() {
     const { shift } = this;
-    const known = this.states.find(state => state.orgId === shift?.orgId);
-    const forgotten = (known?.changedAt ?? '') < (shift?.seenAt ?? '');
-    if (shift && forgotten && this.pending.length === 0) {
-      this.begin(shift);
+    const serverState = this.serverStates.find(
+      state => state.orgId === shift?.orgId,
+    );
+    const isLost = (serverState?.changedAt ?? '') < (shift?.seenAt ?? '');
+    if (shift && isLost && this.queuedChanges.length === 0) {
+      this.submitShift(shift);
     }
   }
 
@@ -226,10 +242,10 @@ export class Duty implements Runner {
   private async adoptShiftFromOtherTab() {
     const { stores, storage } = this.context;
     const findUnseenChange = () =>
-      this.pending.length === 0 &&
-      this.states.find(
+      this.queuedChanges.length === 0 &&
+      this.serverStates.find(
         state =>
-          this.reportsHere(state) &&
+          this.isReportingDevice(state) &&
           state.changedAt > (this.shift?.seenAt ?? ''),
       );
     if (!findUnseenChange()) {
@@ -246,30 +262,33 @@ export class Duty implements Runner {
     }
   }
 
-  private confirmed(state: DutyState) {
-    this.keep(state);
+  private handleConfirmation(state: DutyState) {
+    this.storeDutyState(state);
     if (this.shift) {
       this.setShift({ ...this.shift, seenAt: state.changedAt });
     }
   }
 
-  private refused(item: OutboxItem<'setDuty'>) {
-    if (this.pending.at(-1)?.clientId === item.clientId) {
+  private handleRefusal(item: OutboxItem<'setDuty'>) {
+    if (this.queuedChanges.at(-1)?.clientId === item.clientId) {
       this.setShift(null);
     }
   }
 
-  /** Takes a reply that has come ahead of its event. */
-  private keep(state: DutyState) {
+  /** Stores a reply that arrived before its event. Ignores one that is not newer than the store. */
+  private storeDutyState(state: DutyState) {
     this.context.stores.directory.setState(({ byOrg }) => {
-      const held = byOrg[state.orgId];
+      const directory = byOrg[state.orgId];
       const { changedAt = '', statusAt = '' } =
-        held?.duties[state.userId] ?? {};
-      if (!held || changedAt + statusAt >= state.changedAt + state.statusAt) {
+        directory?.duties[state.userId] ?? {};
+      if (
+        !directory ||
+        changedAt + statusAt >= state.changedAt + state.statusAt
+      ) {
         return {};
       }
-      const duties = { ...held.duties, [state.userId]: state };
-      return { byOrg: { ...byOrg, [state.orgId]: { ...held, duties } } };
+      const duties = { ...directory.duties, [state.userId]: state };
+      return { byOrg: { ...byOrg, [state.orgId]: { ...directory, duties } } };
     });
   }
 }

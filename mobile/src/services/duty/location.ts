@@ -7,11 +7,11 @@ import { canLocate } from '../../stores/locationStore';
 import type { Context, Runner } from '../context';
 import { Timer } from '../timer';
 
-const freshForMs = 15_000;
-const waitForFixMs = 20_000;
-const recheckMs = 5000;
+const maxFixAgeMs = 15_000;
+const fixTimeoutMs = 20_000;
+const permissionCheckIntervalMs = 5000;
 
-/** The permission, and the one watch on the device's position that tracking and pins share. */
+/** Owns the location permission, and the single position watch that tracking and pins share. */
 export class Location implements Runner {
   private readonly listeners = new Set<(fix: Fix) => void>();
   private stopWatch: Unsubscribe | null = null;
@@ -24,7 +24,7 @@ export class Location implements Runner {
     // No platform reports every change of permission, so it is read again while on duty.
     const interval = setInterval(
       () => duty.getState().shift && this.recheck(),
-      recheckMs,
+      permissionCheckIntervalMs,
     );
     return [
       connection.subscribe(
@@ -36,20 +36,22 @@ export class Location implements Runner {
 
   /** Prompts if the system still allows that. */
   async requestPermission() {
-    return this.keep(await this.context.device.location.requestPermission());
+    return this.storePermission(
+      await this.context.device.location.requestPermission(),
+    );
   }
 
   async recheck() {
     await this.context.device.location
       .permission()
-      .then(permission => this.keep(permission), noop);
+      .then(permission => this.storePermission(permission), noop);
   }
 
-  /** The receiver runs only while someone listens. */
+  /** The position watch runs only while it has a subscriber. */
   subscribe(listener: (fix: Fix) => void): Unsubscribe {
     this.listeners.add(listener);
     this.stopWatch ??= this.context.device.location.watch(
-      fix => this.receive(fix),
+      fix => this.handleFix(fix),
       () => this.recheck(),
     );
     return () => {
@@ -61,36 +63,36 @@ export class Location implements Runner {
     };
   }
 
-  /** Where the device is now, for the user's own use. It asks for the permission, and sends nothing. */
+  /** Returns a fresh fix without reporting it. Requests the permission if needed. */
   async current(): Promise<Fix> {
     const { stores, clock } = this.context;
-    const isFresh = (fix: Fix) => clock.now() - fix.at <= freshForMs;
-    const { permission, fix: held } = stores.location.getState();
+    const isFresh = (fix: Fix) => clock.now() - fix.at <= maxFixAgeMs;
+    const { permission, fix: latestFix } = stores.location.getState();
     if (!canLocate(permission) && !canLocate(await this.requestPermission())) {
       throw localError('location_off');
     }
-    if (held && isFresh(held)) {
-      return held;
+    if (latestFix && isFresh(latestFix)) {
+      return latestFix;
     }
     const timeout = new Timer();
-    let stop: Unsubscribe = noop;
+    let unsubscribe: Unsubscribe = noop;
     return new Promise<Fix>((resolve, reject) => {
-      timeout.set(waitForFixMs, () => reject(localError('no_fix')));
-      stop = this.subscribe(fix => isFresh(fix) && resolve(fix));
+      timeout.set(fixTimeoutMs, () => reject(localError('no_fix')));
+      unsubscribe = this.subscribe(fix => isFresh(fix) && resolve(fix));
     }).finally(() => {
       timeout.clear();
-      stop();
+      unsubscribe();
     });
   }
 
-  private keep(permission: LocationPermission) {
+  private storePermission(permission: LocationPermission) {
     this.context.stores.location.setState(state =>
       state.permission === permission ? state : { permission },
     );
     return permission;
   }
 
-  private receive(reading: Fix) {
+  private handleFix(reading: Fix) {
     const { stores, clock } = this.context;
     if (this.listeners.size === 0 || !Number.isFinite(reading.at)) {
       return;

@@ -4,39 +4,44 @@ import { metresBetween } from '../../utils/distance';
 const sendAfterMetres = 50;
 const skipWithinMetres = 25;
 
-/** How recent a fix must be to vouch that a unit is still where it was. */
-const vouchesForMs = 30_000;
-const longestMarginMs = 45_000;
+/** A keep-alive is sent only if the device's latest fix is at most this old. */
+const maxKeepAliveFixAgeMs = 30_000;
+const maxStaleMarginMs = 45_000;
 
-interface SendQuestion {
+interface SendRuleInput {
   /** The fix last sent on this connection. */
-  last: Fix | null;
+  lastSent: Fix | null;
   fix: Fix;
   now: number;
   policy: Pick<OrgPolicy, 'updateIntervalSec' | 'staleAfterSec'>;
   lowBandwidth: boolean;
 }
 
-/** What to send, if anything, now that the device has a new fix. */
-export function selectFixToSend(question: SendQuestion): Fix | null {
-  const { last, fix, now, policy, lowBandwidth } = question;
-  if (!last) {
+/** Returns the fix to report, or null if none is due. */
+export function selectFixToSend(input: SendRuleInput): Fix | null {
+  const { lastSent, fix, now, policy, lowBandwidth } = input;
+  if (!lastSent) {
     return fix;
   }
-  if (fix.at <= last.at) {
+  if (fix.at <= lastSent.at) {
     return null;
   }
-  const moved = metresBetween(last, fix);
+  const distanceM = metresBetween(lastSent, fix);
   const intervalMs = policy.updateIntervalSec * 1000 * (lowBandwidth ? 2 : 1);
-  const skipped = lowBandwidth && moved <= skipWithinMetres;
-  if (!skipped) {
-    const due = moved >= sendAfterMetres || fix.at - last.at >= intervalMs;
-    return due ? fix : null;
+  const isSkipped = lowBandwidth && distanceM <= skipWithinMetres;
+  if (!isSkipped) {
+    const isDue =
+      distanceM >= sendAfterMetres || fix.at - lastSent.at >= intervalMs;
+    return isDue ? fix : null;
   }
 
-  // A parked or fallen responder must not fade from the map.
+  // Keep-alive: resend the last position with a new timestamp before a stationary unit turns stale.
   const staleMs = policy.staleAfterSec * 1000;
-  const repeatAfterMs = staleMs - Math.min(longestMarginMs, staleMs / 2);
-  const repeat = now - last.at >= repeatAfterMs && now - fix.at <= vouchesForMs;
-  return repeat ? { ...fix, lat: last.lat, lng: last.lng } : null;
+  const keepAliveIntervalMs = staleMs - Math.min(maxStaleMarginMs, staleMs / 2);
+  const isKeepAliveDue =
+    now - lastSent.at >= keepAliveIntervalMs &&
+    now - fix.at <= maxKeepAliveFixAgeMs;
+  return isKeepAliveDue
+    ? { ...fix, lat: lastSent.lat, lng: lastSent.lng }
+    : null;
 }

@@ -16,12 +16,12 @@ import type { Duty } from './duty';
 import type { Location } from './location';
 import { selectFixToSend } from './sendRule';
 
-/** Reports this device's position for as long as its shift shares it. It needs no screen. */
+/** Reports this device's position while its shift has `sharing` set. */
 export class Tracking implements Runner {
-  private stopListening: Unsubscribe | null = null;
-  private latest: Fix | null = null;
-  private lastSent: Fix | null = null;
-  private shown: BackgroundStatus | null = null;
+  private unsubscribeFixes: Unsubscribe | null = null;
+  private latestFix: Fix | null = null;
+  private lastSentFix: Fix | null = null;
+  private backgroundStatus: BackgroundStatus | null = null;
 
   constructor(
     private readonly context: Context,
@@ -32,67 +32,69 @@ export class Tracking implements Runner {
 
   run() {
     const { stores, device } = this.context;
-    const update = () => this.update();
+    const update = () => this.updateWatch();
     update();
     return [
       stores.duty.subscribe(update),
       stores.location.subscribe(
-        (now, before) => now.permission !== before.permission && update(),
+        (current, previous) =>
+          current.permission !== previous.permission && update(),
       ),
-      stores.directory.subscribe(() => this.report()),
-      stores.connection.subscribe(() => this.report()),
-      stores.outbox.subscribe(() => this.report()),
+      stores.directory.subscribe(() => this.reportFix()),
+      stores.connection.subscribe(() => this.reportFix()),
+      stores.outbox.subscribe(() => this.reportFix()),
       ...(device.background
         ? [device.background.onGoOffDuty(() => this.duty.goOffDuty())]
         : []),
       () => {
-        this.stop();
-        this.shown = null;
+        this.stopWatch();
+        this.backgroundStatus = null;
       },
     ];
   }
 
-  private update() {
+  private updateWatch() {
     const { duty, location } = this.context.stores;
     const { shift } = duty.getState();
     const sharing =
       !!shift?.sharing && canLocate(location.getState().permission);
     // Android must hold its location service before the watch begins.
-    this.showStatus(shift !== null, sharing);
+    this.updateBackgroundStatus(shift !== null, sharing);
     if (sharing) {
-      this.stopListening ??= this.location.subscribe(fix => {
-        this.latest = fix;
-        this.report();
+      this.unsubscribeFixes ??= this.location.subscribe(fix => {
+        this.latestFix = fix;
+        this.reportFix();
       });
-    } else if (this.stopListening) {
-      this.stop();
+    } else if (this.unsubscribeFixes) {
+      this.stopWatch();
       location.setState({ fix: null });
     }
   }
 
-  private stop() {
-    this.stopListening?.();
-    this.stopListening = this.latest = this.lastSent = null;
+  private stopWatch() {
+    this.unsubscribeFixes?.();
+    this.unsubscribeFixes = this.latestFix = this.lastSentFix = null;
   }
 
-  /** The organization to report to: one that is in reach, and has confirmed that this device reports. */
-  private recipient() {
+  /** The shift's organization, or null unless connected and confirmed as its reporting device. */
+  private getReportingOrg() {
     const { duty, directory, session, connection } = this.context.stores;
-    const held = directory.getState().byOrg[duty.getState().shift?.orgId ?? ''];
-    const state = held?.duties[getOwnUserId(this.context)];
+    const orgDirectory =
+      directory.getState().byOrg[duty.getState().shift?.orgId ?? ''];
+    const state = orgDirectory?.duties[getOwnUserId(this.context)];
     return state &&
       isLinked(connection.getState()) &&
-      isTracked(state, held.org.policy) &&
+      isTracked(state, orgDirectory.org.policy) &&
       state.deviceId === session.getState().deviceId
-      ? held.org
+      ? orgDirectory.org
       : null;
   }
 
-  private report() {
-    const org = this.recipient();
-    if (!org || !this.latest) {
-      // What was last sent may have been lost with the link.
-      this.lastSent = null;
+  private reportFix() {
+    const org = this.getReportingOrg();
+    if (!org || !this.latestFix) {
+      // The last fix may have been lost with the connection, so the next one is sent at once.
+      this.lastSentFix = null;
       return;
     }
     if (this.duty.mayHaveEndedInOtherTab) {
@@ -100,22 +102,25 @@ export class Tracking implements Runner {
     }
     const now = this.context.clock.now();
     const fix = selectFixToSend({
-      // A clock that has been put right must not hold fixes back until it catches up.
-      last: this.lastSent && this.lastSent.at <= now ? this.lastSent : null,
-      fix: this.latest,
+      // After the clock is corrected backward, a future `lastSentFix.at` would suppress new fixes.
+      lastSent:
+        this.lastSentFix && this.lastSentFix.at <= now
+          ? this.lastSentFix
+          : null,
+      fix: this.latestFix,
       now,
       policy: org.policy,
       lowBandwidth: isLowBandwidthMode(this.context),
     });
     if (fix) {
-      this.lastSent = fix;
+      this.lastSentFix = fix;
       this.connection.sendFix(org.id, fix).catch(() => {
-        this.lastSent = null;
+        this.lastSentFix = null;
       });
     }
   }
 
-  private showStatus(onDuty: boolean, sharing: boolean) {
+  private updateBackgroundStatus(onDuty: boolean, sharing: boolean) {
     const state = onDuty ? (sharing ? 'sharing' : 'hidden') : 'offDuty';
     const status = {
       sharing,
@@ -123,8 +128,8 @@ export class Tracking implements Runner {
       body: i18n.t(`notifications.status.${state}.body`),
       offDutyLabel: onDuty ? i18n.t('notifications.status.goOffDuty') : null,
     };
-    if (!isEqual(status, this.shown)) {
-      this.shown = status;
+    if (!isEqual(status, this.backgroundStatus)) {
+      this.backgroundStatus = status;
       this.context.device.background?.show(status);
     }
   }

@@ -13,19 +13,22 @@ import {
 } from '../context';
 import { Timer } from '../timer';
 
-type Wording = Pick<LocalNotification, 'id' | 'title' | 'body' | 'target'>;
+type NotificationContent = Pick<
+  LocalNotification,
+  'id' | 'title' | 'body' | 'target'
+>;
 
-const mostAtOnce = 3;
-/** While catching up, how long news is gathered before it is told. */
-const gatherMs = 5000;
+const maxSeparateNotifications = 3;
+/** How long messages are batched while the connection is syncing. */
+const batchDelayMs = 5000;
 
-const summaryId = (orgId: string) => `summary-${orgId}`;
+const getSummaryId = (orgId: string) => `summary-${orgId}`;
 
-/** One notification for each conversation with news, or one for all after a long gap. */
+/** Shows one notification per conversation with new messages, or one summary if there are many. */
 export class MessageNotifier implements Runner {
-  /** By conversation, the newest message not yet told. */
-  private readonly news = new Map<string, Message>();
-  private readonly gather = new Timer();
+  /** By conversation id, the newest message that has no notification yet. */
+  private readonly pendingMessages = new Map<string, Message>();
+  private readonly batchTimer = new Timer();
 
   constructor(
     private readonly context: Context,
@@ -35,47 +38,47 @@ export class MessageNotifier implements Runner {
   run() {
     const { stores, device } = this.context;
     return [
-      this.connection.onFrame(frame => this.receive(frame)),
-      stores.presence.subscribe(({ viewing }, before) => {
-        if (viewing && viewing !== before.viewing) {
+      this.connection.onFrame(frame => this.handleFrame(frame)),
+      stores.presence.subscribe(({ viewing }, previous) => {
+        if (viewing && viewing !== previous.viewing) {
           device.tray.dismiss(viewing).catch(noop);
         }
       }),
-      stores.conversations.subscribe((now, before) => {
-        for (const { id, orgId, unreadCount } of Object.values(before.byId)) {
-          if (unreadCount > 0 && !now.byId[id]?.unreadCount) {
+      stores.conversations.subscribe((current, previous) => {
+        for (const { id, orgId, unreadCount } of Object.values(previous.byId)) {
+          if (unreadCount > 0 && !current.byId[id]?.unreadCount) {
             device.tray.dismiss(id).catch(noop);
-            device.tray.dismiss(summaryId(orgId)).catch(noop);
+            device.tray.dismiss(getSummaryId(orgId)).catch(noop);
           }
         }
       }),
       () => {
-        this.gather.clear();
-        this.news.clear();
+        this.batchTimer.clear();
+        this.pendingMessages.clear();
       },
     ];
   }
 
-  private receive(frame: ServerFrame) {
-    for (const message of this.messagesIn(frame)) {
+  private handleFrame(frame: ServerFrame) {
+    for (const message of this.extractMessages(frame)) {
       if (
         !message.critical &&
         message.senderId !== getOwnUserId(this.context)
       ) {
-        this.news.set(message.conversationId, message);
+        this.pendingMessages.set(message.conversationId, message);
       }
     }
-    if (this.news.size === 0) {
+    if (this.pendingMessages.size === 0) {
       return;
     }
     if (this.context.stores.connection.getState().phase === 'live') {
-      this.tell();
-    } else if (!this.gather.pending) {
-      this.gather.set(gatherMs, () => this.tell());
+      this.showPendingNotifications();
+    } else if (!this.batchTimer.pending) {
+      this.batchTimer.set(batchDelayMs, () => this.showPendingNotifications());
     }
   }
 
-  private messagesIn(frame: ServerFrame): Message[] {
+  private extractMessages(frame: ServerFrame): Message[] {
     if (frame.t === 'events') {
       return frame.events.flatMap(e => (e.type === 'message' ? e.message : []));
     }
@@ -84,10 +87,10 @@ export class MessageNotifier implements Runner {
       : [];
   }
 
-  private isWorthTelling(held: Conversation, message: Message) {
+  private shouldNotify(conversation: Conversation, message: Message) {
     const { settings, outbox } = this.context.stores;
     const { id, type, muted, unreadCount, lastMessage } = conversationViewOf(
-      held,
+      conversation,
       outbox.getState().items,
     );
     const inView = isOnScreen(this.context, id);
@@ -101,36 +104,41 @@ export class MessageNotifier implements Runner {
     );
   }
 
-  private tell() {
+  private showPendingNotifications() {
     const { stores, device } = this.context;
     const { byId } = stores.conversations.getState();
-    const news = [...this.news.values()].flatMap(message => {
+    const entries = [...this.pendingMessages.values()].flatMap(message => {
       const conversation = byId[message.conversationId];
-      return conversation && this.isWorthTelling(conversation, message)
+      return conversation && this.shouldNotify(conversation, message)
         ? { conversation, message }
         : [];
     });
-    this.news.clear();
-    this.gather.clear();
+    this.pendingMessages.clear();
+    this.batchTimer.clear();
 
     const { sound } = stores.settings.getState().notifications;
-    Object.entries(groupBy(news, each => each.conversation.orgId))
-      .flatMap(([orgId, inOrg]) =>
-        inOrg.length > mostAtOnce
-          ? this.summary(
+    Object.entries(groupBy(entries, entry => entry.conversation.orgId))
+      .flatMap(([orgId, orgEntries]) =>
+        orgEntries.length > maxSeparateNotifications
+          ? this.buildSummary(
               orgId,
-              inOrg.map(each => each.conversation),
+              orgEntries.map(entry => entry.conversation),
             )
-          : inOrg.map(each => this.single(each.conversation, each.message)),
+          : orgEntries.map(entry =>
+              this.buildNotification(entry.conversation, entry.message),
+            ),
       )
-      .forEach(wording =>
+      .forEach(content =>
         device.push
-          .showLocal({ ...wording, channel: 'message', sound })
+          .showLocal({ ...content, channel: 'message', sound })
           .catch(noop),
       );
   }
 
-  private single(conversation: Conversation, message: Message): Wording {
+  private buildNotification(
+    conversation: Conversation,
+    message: Message,
+  ): NotificationContent {
     const { stores } = this.context;
     const { id, orgId, type, unreadCount: count } = conversation;
     const directory = stores.directory.getState().byOrg[orgId];
@@ -150,13 +158,19 @@ export class MessageNotifier implements Runner {
     };
   }
 
-  private summary(orgId: string, conversations: Conversation[]): Wording {
+  private buildSummary(
+    orgId: string,
+    conversations: Conversation[],
+  ): NotificationContent {
     const { byOrg } = this.context.stores.directory.getState();
     return {
-      id: summaryId(orgId),
+      id: getSummaryId(orgId),
       title: byOrg[orgId]?.org.name ?? '',
       body: i18n.t('notifications.summary', {
-        messages: sumBy(conversations, each => each.unreadCount),
+        messages: sumBy(
+          conversations,
+          conversation => conversation.unreadCount,
+        ),
         conversations: conversations.length,
       }),
       target: { orgId },

@@ -8,7 +8,7 @@ import type { Alerts } from '../alerts';
 import type { Connection } from '../connection/connection';
 import { getActiveOrgId, type Context, type Runner } from '../context';
 
-const urgent = { channel: 'critical', sound: true } as const;
+const criticalOptions = { channel: 'critical', sound: true } as const;
 
 function formatBody({ kind, text, createdAt }: Alert, now: number): string {
   const body = text || i18n.t(`notifications.alert.${kind}.body`);
@@ -23,7 +23,7 @@ function formatBody({ kind, text, createdAt }: Alert, now: number): string {
 function buildNotification(alert: Alert, now: number): LocalNotification {
   const sender = formatAlertSender(alert);
   return {
-    ...urgent,
+    ...criticalOptions,
     id: alert.id,
     title: i18n.t(`notifications.alert.${alert.kind}.title`, { sender }),
     body: formatBody(alert, now),
@@ -37,7 +37,7 @@ function buildNotification(alert: Alert, now: number): LocalNotification {
 
 /** Sounds and notifies for as long as an alert waits for an answer. No mute or preference applies. */
 export class Ringer implements Runner {
-  private shown = new Map<string, LocalNotification>();
+  private activeNotifications = new Map<string, LocalNotification>();
 
   constructor(
     private readonly context: Context,
@@ -51,50 +51,53 @@ export class Ringer implements Runner {
     return [
       stores.alerts.subscribe(() => this.update()),
       stores.outbox.subscribe(
-        (now, before) => now.items !== before.items && this.update(),
+        (current, previous) =>
+          current.items !== previous.items && this.update(),
       ),
       this.connection.onFrame(frame => {
         for (const event of frame.t === 'events' ? frame.events : []) {
           if (event.type === 'alert_repeated') {
-            this.ring(this.shown.get(event.alertId));
+            this.ring(this.activeNotifications.get(event.alertId));
           }
         }
       }),
       () => {
-        this.shown = new Map();
+        this.activeNotifications = new Map();
         device.alarm.stop();
       },
     ];
   }
 
-  /** Starts or ends an alert that only this device gets. */
+  /** Starts or stops a local test alert. */
   test(testing: boolean) {
     this.context.stores.alerts.setState({ testing });
   }
 
   private update() {
     const { stores, device, clock } = this.context;
-    const waiting = this.alerts.all
+    const unanswered = this.alerts.all
       .filter(awaitsAnswer)
       .map(alert => buildNotification(alert, clock.now()));
     if (stores.alerts.getState().testing) {
-      waiting.push({
-        ...urgent,
+      unanswered.push({
+        ...criticalOptions,
         id: 'test',
         title: i18n.t('notifications.alert.test.title'),
         body: i18n.t('notifications.alert.test.body'),
         target: { orgId: getActiveOrgId(this.context) },
       });
     }
-    const before = this.shown;
-    this.shown = new Map(waiting.map(each => [each.id, each]));
-    waiting.filter(({ id }) => !before.has(id)).forEach(n => this.ring(n));
-    for (const id of before.keys()) {
-      if (!this.shown.has(id)) {
+    const previous = this.activeNotifications;
+    this.activeNotifications = new Map(
+      unanswered.map(notification => [notification.id, notification]),
+    );
+    unanswered.filter(({ id }) => !previous.has(id)).forEach(n => this.ring(n));
+    for (const id of previous.keys()) {
+      if (!this.activeNotifications.has(id)) {
         device.tray.dismiss(id).catch(noop);
       }
     }
-    if (waiting.length === 0 && before.size > 0) {
+    if (unanswered.length === 0 && previous.size > 0) {
       device.alarm.stop();
     }
   }

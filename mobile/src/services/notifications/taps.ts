@@ -2,19 +2,19 @@ import { noop } from 'es-toolkit';
 import type { NotificationTap } from '../../device/push';
 import type { Context, Runner } from '../context';
 
-/** Holds a tap on a notification until navigation is ready for it. */
+/** Buffers a notification tap until navigation is ready. */
 export class Taps implements Runner {
-  private readonly seen = new Set<string>();
+  private readonly handledTapIds = new Set<string>();
 
   constructor(private readonly context: Context) {}
 
   run() {
     return [
-      this.context.device.push.onOpen(tap => this.receive(tap).catch(noop)),
+      this.context.device.push.onOpen(tap => this.handleTap(tap).catch(noop)),
     ];
   }
 
-  /** The waiting tap's target, once. Its organization is already the active one. */
+  /** Returns and clears the pending tap's target. Its organization is already the active one. */
   take() {
     const { notifications } = this.context.stores;
     const { tap } = notifications.getState();
@@ -22,12 +22,12 @@ export class Taps implements Runner {
     return tap;
   }
 
-  private async receive({ tapId, target }: NotificationTap) {
+  private async handleTap({ tapId, target }: NotificationTap) {
     const { stores, storage } = this.context;
-    if (!target || this.seen.has(tapId)) {
+    if (!target || this.handledTapIds.has(tapId)) {
       return;
     }
-    this.seen.add(tapId);
+    this.handledTapIds.add(tapId);
     // Android reports the tap that once started the app again at a later start.
     if ((await storage.read('lastTap')) === tapId) {
       return;

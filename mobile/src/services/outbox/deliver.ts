@@ -10,7 +10,7 @@ import { Timer } from '../timer';
 import { getFileKey } from './fileKey';
 import type { Outbox } from './outbox';
 
-interface Means {
+interface DeliveryContext {
   context: Context;
   outbox: Outbox;
   connection: Connection;
@@ -21,7 +21,7 @@ interface Means {
 const bufferedBytes = 256 * 1024;
 const slowestBytesPerMs = 0.25;
 
-function stopIfCancelled(signal: AbortSignal) {
+function throwIfAborted(signal: AbortSignal) {
   if (signal.aborted) {
     throw localError('cancelled');
   }
@@ -29,7 +29,7 @@ function stopIfCancelled(signal: AbortSignal) {
 
 /** Has no limit on its whole time, only on standing still. */
 async function upload(
-  { context, signal }: Means,
+  { context, signal }: DeliveryContext,
   { clientId, userId, orgId }: OutboxItem,
   file: FileInfo,
 ): Promise<Attachment> {
@@ -38,7 +38,7 @@ async function upload(
   // Platforms escape a multipart file name in different ways; a field arrives as it is.
   form.append('name', file.name);
   await device.files.appendTo(form, getFileKey(userId, clientId), file);
-  stopIfCancelled(signal);
+  throwIfAborted(signal);
 
   const request = new AbortController();
   const abort = () => request.abort();
@@ -69,20 +69,23 @@ async function upload(
   }
 }
 
-async function deliverMessage(means: Means, item: OutboxItem<'sendMessage'>) {
-  const { context, outbox, connection, signal } = means;
+async function deliverMessage(
+  delivery: DeliveryContext,
+  item: OutboxItem<'sendMessage'>,
+) {
+  const { context, outbox, connection, signal } = delivery;
   const { clientId, orgId, opens, file } = item;
   let { payload } = item;
 
-  const known = context.stores.conversations.getState().byId;
-  if (opens && !known[payload.conversationId]) {
+  const openedConversations = context.stores.conversations.getState().byId;
+  if (opens && !openedConversations[payload.conversationId]) {
     await connection.call('openConversation', orgId, opens);
   }
   if (file && !payload.attachment) {
-    payload = { ...payload, attachment: await upload(means, item, file) };
+    payload = { ...payload, attachment: await upload(delivery, item, file) };
     await outbox.update(clientId, { payload });
   }
-  stopIfCancelled(signal);
+  throwIfAborted(signal);
   try {
     return await connection.call('sendMessage', orgId, {
       ...payload,
@@ -90,7 +93,7 @@ async function deliverMessage(means: Means, item: OutboxItem<'sendMessage'>) {
     });
   } catch (error) {
     if (error instanceof AppError && error.reason === 'attachment_unknown') {
-      // The server cleaned the upload away while the message waited: upload it again.
+      // The server pruned the upload while the message was queued. The retry uploads it again.
       await outbox.update(clientId, { payload: omit(payload, ['attachment']) });
       throw localError('unavailable');
     }
@@ -98,16 +101,16 @@ async function deliverMessage(means: Means, item: OutboxItem<'sendMessage'>) {
   }
 }
 
-/** One try at getting an item to the server. */
-export async function deliverItem(means: Means, item: OutboxItem) {
-  stopIfCancelled(means.signal);
+/** Makes one delivery attempt, and returns the server's reply. */
+export async function deliverItem(delivery: DeliveryContext, item: OutboxItem) {
+  throwIfAborted(delivery.signal);
   if (isFor(item, 'sendMessage')) {
-    return deliverMessage(means, item);
+    return deliverMessage(delivery, item);
   }
   const { route, orgId, payload, writtenAt } = item;
-  const dated = route === 'raiseMayday' || route === 'startRollCall';
-  return means.connection.call(route, orgId, {
+  const hasCreatedAt = route === 'raiseMayday' || route === 'startRollCall';
+  return delivery.connection.call(route, orgId, {
     ...payload,
-    ...(dated && { createdAt: new Date(writtenAt).toISOString() }),
+    ...(hasCreatedAt && { createdAt: new Date(writtenAt).toISOString() }),
   });
 }

@@ -17,22 +17,23 @@ import {
   filterSendable,
 } from './queueRules';
 
-/** Both run while the item is still in the outbox, so that nothing flickers. */
-interface Outcome<Name extends SocketRouteName> {
-  sent?(reply: ReplyOf<Routes[Name]>, item: OutboxItem<Name>): void;
-  refused?(item: OutboxItem<Name>): void;
+/** Both run before the item is removed from the outbox, so the UI never shows a state with neither. */
+interface ResultHandlers<Name extends SocketRouteName> {
+  onSent?(reply: ReplyOf<Routes[Name]>, item: OutboxItem<Name>): void;
+  /** If set, the user is also shown a notice. A refused message is marked as failed instead. */
+  onRefused?(item: OutboxItem<Name>): void;
 }
 
-/** Drains the outbox: what goes next, when to try again, and when to give up. */
+/** Sends outbox items in priority order, and retries or fails them. */
 export class Dispatcher implements Runner {
-  private readonly outcomes = new Map<
+  private readonly handlersByRoute = new Map<
     SocketRouteName,
-    Outcome<SocketRouteName>
+    ResultHandlers<SocketRouteName>
   >();
-  private readonly underWay = new Map<string, AbortController>();
-  /** Items whose next try does not count among the twenty. */
-  private readonly free = new Set<string>();
-  private readonly timer = new Timer();
+  private readonly inFlightRequests = new Map<string, AbortController>();
+  /** Items whose next attempt skips the backoff and does not count toward `maxAttempts`. */
+  private readonly immediateRetryIds = new Set<string>();
+  private readonly drainTimer = new Timer();
 
   constructor(
     private readonly context: Context,
@@ -40,8 +41,14 @@ export class Dispatcher implements Runner {
     private readonly connection: Connection,
   ) {}
 
-  on<Name extends SocketRouteName>(route: Name, outcome: Outcome<Name>) {
-    this.outcomes.set(route, outcome as Outcome<SocketRouteName>);
+  setResultHandlers<Name extends SocketRouteName>(
+    route: Name,
+    handlers: ResultHandlers<Name>,
+  ) {
+    this.handlersByRoute.set(
+      route,
+      handlers as ResultHandlers<SocketRouteName>,
+    );
   }
 
   run() {
@@ -49,28 +56,28 @@ export class Dispatcher implements Runner {
     let isRunning = true;
     const scheduleDrain = () => {
       if (isRunning) {
-        this.timer.set(0, () => this.drain());
+        this.drainTimer.set(0, () => this.drain());
       }
     };
     scheduleDrain();
     return [
-      stores.outbox.subscribe((now, before) => {
-        if (now.items.length > before.items.length) {
+      stores.outbox.subscribe((current, previous) => {
+        if (current.items.length > previous.items.length) {
           this.connection.hurry();
         }
-        if (now.items !== before.items) {
+        if (current.items !== previous.items) {
           scheduleDrain();
         }
       }),
       stores.settings.subscribe(scheduleDrain),
-      stores.connection.subscribe((now, before) => {
-        void this.handleConnectionChange(now, before).then(scheduleDrain);
+      stores.connection.subscribe((current, previous) => {
+        void this.handleConnectionChange(current, previous).then(scheduleDrain);
       }),
       () => {
         isRunning = false;
-        this.timer.clear();
-        this.underWay.forEach(request => request.abort());
-        this.underWay.clear();
+        this.drainTimer.clear();
+        this.inFlightRequests.forEach(request => request.abort());
+        this.inFlightRequests.clear();
       },
     ];
   }
@@ -88,8 +95,10 @@ export class Dispatcher implements Runner {
     if (hasReconnected) {
       this.outbox.correctFutureTimestamps();
     }
-    this.free.clear();
-    this.outbox.items.forEach(item => this.free.add(item.clientId));
+    this.immediateRetryIds.clear();
+    this.outbox.items.forEach(item =>
+      this.immediateRetryIds.add(item.clientId),
+    );
   }
 
   private drain() {
@@ -97,31 +106,36 @@ export class Dispatcher implements Runner {
       return;
     }
     const { clock, stores } = this.context;
-    const link = stores.connection.getState();
-    const mediaHeld = getMediaHold(this.context) !== null;
-    this.abortUnwanted(mediaHeld || !link.network.connected);
+    const connectionState = stores.connection.getState();
+    const isMediaHeld = getMediaHold(this.context) !== null;
+    this.abortObsoleteRequests(
+      isMediaHeld || !connectionState.network.connected,
+    );
 
-    const candidates = filterSendable(this.outbox.items, mediaHeld)
+    const candidates = filterSendable(this.outbox.items, isMediaHeld)
       // A mayday does not wait for the socket: HTTPS may work where that does not.
       .filter(
         item =>
-          isLinked(link) || (link.network.connected && isInMaydayLane(item)),
+          isLinked(connectionState) ||
+          (connectionState.network.connected && isInMaydayLane(item)),
       )
       .map(item =>
-        this.free.has(item.clientId) ? { ...item, nextTryAt: 0 } : item,
+        this.immediateRetryIds.has(item.clientId)
+          ? { ...item, nextTryAt: 0 }
+          : item,
       );
     const now = clock.now();
     const next = findNextDue(candidates, now);
     if (next) {
-      this.attempt(next);
+      this.attemptDelivery(next);
     } else if (candidates.length > 0) {
       const dueAt = Math.min(...candidates.map(item => item.nextTryAt));
-      this.timer.set(dueAt - now, () => this.drain());
+      this.drainTimer.set(dueAt - now, () => this.drain());
     }
   }
 
-  private abortUnwanted(uploadsMustStop: boolean) {
-    this.underWay.forEach((request, clientId) => {
+  private abortObsoleteRequests(uploadsMustStop: boolean) {
+    this.inFlightRequests.forEach((request, clientId) => {
       const item = this.outbox.items.find(i => i.clientId === clientId);
       if (!item || (uploadsMustStop && needsUpload(item) && !item.sendNow)) {
         request.abort();
@@ -129,12 +143,12 @@ export class Dispatcher implements Runner {
     });
   }
 
-  private async attempt(item: OutboxItem) {
+  private async attemptDelivery(item: OutboxItem) {
     const { clientId, route } = item;
     const request = new AbortController();
-    const counts = !this.free.delete(clientId);
-    const current = () => this.underWay.get(clientId) === request;
-    this.underWay.set(clientId, request);
+    const isCounted = !this.immediateRetryIds.delete(clientId);
+    const isCurrent = () => this.inFlightRequests.get(clientId) === request;
+    this.inFlightRequests.set(clientId, request);
     try {
       await this.outbox.update(clientId, { state: 'sending', tried: true });
       const { context, outbox, connection } = this;
@@ -142,42 +156,42 @@ export class Dispatcher implements Runner {
         { context, outbox, connection, signal: request.signal },
         item,
       );
-      if (current()) {
-        this.outcomes.get(route)?.sent?.(reply, item);
+      if (isCurrent()) {
+        this.handlersByRoute.get(route)?.onSent?.(reply, item);
         this.outbox.remove(clientId);
       }
     } catch (error) {
-      if (current()) {
-        this.fail(item, error, counts && !request.signal.aborted);
+      if (isCurrent()) {
+        this.handleFailure(item, error, isCounted && !request.signal.aborted);
       }
     } finally {
-      if (current()) {
-        this.underWay.delete(clientId);
+      if (isCurrent()) {
+        this.inFlightRequests.delete(clientId);
       }
     }
   }
 
-  private fail(item: OutboxItem, error: unknown, counts: boolean) {
+  private handleFailure(item: OutboxItem, error: unknown, isCounted: boolean) {
     const { clock, stores } = this.context;
     const { clientId, route } = item;
     const isMessage = route === 'sendMessage';
     const failure = errorReplyOf(error);
-    const attempts = item.attempts + (counts ? 1 : 0);
+    const attempts = item.attempts + (isCounted ? 1 : 0);
 
     if (isMessage && (isRefusal(error) || attempts >= maxAttempts)) {
       this.outbox.update(clientId, { state: 'failed', attempts, failure });
     } else if (isRefusal(error)) {
-      const { refused } = this.outcomes.get(route) ?? {};
-      refused?.(item);
+      const { onRefused } = this.handlersByRoute.get(route) ?? {};
+      onRefused?.(item);
       this.outbox.remove(clientId);
-      if (refused) {
+      if (onRefused) {
         stores.session.setState({
           notice: { kind: 'refused', error: failure },
         });
       }
     } else {
-      const waitMs = getRetryDelayMs(isInMaydayLane(item) ? 1 : attempts);
-      const nextTryAt = clock.now() + waitMs;
+      const delayMs = getRetryDelayMs(isInMaydayLane(item) ? 1 : attempts);
+      const nextTryAt = clock.now() + delayMs;
       this.outbox.update(clientId, {
         state: 'queued',
         attempts,

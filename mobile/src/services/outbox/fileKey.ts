@@ -1,3 +1,3 @@
-/** Names a message's attachment on the device, so that the outbox's copy also serves once it is sent. */
+/** The `FileStore` key of an attachment. It is the same for an outbox item and its sent message. */
 export const getFileKey = (senderId: string, clientId: string) =>
   `${senderId}-${clientId}`;

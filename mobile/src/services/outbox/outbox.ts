@@ -8,9 +8,9 @@ import { getOrdering } from './queueRules';
 
 type Extras = Partial<Pick<OutboxItem, 'clientId' | 'opens' | 'file'>>;
 
-const keyOf = (clientId: string) => `outbox:${clientId}`;
+const getStorageKey = (clientId: string) => `outbox:${clientId}`;
 
-const inOrderWritten = (items: OutboxItem[]) =>
+const sortByWrittenAt = (items: OutboxItem[]) =>
   items.sort((a, b) => a.writtenAt - b.writtenAt);
 
 const collectClientIds = (items: OutboxItem[]) =>
@@ -19,7 +19,7 @@ const collectClientIds = (items: OutboxItem[]) =>
 const resetSendingState = (item: OutboxItem): OutboxItem =>
   item.state === 'sending' ? { ...item, state: 'queued' } : item;
 
-/** What waits to be sent, one storage key an item. */
+/** The persistent queue of outgoing requests, with one storage key per item. */
 export class Outbox {
   private lastWrittenAt = 0;
   private pendingLoadCount = 0;
@@ -36,9 +36,9 @@ export class Outbox {
     return this.pendingLoadCount > 0;
   }
 
-  /** Everyone's, since an outbox waits for a user whom the server signed out. */
+  /** Includes other users' items, which are kept when the server ends their sign-in. */
   readStoredItems() {
-    return this.context.storage.readAll<OutboxItem>(keyOf(''));
+    return this.context.storage.readAll<OutboxItem>(getStorageKey(''));
   }
 
   /**
@@ -63,7 +63,7 @@ export class Outbox {
       !previousIds.has(clientId) &&
       !currentIds.has(clientId);
 
-    const items = inOrderWritten([
+    const items = sortByWrittenAt([
       ...this.items.filter(item => !isRemovedElsewhere(item)),
       ...storedItems.filter(isAddedElsewhere).map(resetSendingState),
     ]);
@@ -75,8 +75,8 @@ export class Outbox {
   }
 
   /**
-   * Stores an item and then queues it. A message that cannot be stored is refused, so
-   * that its draft stays; anything else, a mayday above all, is sent from memory.
+   * Persists an item and queues it. If the write fails, a message is rejected so that its
+   * draft is kept. Any other item, such as a mayday, is sent from memory.
    */
   async add<Name extends SocketRouteName>(
     route: Name,
@@ -91,37 +91,39 @@ export class Outbox {
       route,
       payload,
       priority: getOrdering({ route, payload }).lane,
-      writtenAt: this.stamp(),
+      writtenAt: this.allocateTimestamp(),
       state: 'queued',
       attempts: 0,
       nextTryAt: 0,
       tried: false,
       ...extras,
     };
-    const storing = this.store(item);
+    const persisting = this.persistItem(item);
     if (route === 'sendMessage') {
-      await storing.catch(() => Promise.reject(localError('device_full')));
+      await persisting.catch(() => Promise.reject(localError('device_full')));
     } else {
-      storing.catch(() => this.memoryOnlyIds.add(item.clientId));
+      persisting.catch(() => this.memoryOnlyIds.add(item.clientId));
     }
     if (item.userId === getOwnUserId(this.context)) {
       this.context.stores.outbox.setState(({ items }) => ({
-        items: inOrderWritten([...items, item]),
+        items: sortByWrittenAt([...items, item]),
       }));
     }
     return item;
   }
 
-  /** The change holds in memory even if it cannot be stored. */
+  /** Applies `change` in memory even if the storage write fails. */
   async update(clientId: string, change: Partial<OutboxItem>) {
-    const held = this.items.find(item => item.clientId === clientId);
-    if (held) {
-      const next = { ...held, ...change };
-      const storing = this.store(next).catch(noop);
+    const existing = this.items.find(item => item.clientId === clientId);
+    if (existing) {
+      const next = { ...existing, ...change };
+      const persisting = this.persistItem(next).catch(noop);
       this.context.stores.outbox.setState(({ items }) => ({
-        items: inOrderWritten(items.map(item => (item === held ? next : item))),
+        items: sortByWrittenAt(
+          items.map(item => (item === existing ? next : item)),
+        ),
       }));
-      await storing;
+      await persisting;
     }
   }
 
@@ -132,11 +134,11 @@ export class Outbox {
       attempts: 0,
       nextTryAt: 0,
       failure: undefined,
-      writtenAt: this.stamp(),
+      writtenAt: this.allocateTimestamp(),
     });
   }
 
-  /** Lets one photo or file go on a constrained or metered network. */
+  /** Allows one upload on a constrained or metered network. */
   sendNow(clientId: string) {
     return this.update(clientId, { sendNow: true, nextTryAt: 0 });
   }
@@ -146,11 +148,11 @@ export class Outbox {
     return this.removeWhere(item => item.clientId === clientId);
   }
 
-  async removeWhere(matches: (item: OutboxItem) => boolean) {
+  async removeWhere(predicate: (item: OutboxItem) => boolean) {
     const { stores, storage } = this.context;
-    const ids = this.items.filter(matches).map(item => item.clientId);
+    const ids = this.items.filter(predicate).map(item => item.clientId);
     if (ids.length > 0) {
-      const removals = ids.map(id => storage.remove(keyOf(id)));
+      const removals = ids.map(id => storage.remove(getStorageKey(id)));
       stores.outbox.setState(({ items, progress }) => ({
         items: items.filter(item => !ids.includes(item.clientId)),
         progress: omit(progress, ids),
@@ -160,25 +162,25 @@ export class Outbox {
   }
 
   /**
-   * Moves items that a wrong clock dated in the future back to the present, in order.
-   * The server would cap each at its arrival, and so lose the order they were written in.
+   * Shifts all `writtenAt` values back so that none is in the future. The server would clamp
+   * each to its arrival time, which loses their order.
    */
   correctFutureTimestamps() {
     const now = this.context.clock.now();
-    const excess = (this.items.at(-1)?.writtenAt ?? 0) - now;
-    if (excess > 0) {
+    const excessMs = (this.items.at(-1)?.writtenAt ?? 0) - now;
+    if (excessMs > 0) {
       for (const { clientId, writtenAt } of this.items) {
-        this.update(clientId, { writtenAt: writtenAt - excess });
+        this.update(clientId, { writtenAt: writtenAt - excessMs });
       }
     }
     this.lastWrittenAt = Math.min(this.lastWrittenAt, now);
   }
 
-  private store(item: OutboxItem) {
-    return this.context.storage.write(keyOf(item.clientId), item);
+  private persistItem(item: OutboxItem) {
+    return this.context.storage.write(getStorageKey(item.clientId), item);
   }
 
-  private stamp() {
+  private allocateTimestamp() {
     const now = this.context.clock.now();
     return (this.lastWrittenAt = Math.max(now, this.lastWrittenAt + 1));
   }

@@ -8,38 +8,44 @@ export const maxAttempts = 20;
 export const getRetryDelayMs = (attempts: number) =>
   Math.min(2 ** Math.max(attempts, 1), 300) * 1000;
 
-interface Placing {
+interface Ordering {
   lane: number;
-  /** Items of one line leave in the order written, unless an earlier lane overtakes. */
-  line: string;
+  /** Items with the same key are sent in `writtenAt` order, unless a later one has a lower lane. */
+  orderingKey: string;
 }
 
-const placings: {
-  [Name in SocketRouteName]: (payload: PayloadOf<Name>) => Placing;
+const orderingByRoute: {
+  [Name in SocketRouteName]: (payload: PayloadOf<Name>) => Ordering;
 } = {
-  raiseMayday: () => ({ lane: lanes.mayday, line: 'mayday' }),
-  clearMayday: () => ({ lane: lanes.mayday, line: 'mayday' }),
+  raiseMayday: () => ({ lane: lanes.mayday, orderingKey: 'mayday' }),
+  clearMayday: () => ({ lane: lanes.mayday, orderingKey: 'mayday' }),
   // A new mayday must not overtake the end of the last, or it would be taken for it.
-  endAlert: () => ({ lane: lanes.mayday, line: 'mayday' }),
-  acknowledge: ({ messageId }) => ({ lane: lanes.alert, line: messageId }),
-  confirmReached: ({ alertId }) => ({ lane: lanes.text, line: alertId }),
-  startRollCall: ({ clientId }) => ({ lane: lanes.alert, line: clientId }),
-  setDuty: () => ({ lane: lanes.text, line: 'duty' }),
-  setStatus: () => ({ lane: lanes.text, line: 'duty' }),
-  openConversation: () => ({ lane: lanes.text, line: 'conversations' }),
+  endAlert: () => ({ lane: lanes.mayday, orderingKey: 'mayday' }),
+  acknowledge: ({ messageId }) => ({
+    lane: lanes.alert,
+    orderingKey: messageId,
+  }),
+  confirmReached: ({ alertId }) => ({ lane: lanes.text, orderingKey: alertId }),
+  startRollCall: ({ clientId }) => ({
+    lane: lanes.alert,
+    orderingKey: clientId,
+  }),
+  setDuty: () => ({ lane: lanes.text, orderingKey: 'duty' }),
+  setStatus: () => ({ lane: lanes.text, orderingKey: 'duty' }),
+  openConversation: () => ({ lane: lanes.text, orderingKey: 'conversations' }),
   sendMessage: message => ({
     lane: laneOf(message),
-    line: message.conversationId,
+    orderingKey: message.conversationId,
   }),
-  markRead: () => ({ lane: lanes.pin, line: 'marks' }),
-  setMuted: () => ({ lane: lanes.pin, line: 'marks' }),
+  markRead: () => ({ lane: lanes.pin, orderingKey: 'marks' }),
+  setMuted: () => ({ lane: lanes.pin, orderingKey: 'marks' }),
 };
 
 export const getOrdering = <Name extends SocketRouteName>({
   route,
   payload,
-}: Pick<OutboxItem<Name>, 'route' | 'payload'>): Placing =>
-  placings[route](payload);
+}: Pick<OutboxItem<Name>, 'route' | 'payload'>): Ordering =>
+  orderingByRoute[route](payload);
 
 /** A mayday, or an item that a mayday cannot overtake and that therefore must not wait either. */
 export const isInMaydayLane = ({ priority }: OutboxItem): boolean =>
@@ -49,24 +55,30 @@ export const needsUpload = ({ file, payload }: OutboxItem): boolean =>
   file !== undefined && !('attachment' in payload && payload.attachment);
 
 /**
- * The queued items that nothing stands before. One item of a lane is under way at
- * a time, and an earlier lane may start beside a later one, so that an upload
- * never holds up text, nor text an alert.
+ * Returns the queued items that no other item blocks. Each lane has at most one item in
+ * flight, and a lower lane may start beside a higher one, so an upload never delays a text,
+ * nor a text an alert.
  */
-export function filterSendable(items: OutboxItem[], mediaHeld: boolean) {
-  const busyLane = Math.min(
+export function filterSendable(items: OutboxItem[], isMediaHeld: boolean) {
+  const lowestInFlightLane = Math.min(
     ...items.filter(i => i.state === 'sending').map(i => i.priority),
   );
-  const earliestLaneAhead = new Map<string, number>();
+  const lowestLaneByKey = new Map<string, number>();
   return items.filter(item => {
-    const held = mediaHeld && needsUpload(item) && !item.sendNow;
-    if (item.state === 'failed' || held) {
+    const isHeld = isMediaHeld && needsUpload(item) && !item.sendNow;
+    if (item.state === 'failed' || isHeld) {
       return false;
     }
-    const { line } = getOrdering(item);
-    const ahead = earliestLaneAhead.get(line) ?? Infinity;
-    earliestLaneAhead.set(line, Math.min(ahead, item.priority));
-    return item.state === 'queued' && item.priority < Math.min(ahead, busyLane);
+    const { orderingKey } = getOrdering(item);
+    const lowestEarlierLane = lowestLaneByKey.get(orderingKey) ?? Infinity;
+    lowestLaneByKey.set(
+      orderingKey,
+      Math.min(lowestEarlierLane, item.priority),
+    );
+    return (
+      item.state === 'queued' &&
+      item.priority < Math.min(lowestEarlierLane, lowestInFlightLane)
+    );
   });
 }
 

@@ -3,7 +3,7 @@ import { withMemberships } from '../../stores/sessionStore';
 import type { Context } from '../context';
 import type { Sync } from '../sync';
 
-/** Changes to the user's own profile and memberships, which need the server at hand. */
+/** Changes the user's profile and memberships. These requests bypass the outbox and fail offline. */
 export class Account {
   constructor(
     private readonly context: Context,
@@ -11,21 +11,23 @@ export class Account {
   ) {}
 
   async updateProfile(body: RequestOf<Routes['updateMe']>['body']) {
-    this.adopt(await this.context.api.updateMe({ body }));
+    this.storeAccount(await this.context.api.updateMe({ body }));
   }
 
   async setAlertPhone(phone: string, code: string) {
-    this.adopt(await this.context.api.setPhone({ body: { phone, code } }));
+    this.storeAccount(
+      await this.context.api.setPhone({ body: { phone, code } }),
+    );
   }
 
   async removeAlertPhone() {
-    this.adopt(await this.context.api.removePhone());
+    this.storeAccount(await this.context.api.removePhone());
   }
 
   /** A retry with the same `clientId` creates no second organization. */
   async createOrg(name: string, clientId?: string) {
     const org = await this.context.api.createOrg({ body: { name, clientId } });
-    this.adopt(await this.context.api.getMe(), org.id);
+    this.storeAccount(await this.context.api.getMe(), org.id);
     return org;
   }
 
@@ -46,14 +48,14 @@ export class Account {
     }
   }
 
-  /** Duty goes on where it was started. */
+  /** Does not affect the current shift. */
   switchOrg(orgId: string) {
     this.context.stores.session.setState(({ memberships }) =>
       withMemberships(memberships, orgId),
     );
   }
 
-  private adopt(
+  private storeAccount(
     { user, memberships }: ReplyOf<Routes['getMe']>,
     orgId?: string,
   ) {

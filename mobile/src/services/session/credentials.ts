@@ -9,7 +9,7 @@ type SignIn = Tokens & { deviceId: string };
 
 interface Secret {
   signIn: SignIn | null;
-  /** Refresh tokens of sign-ins that ended here, of which the server has yet to hear. */
+  /** Refresh tokens of sign-ins that ended on this device and are not yet revoked on the server. */
   ended: string[];
 }
 
@@ -24,7 +24,7 @@ export class Credentials {
   private tokens: Tokens | null = null;
   private renewal: Promise<Tokens> | null = null;
   private readonly writing = new Mutex();
-  /** Called when the sign-in is over by the server's word. A timeout never does that. */
+  /** Called when the refresh token is rejected or missing. Never called for a network error. */
   onEnded?: () => void;
 
   constructor(
@@ -33,17 +33,17 @@ export class Credentials {
     private readonly api: Pick<Api, 'refresh' | 'signOut'>,
   ) {}
 
-  /** Names the sign-in to act as, whose tokens are read when first needed. */
+  /** Selects the active sign-in. Its tokens are read from the keystore on first use. */
   setDeviceId(deviceId: string | null) {
     this.deviceId = deviceId;
     this.tokens = null;
     this.renewal = null;
   }
 
-  /** Stores a new sign-in, or none. The one that it replaces is ended when the server can be told. */
+  /** Stores `signIn`, and queues the previous sign-in for `revokeEndedSignIns`. */
   async replaceSignIn(signIn: SignIn | null) {
     try {
-      await this.change(stored => ({
+      await this.updateSecret(stored => ({
         signIn,
         ended: [
           ...stored.ended,
@@ -60,46 +60,46 @@ export class Credentials {
     }
   }
 
-  /** Rejects while any is left to tell. */
+  /** Rejects if a token could not be revoked, so that the caller can retry. */
   async revokeEndedSignIns() {
-    for (const refreshToken of (await this.read()).ended) {
+    for (const refreshToken of (await this.readSecret()).ended) {
       await this.api.signOut({ body: { refreshToken } }).catch(error => {
         if (!isRefusal(error) && !isUnauthorized(error)) {
           throw error;
         }
       });
-      await this.change(held => ({
-        ...held,
-        ended: held.ended.filter(token => token !== refreshToken),
+      await this.updateSecret(secret => ({
+        ...secret,
+        ended: secret.ended.filter(token => token !== refreshToken),
       }));
     }
   }
 
-  /** Any number of callers share one refresh. */
-  async accessToken(refused?: string): Promise<string> {
-    if (this.tokens && this.isUsable(this.tokens, refused)) {
+  /** Concurrent callers share one refresh request. */
+  async accessToken(refusedToken?: string): Promise<string> {
+    if (this.tokens && this.isUsable(this.tokens, refusedToken)) {
       return this.tokens.accessToken;
     }
-    this.renewal ??= this.renew(refused).finally(() => {
+    this.renewal ??= this.renewTokens(refusedToken).finally(() => {
       this.renewal = null;
     });
     return (await this.renewal).accessToken;
   }
 
-  private isUsable({ accessToken, expiresAt }: Tokens, refused?: string) {
+  private isUsable({ accessToken, expiresAt }: Tokens, refusedToken?: string) {
     return (
-      accessToken !== refused &&
+      accessToken !== refusedToken &&
       Date.parse(expiresAt) - this.clock.now() > expiryMarginMs
     );
   }
 
-  private async renew(refused?: string): Promise<Tokens> {
+  private async renewTokens(refusedToken?: string): Promise<Tokens> {
     const { deviceId } = this;
-    // Read afresh, since another browser tab may have rotated them.
-    const { signIn } = await this.read();
+    // Another browser tab may have rotated the tokens, so the in-memory copy is not used.
+    const { signIn } = await this.readSecret();
     let tokens: Tokens | null = signIn?.deviceId === deviceId ? signIn : null;
-    if (tokens && !this.isUsable(tokens, refused)) {
-      tokens = await this.rotate(tokens.refreshToken);
+    if (tokens && !this.isUsable(tokens, refusedToken)) {
+      tokens = await this.refreshTokens(tokens.refreshToken);
     }
     if (deviceId === null || deviceId !== this.deviceId) {
       throw localError('signed_out', 401);
@@ -112,28 +112,28 @@ export class Credentials {
     return tokens;
   }
 
-  private async rotate(refreshToken: string): Promise<Tokens | null> {
+  private async refreshTokens(refreshToken: string): Promise<Tokens | null> {
     const next = await this.api
       .refresh({ body: { refreshToken } })
       .catch(error => (isUnauthorized(error) ? null : Promise.reject(error)));
     // If this write fails, the stored token still works: its successor is unused.
-    await this.change(held =>
-      held.signIn?.refreshToken === refreshToken
-        ? { ...held, signIn: next && { ...held.signIn, ...next } }
-        : held,
+    await this.updateSecret(secret =>
+      secret.signIn?.refreshToken === refreshToken
+        ? { ...secret, signIn: next && { ...secret.signIn, ...next } }
+        : secret,
     ).catch(noop);
     return next;
   }
 
-  private async read(): Promise<Secret> {
+  private async readSecret(): Promise<Secret> {
     const json = await this.keystore.read();
     return json ? (JSON.parse(json) as Secret) : { signIn: null, ended: [] };
   }
 
-  private async change(edit: (held: Secret) => Secret) {
+  private async updateSecret(edit: (secret: Secret) => Secret) {
     await this.writing.acquire();
     try {
-      const next = edit(await this.read());
+      const next = edit(await this.readSecret());
       await (next.signIn || next.ended.length > 0
         ? this.keystore.write(JSON.stringify(next))
         : this.keystore.clear());

@@ -20,7 +20,7 @@ export type SavedSession = Pick<
   (typeof sessionFields)[number]
 >;
 
-/** Saved as one, so that the cursors in the directory are true of all the rest. */
+/** Saved atomically, so that the directory's cursors match the other stores. */
 type Cache = {
   [Name in 'directory' | 'conversations' | 'threads' | 'alerts']: StateOf<Name>;
 };
@@ -30,14 +30,14 @@ interface SavedPositions {
   fixes: UnitFix[];
 }
 
-const keptThreads = 30;
-const keptMessages = 50;
-const closedAlertKeptMs = 24 * 3600_000;
-const waitMs = { drafts: 300, cache: 2000, positions: 10_000 };
+const maxCachedThreads = 30;
+const maxCachedMessages = 50;
+const closedAlertRetentionMs = 24 * 3600_000;
+const saveDelayMs = { drafts: 300, cache: 2000, positions: 10_000 };
 
 const countKeys = (table: object) => Object.keys(table).length;
 
-/** Keeps the stores on the device, so that the app opens with no network. The outbox stores itself. */
+/** Persists the stores, so that the app can start offline. `Outbox` persists its own items. */
 export class Persistence implements Runner {
   private readonly timers = {
     drafts: new Timer(),
@@ -49,7 +49,7 @@ export class Persistence implements Runner {
 
   constructor(private readonly context: Context) {}
 
-  /** What applies whoever is signed in. */
+  /** Loads the settings, which need no sign-in, and saves each change until unsubscribed. */
   async loadSettings() {
     const { stores, storage } = this.context;
     stores.settings.setState((await storage.read('settings')) ?? {});
@@ -87,9 +87,9 @@ export class Persistence implements Runner {
 
   run() {
     const { stores, storage } = this.context;
-    const later = (part: keyof typeof waitMs) => () => {
+    const scheduleSave = (part: keyof typeof saveDelayMs) => () => {
       if (!this.timers[part].pending) {
-        this.timers[part].set(waitMs[part], () => this.save(part));
+        this.timers[part].set(saveDelayMs[part], () => this.save(part));
       }
     };
     const saveCacheNow = () =>
@@ -101,19 +101,20 @@ export class Persistence implements Runner {
       stores.duty.subscribe(duty => {
         this.writeValue('duty', duty);
       }),
-      stores.drafts.subscribe(later('drafts')),
-      stores.positions.subscribe(later('positions')),
-      stores.directory.subscribe(later('cache')),
-      stores.conversations.subscribe(later('cache')),
-      stores.threads.subscribe(later('cache')),
-      stores.alerts.subscribe(later('cache')),
+      stores.drafts.subscribe(scheduleSave('drafts')),
+      stores.positions.subscribe(scheduleSave('positions')),
+      stores.directory.subscribe(scheduleSave('cache')),
+      stores.conversations.subscribe(scheduleSave('cache')),
+      stores.threads.subscribe(scheduleSave('cache')),
+      stores.alerts.subscribe(scheduleSave('cache')),
       // Saved without the debounce: an offline relaunch cannot fetch them again.
       stores.conversations.subscribe(
-        (now, before) => now.unopened !== before.unopened && saveCacheNow(),
+        (current, previous) =>
+          current.unopened !== previous.unopened && saveCacheNow(),
       ),
       stores.alerts.subscribe(
-        (now, before) =>
-          countKeys(now.byId) > countKeys(before.byId) && saveCacheNow(),
+        (current, previous) =>
+          countKeys(current.byId) > countKeys(previous.byId) && saveCacheNow(),
       ),
       stores.connection.subscribe((current, previous) => {
         const hasBackgrounded = previous.active && !current.active;
@@ -145,24 +146,25 @@ export class Persistence implements Runner {
       'session',
       'clock',
       'duty',
-      ...Object.keys(waitMs),
+      ...Object.keys(saveDelayMs),
     ]);
   }
 
   /** Scoped to the sign-in, because another browser tab can sign out between a precondition check and its write. */
-  private getKey(part: keyof typeof waitMs) {
+  private getKey(part: keyof typeof saveDelayMs) {
     return `${part}:${this.context.stores.session.getState().deviceId}`;
   }
 
   /** A failed write leaves the earlier copy, from which the app catches up. */
-  private save(part: keyof typeof waitMs) {
+  private save(part: keyof typeof saveDelayMs) {
     const { stores, storage, clock } = this.context;
     const key = this.getKey(part);
     if (part === 'drafts') {
       this.writeValue(key, stores.drafts.getState());
       return;
     }
-    const value = part === 'cache' ? this.cache() : this.positions();
+    const value =
+      part === 'cache' ? this.collectCache() : this.collectPositions();
     this.requireStoredSession(precondition =>
       storage.writeLarge(key, value, precondition),
     );
@@ -189,25 +191,27 @@ export class Persistence implements Runner {
       .catch(noop);
   }
 
-  private positions(): SavedPositions {
+  private collectPositions(): SavedPositions {
     const { orgId, fixes } = this.context.stores.positions.getState();
     return { orgId, fixes: [...fixes.values()] };
   }
 
-  private cache(): Cache {
+  private collectCache(): Cache {
     const { stores, clock } = this.context;
     const conversations = stores.conversations.getState();
-    const activity = (id: string) =>
+    const getLastMessageTime = (id: string) =>
       Date.parse(conversations.byId[id]?.lastMessageAt ?? '') || 0;
     const threads = Object.entries(stores.threads.getState().byId)
-      .sort(([a], [b]) => activity(b) - activity(a))
-      .slice(0, keptThreads)
-      .map(([id, thread]) => [id, trimThread(thread, keptMessages)] as const);
+      .sort(([a], [b]) => getLastMessageTime(b) - getLastMessageTime(a))
+      .slice(0, maxCachedThreads)
+      .map(
+        ([id, thread]) => [id, trimThread(thread, maxCachedMessages)] as const,
+      );
     const alerts = pickBy(
       stores.alerts.getState().byId,
       alert =>
         isOpenFor(alert) ||
-        clock.now() - Date.parse(alert.sentAt) < closedAlertKeptMs,
+        clock.now() - Date.parse(alert.sentAt) < closedAlertRetentionMs,
     ) as Cache['alerts']['byId'];
     return {
       directory: stores.directory.getState(),

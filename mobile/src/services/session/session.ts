@@ -15,14 +15,14 @@ import type { Persistence, SavedSession } from './persistence';
 const signOutRetryMs = 30_000;
 const signedOutNotificationId = 'signed-out';
 
-const reset = (store: StoreApi<object>) =>
+const resetStore = (store: StoreApi<object>) =>
   store.setState(store.getInitialState());
 
-/** Signing in and out, and with that the starting and stopping of every other service. */
+/** Signs in and out, and starts and stops the other services accordingly. */
 export class Session {
-  private always: Unsubscribe[] = [];
-  private whileSignedIn: Unsubscribe[] = [];
-  private leaving: Promise<void> = Promise.resolve();
+  private appSubscriptions: Unsubscribe[] = [];
+  private sessionSubscriptions: Unsubscribe[] = [];
+  private pendingCleanup: Promise<void> = Promise.resolve();
   private attemptId = uuid();
   private readonly signOutRetry = new Timer();
 
@@ -34,7 +34,7 @@ export class Session {
     private readonly runners: Runner[],
   ) {
     const handleSessionEnd = () => {
-      this.leave({ kind: 'signedOut' }).catch(noop);
+      this.closeSession({ kind: 'signedOut' }).catch(noop);
     };
     context.credentials.onEnded = handleSessionEnd;
     persistence.onSessionLost = handleSessionEnd;
@@ -43,7 +43,7 @@ export class Session {
   async start() {
     const { device, stores, storage, credentials } = this.context;
     stores.connection.setState({ active: device.lifecycle.isActive() });
-    this.always = [
+    this.appSubscriptions = [
       device.lifecycle.subscribe(active =>
         stores.connection.setState({ active }),
       ),
@@ -55,9 +55,9 @@ export class Session {
     ];
     const saved = await storage.read<SavedSession>('session');
     if (saved) {
-      await this.enter(saved);
+      await this.openSession(saved);
     } else {
-      // An iPhone's keystore outlives the app that was deleted.
+      // The iOS keychain keeps its items after the app is uninstalled.
       await credentials.replaceSignIn(null).catch(noop);
       stores.session.setState({ phase: 'signedOut' });
       this.reportSignOuts();
@@ -66,10 +66,10 @@ export class Session {
 
   async stop() {
     this.persistence.flush();
-    this.halt();
-    this.always.splice(0).forEach(stop => stop());
+    this.stopServices();
+    this.appSubscriptions.splice(0).forEach(stop => stop());
     this.signOutRetry.clear();
-    await this.leaving;
+    await this.pendingCleanup;
     await this.context.storage.settled();
   }
 
@@ -88,25 +88,25 @@ export class Session {
       deviceId: signIn.deviceId,
       ...withMemberships(memberships, null),
     };
-    await this.leaving;
+    await this.pendingCleanup;
     await credentials.replaceSignIn(signIn);
     // Another browser tab may have stored a different sign-in's data.
     await this.persistence.erase();
     await storage.write('session', saved);
     this.attemptId = uuid();
-    await this.enter(saved);
+    await this.openSession(saved);
     this.reportSignOuts();
   }
 
-  /** Ends duty, drops what is unsent and clears the device, with or without a network. */
+  /** Ends duty, empties the outbox and erases the user's data. Works offline. */
   signOut() {
-    return this.leave(null);
+    return this.closeSession(null);
   }
 
   async deleteAccount() {
     const { api, credentials } = this.context;
     const { onEnded } = credentials;
-    // The server ends the sign-in before it replies, and that is no surprise here.
+    // The server ends the sign-in before it replies, which must not show the signed-out notice.
     credentials.onEnded = undefined;
     try {
       await api.deleteMe();
@@ -116,9 +116,9 @@ export class Session {
     await this.signOut();
   }
 
-  private async enter(saved: SavedSession) {
+  private async openSession(saved: SavedSession) {
     const { stores, credentials, device } = this.context;
-    this.halt();
+    this.stopServices();
     credentials.setDeviceId(saved.deviceId);
     stores.session.setState(saved);
     await this.persistence.load();
@@ -126,26 +126,29 @@ export class Session {
     stores.session.setState({ phase: 'signedIn', notice: null });
     device.tray.dismiss(signedOutNotificationId).catch(noop);
     device.push.register(saved.deviceId).catch(noop);
-    this.whileSignedIn = this.runners.flatMap(runner => runner.run());
+    this.sessionSubscriptions = this.runners.flatMap(runner => runner.run());
     this.media.deleteUnusedFiles().catch(noop);
   }
 
-  private halt() {
-    this.whileSignedIn.splice(0).forEach(stop => stop());
+  private stopServices() {
+    this.sessionSubscriptions.splice(0).forEach(stop => stop());
   }
 
-  /** The one clean-up. With a notice it was not by choice, and the outbox waits for the same user. */
-  private leave(notice: Notice | null): Promise<void> {
+  /**
+   * Runs for every sign-out. `notice` is null if the user asked for it; otherwise the outbox
+   * is kept for that user's next sign-in.
+   */
+  private closeSession(notice: Notice | null): Promise<void> {
     const { stores, credentials } = this.context;
-    if (this.whileSignedIn.length === 0) {
-      return this.leaving;
+    if (this.sessionSubscriptions.length === 0) {
+      return this.pendingCleanup;
     }
-    this.halt();
+    this.stopServices();
     credentials.setDeviceId(null);
-    const cleared = this.clearDevice(notice === null).finally(() => {
+    const cleanup = this.clearDevice(notice === null).finally(() => {
       Object.values(
         omit(stores, ['session', 'settings', 'connection']),
-      ).forEach(reset);
+      ).forEach(resetStore);
       stores.session.setState({
         ...stores.session.getInitialState(),
         phase: 'signedOut',
@@ -154,21 +157,21 @@ export class Session {
       this.reportSignOuts();
       return this.media.deleteUnusedFiles();
     });
-    this.leaving = cleared.catch(noop);
-    return cleared;
+    this.pendingCleanup = cleanup.catch(noop);
+    return cleanup;
   }
 
-  private async clearDevice(byChoice: boolean) {
+  private async clearDevice(isUserInitiated: boolean) {
     const { stores, credentials, device, storage } = this.context;
     const stored = await storage.read<SavedSession>('session');
     if (stored && stored.deviceId !== stores.session.getState().deviceId) {
-      // Another browser tab has signed in since, and the storage is now its own.
+      // Another browser tab has signed in since, so the stored data belongs to that sign-in.
       return;
     }
     await this.persistence.erase();
-    if (byChoice) {
+    if (isUserInitiated) {
       await this.outbox.removeWhere(() => true);
-      reset(stores.settings);
+      resetStore(stores.settings);
     } else {
       // The shift ends with the sign-in, so the next sign-in must not start it.
       await this.outbox.removeWhere(
@@ -179,7 +182,7 @@ export class Session {
       credentials.replaceSignIn(null),
       device.tray.dismissAll(),
     ]);
-    if (!byChoice && !stores.connection.getState().active) {
+    if (!isUserInitiated && !stores.connection.getState().active) {
       await this.showSignedOutNotification().catch(noop);
     }
     // Last, because Android may kill the process once its foreground service stops.
@@ -200,7 +203,7 @@ export class Session {
     const { stores, credentials } = this.context;
     if (stores.connection.getState().network.connected) {
       credentials.revokeEndedSignIns().catch(() => {
-        if (this.always.length > 0) {
+        if (this.appSubscriptions.length > 0) {
           this.signOutRetry.set(signOutRetryMs, () => this.reportSignOuts());
         }
       });

@@ -1,7 +1,7 @@
 import type { Alert } from '@turnout/contract';
 import { itemsFor, type OutboxItem } from '../outboxStore';
 
-/** The alerts, oldest first, as they will stand once the outbox has drained. */
+/** The alerts, oldest first, with queued acknowledgements and endings applied optimistically. */
 export function alertsOf(
   byId: Record<string, Alert>,
   outbox: OutboxItem[],

@@ -2,7 +2,7 @@ import type { Conversation } from '@turnout/contract';
 import type { ConversationsState } from '../conversationsStore';
 import { itemsFor, type OutboxItem } from '../outboxStore';
 
-/** A conversation with what the outbox still holds laid over it. */
+/** A conversation with its queued changes applied optimistically. */
 export interface ConversationView extends Conversation {
   /** Its queued, sending and failed messages, in the order written. */
   unsent: OutboxItem<'sendMessage'>[];
@@ -14,22 +14,22 @@ export function conversationViewOf(
   conversation: Conversation,
   outbox: OutboxItem[],
 ): ConversationView {
-  const here = <Name extends 'sendMessage' | 'markRead' | 'setMuted'>(
+  const filterItems = <Name extends 'sendMessage' | 'markRead' | 'setMuted'>(
     route: Name,
   ) =>
     itemsFor(outbox, route).filter(
       item => item.payload.conversationId === conversation.id,
     );
-  const unsent = here('sendMessage');
+  const unsent = filterItems('sendMessage');
   const readSeq = Math.max(
     conversation.readSeq,
-    here('markRead').at(-1)?.payload.seq ?? 0,
+    filterItems('markRead').at(-1)?.payload.seq ?? 0,
   );
   return {
     ...conversation,
     readSeq,
     unreadCount: readSeq >= conversation.lastSeq ? 0 : conversation.unreadCount,
-    muted: here('setMuted').at(-1)?.payload.muted ?? conversation.muted,
+    muted: filterItems('setMuted').at(-1)?.payload.muted ?? conversation.muted,
     unsent,
     activeAt: Math.max(
       Date.parse(conversation.lastMessageAt),

@@ -3,7 +3,7 @@ import type { Directory } from '../directoryStore';
 import type { Shift } from '../dutyStore';
 import { itemsFor, type OutboxItem } from '../outboxStore';
 
-/** The user's duty: what the server said, with what the outbox still holds laid over it. */
+/** The user's duty state, with queued changes applied optimistically. */
 export interface OwnDuty {
   /** Where they are on duty; null when they are off. */
   orgId: string | null;
@@ -35,15 +35,15 @@ export function ownDutyOf(
       state.onDuty && (shift ? state.orgId === shift.orgId : !unconfirmed),
   );
   const current = shift ?? confirmed;
-  const chosen = itemsFor(outbox, 'setStatus').at(-1);
+  const queuedStatus = itemsFor(outbox, 'setStatus').at(-1);
   return {
     orgId: current?.orgId ?? null,
     onDuty: current !== undefined,
     sharing: current?.sharing ?? false,
     reportsHere: shift !== null,
     unconfirmed,
-    status: chosen?.payload.status ?? confirmed?.status ?? 'available',
-    statusAt: chosen?.payload.at ?? confirmed?.statusAt ?? null,
-    statusUnconfirmed: chosen !== undefined,
+    status: queuedStatus?.payload.status ?? confirmed?.status ?? 'available',
+    statusAt: queuedStatus?.payload.at ?? confirmed?.statusAt ?? null,
+    statusUnconfirmed: queuedStatus !== undefined,
   };
 }

@@ -8,7 +8,7 @@ export const isLowBandwidth = (
 
 export type MediaHold = 'constrained' | 'lowBandwidth' | 'metered';
 
-/** Why photos and files wait for the user's word, if they do. */
+/** Returns why uploads need the user's approval, or null if they do not. */
 export function mediaHoldOf(
   settings: Settings,
   { network, slow }: ConnectionState,
