@@ -19,6 +19,12 @@ export class AppError extends Error implements ErrorReply {
 export const localError = (reason: Reason, status = 0) =>
   new AppError(reason, i18n.t(`errors.${reason}`), status);
 
+export function throwIfAborted(signal: AbortSignal) {
+  if (signal.aborted) {
+    throw localError('cancelled');
+  }
+}
+
 /** A body that is not an `ErrorReply` comes from a proxy or captive portal, so the error is retryable. */
 export function replyError(status: number, body: unknown): AppError {
   const { data } = ErrorReply.safeParse(body);

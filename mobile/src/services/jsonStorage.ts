@@ -1,70 +1,36 @@
-import { noop, range } from 'es-toolkit';
+import { asyncNoop, limitAsync, range } from 'es-toolkit';
 import type { KeyValueStorage } from '../device/storage';
 
-/** The version of all that the app stores. A release that changes a shape migrates from this prefix. */
-const prefix = 'v1:';
+/** The version of all stored values. A release that changes a shape migrates from this prefix. */
+const versionPrefix = 'v1:';
 
-// Android reads no row larger than about 2 MB.
-const partChars = 400_000;
+// Android cannot read a row larger than about 2 MB.
+const chunkLength = 400_000;
+// Gives every index four digits, so that chunk keys sort in order.
+const firstChunkIndex = 1000;
 
-/** Requires that the object stored as `name` has `value` in its `field`. */
-export interface Precondition {
-  name: string;
-  field: string;
-  value: unknown;
-}
-
-/** JSON in the device's storage. Operations run in the order asked. */
+/**
+ * JSON values in the device's key-value storage. Operations run one at a time, in call order.
+ *
+ * Browser tabs share the storage, so another tab can erase or replace the stored session. The
+ * `ForSession` methods then write nothing and resolve to false.
+ */
 export class JsonStorage {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = limitAsync(
+    <Result>(operation: () => Promise<Result>) => operation(),
+    1,
+  );
 
   constructor(private readonly keyValueStorage: KeyValueStorage) {}
 
-  async read<Value>(name: string): Promise<Value | undefined> {
-    const [value] = await this.inTurn(() => this.parse<Value>([prefix + name]));
-    return value;
+  read<Value>(name: string): Promise<Value | undefined> {
+    return this.runSerially(() => this.readValue<Value>(name));
   }
 
-  readAll<Value>(start: string): Promise<Value[]> {
-    return this.inTurn(async () => this.parse(await this.keysUnder([start])));
-  }
-
-  isMet(precondition: Precondition): Promise<boolean> {
-    return this.inTurn(() => this.checkPrecondition(precondition));
-  }
-
-  /** Resolves to false, with nothing written, if `precondition` is not met. */
-  write(
-    name: string,
-    value: unknown,
-    precondition?: Precondition,
-  ): Promise<boolean> {
-    const entry = { [prefix + name]: JSON.stringify(value) };
-    return this.enqueueWrite(precondition, () =>
-      this.keyValueStorage.setMany(entry),
+  readAll<Value>(namePrefix: string): Promise<Value[]> {
+    return this.runSerially(async () =>
+      this.readValues(await this.findKeys([namePrefix])),
     );
-  }
-
-  /** `write` for a value of any size. It is written whole or not at all. */
-  writeLarge(
-    name: string,
-    value: unknown,
-    precondition?: Precondition,
-  ): Promise<boolean> {
-    const json = JSON.stringify(value);
-    const parts = range(0, json.length, partChars).map(start =>
-      // Quoting escapes the half of a surrogate pair that a cut may leave.
-      JSON.stringify(json.slice(start, start + partChars)),
-    );
-    return this.enqueueWrite(precondition, async () => {
-      const old = await this.keysUnder([`${name}:`]);
-      await this.keyValueStorage.setMany(
-        Object.fromEntries([
-          ...old.map(key => [key, '""']),
-          ...parts.map((part, n) => [`${prefix}${name}:${1000 + n}`, part]),
-        ]),
-      );
-    });
   }
 
   async readLarge<Value>(name: string): Promise<Value | undefined> {
@@ -72,55 +38,91 @@ export class JsonStorage {
     return json ? (JSON.parse(json) as Value) : undefined;
   }
 
+  hasSession(deviceId: string): Promise<boolean> {
+    return this.runForSession(deviceId, asyncNoop);
+  }
+
+  write(name: string, value: unknown): Promise<void> {
+    return this.runSerially(() => this.writeValue(name, value));
+  }
+
+  writeForSession(deviceId: string, name: string, value: unknown) {
+    return this.runForSession(deviceId, () => this.writeValue(name, value));
+  }
+
+  /** Atomically writes a value of any size, for `readLarge`. */
+  writeLargeForSession(deviceId: string, name: string, value: unknown) {
+    return this.runForSession(deviceId, () => this.writeChunks(name, value));
+  }
+
   remove(name: string): Promise<void> {
-    return this.inTurn(() => this.keyValueStorage.removeMany([prefix + name]));
-  }
-
-  removeAll(starts: string[]): Promise<void> {
-    return this.inTurn(async () =>
-      this.keyValueStorage.removeMany(await this.keysUnder(starts)),
+    return this.runSerially(() =>
+      this.keyValueStorage.removeMany([versionPrefix + name]),
     );
   }
 
-  async settled(): Promise<void> {
-    await this.last;
-  }
-
-  private async keysUnder(starts: string[]) {
-    const keys = await this.keyValueStorage.keys();
-    return keys
-      .filter(key => starts.some(start => key.startsWith(prefix + start)))
-      .sort();
-  }
-
-  private async parse<Value>(keys: string[]): Promise<Value[]> {
-    const found = await this.keyValueStorage.getMany(keys);
-    return keys.flatMap(key =>
-      found[key] ? [JSON.parse(found[key]) as Value] : [],
+  removeAll(namePrefixes: string[]): Promise<void> {
+    return this.runSerially(async () =>
+      this.keyValueStorage.removeMany(await this.findKeys(namePrefixes)),
     );
   }
 
-  private async checkPrecondition({ name, field, value }: Precondition) {
-    const [stored] = await this.parse<Record<string, unknown>>([prefix + name]);
-    return stored?.[field] === value;
+  waitForPendingOperations(): Promise<void> {
+    return this.runSerially(asyncNoop);
   }
 
-  private enqueueWrite(
-    precondition: Precondition | undefined,
-    write: () => Promise<void>,
-  ) {
-    return this.inTurn(async () => {
-      if (precondition && !(await this.checkPrecondition(precondition))) {
+  private runForSession(deviceId: string, operation: () => Promise<void>) {
+    return this.runSerially(async () => {
+      const session = await this.readValue<{ deviceId: string }>('session');
+      if (session?.deviceId !== deviceId) {
         return false;
       }
-      await write();
+      await operation();
       return true;
     });
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.last.then(work);
-    this.last = result.catch(noop);
-    return result;
+  private async findKeys(namePrefixes: string[]) {
+    const keys = await this.keyValueStorage.keys();
+    return keys
+      .filter(key =>
+        namePrefixes.some(prefix => key.startsWith(versionPrefix + prefix)),
+      )
+      .sort();
+  }
+
+  private async readValue<Value>(name: string) {
+    const [value] = await this.readValues<Value>([versionPrefix + name]);
+    return value;
+  }
+
+  private async readValues<Value>(keys: string[]): Promise<Value[]> {
+    const entries = await this.keyValueStorage.getMany(keys);
+    return keys.flatMap(key =>
+      entries[key] ? [JSON.parse(entries[key]) as Value] : [],
+    );
+  }
+
+  private writeValue(name: string, value: unknown) {
+    return this.keyValueStorage.setMany({
+      [versionPrefix + name]: JSON.stringify(value),
+    });
+  }
+
+  private async writeChunks(name: string, value: unknown) {
+    const json = JSON.stringify(value);
+    const chunkEntries = range(0, json.length, chunkLength).map(
+      (start, index) => [
+        `${versionPrefix}${name}:${firstChunkIndex + index}`,
+        // Stringifying escapes a lone surrogate at a chunk boundary.
+        JSON.stringify(json.slice(start, start + chunkLength)),
+      ],
+    );
+    // Surplus chunks are emptied instead of removed, so that one atomic call suffices.
+    const previousKeys = await this.findKeys([`${name}:`]);
+    const emptyEntries = previousKeys.map(key => [key, '""']);
+    await this.keyValueStorage.setMany(
+      Object.fromEntries([...emptyEntries, ...chunkEntries]),
+    );
   }
 }

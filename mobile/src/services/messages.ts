@@ -13,6 +13,7 @@ import type { PayloadOf } from '../stores/outboxStore';
 import { withMessages } from '../stores/threadsStore';
 import type { Connection } from './connection/connection';
 import { getOwnUserId, type Context, type Runner } from './context';
+import { getFrameEvents } from './frameEvents';
 import type { Dispatcher } from './outbox/dispatcher';
 import { getFileKey } from './outbox/fileKey';
 import type { Outbox } from './outbox/outbox';
@@ -46,12 +47,9 @@ export class Messages implements Runner {
     // The event may come before the reply, or in place of one that was lost.
     return [
       this.connection.onFrame(frame => {
-        for (const event of frame.t === 'events' ? frame.events : []) {
-          if (
-            event.type === 'message' &&
-            event.message.senderId === getOwnUserId(this.context)
-          ) {
-            this.outbox.remove(event.message.clientId);
+        for (const { message } of getFrameEvents(frame, 'message')) {
+          if (message.senderId === getOwnUserId(this.context)) {
+            this.outbox.remove(message.clientId);
           }
         }
       }),

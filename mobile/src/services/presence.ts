@@ -7,6 +7,7 @@ import {
   type Context,
   type Runner,
 } from './context';
+import { getFrameEvents } from './frameEvents';
 import { Timer } from './timer';
 
 const typingIntervalMs = 4000;
@@ -55,19 +56,13 @@ export class Presence implements Runner {
   }
 
   private handleFrame(frame: ServerFrame) {
-    if (frame.t === 'events') {
-      for (const event of frame.events) {
-        if (event.type === 'message') {
-          this.setTyping(
-            event.message.conversationId,
-            event.message.senderId,
-            false,
-          );
-        }
-      }
-    } else if (isLowBandwidthMode(this.context)) {
+    for (const { message } of getFrameEvents(frame, 'message')) {
+      this.setTyping(message.conversationId, message.senderId, false);
+    }
+    if (isLowBandwidthMode(this.context)) {
       return;
-    } else if (frame.t === 'typing') {
+    }
+    if (frame.t === 'typing') {
       this.setTyping(frame.conversationId, frame.userId, true);
     } else if (frame.t === 'receipt') {
       this.mergeReceipts(frame.conversationId, { [frame.userId]: frame.seq });

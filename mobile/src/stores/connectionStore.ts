@@ -22,3 +22,8 @@ export const createConnectionStore = () =>
   }));
 
 export const isLinked = (state: ConnectionState) => state.transport !== null;
+
+export const hasForegrounded = (
+  current: ConnectionState,
+  previous: ConnectionState,
+) => current.active && !previous.active;

@@ -2,7 +2,7 @@ import type { Bounds, Point } from '@turnout/contract';
 import LatLon from 'geodesy/latlon-spherical.js';
 
 /** The inhabited world. */
-export const world: Bounds = { south: -50, west: -170, north: 70, east: 170 };
+const world: Bounds = { south: -50, west: -170, north: 70, east: 170 };
 
 /** About 400 m, so that a lone point shows with the streets around it. */
 const leastSpanDeg = 0.004;

@@ -4,7 +4,7 @@ import notifee, {
   AndroidVisibility,
   type Notification,
 } from '@notifee/react-native';
-import { escape } from 'es-toolkit';
+import { escape, limitAsync } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import type {
@@ -81,11 +81,10 @@ async function displayNotification(local: LocalNotification) {
 /** Operations run serially, so that `dismiss` cannot finish before an earlier `showLocal`. */
 export function createTray(): NotificationTray &
   Pick<PushGateway, 'showLocal'> {
-  let queue = Promise.resolve();
-  const enqueue = (operation: () => Promise<void>) => {
-    queue = queue.then(operation, operation);
-    return queue;
-  };
+  const enqueue = limitAsync(
+    (operation: () => Promise<void>) => operation(),
+    1,
+  );
   return {
     showLocal: local => enqueue(() => displayNotification(local)),
     dismiss: id => enqueue(() => notifee.cancelNotification(id)),

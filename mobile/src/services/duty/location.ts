@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { localError } from '../../api/errors';
 import type { LocationPermission } from '../../device/location';
 import type { Unsubscribe } from '../../device/unsubscribe';
+import { hasForegrounded } from '../../stores/connectionStore';
 import { canLocate } from '../../stores/locationStore';
 import type { Context, Runner } from '../context';
 import { Timer } from '../timer';
@@ -28,7 +29,8 @@ export class Location implements Runner {
     );
     return [
       connection.subscribe(
-        (now, before) => now.active && !before.active && this.recheck(),
+        (current, previous) =>
+          hasForegrounded(current, previous) && this.recheck(),
       ),
       () => clearInterval(interval),
     ];

@@ -11,6 +11,7 @@ import {
   type Context,
   type Runner,
 } from '../context';
+import { getFrameEvents } from '../frameEvents';
 import { Timer } from '../timer';
 
 type NotificationContent = Pick<
@@ -79,12 +80,9 @@ export class MessageNotifier implements Runner {
   }
 
   private extractMessages(frame: ServerFrame): Message[] {
-    if (frame.t === 'events') {
-      return frame.events.flatMap(e => (e.type === 'message' ? e.message : []));
-    }
     return frame.t === 'snapshot'
       ? (frame.conversations ?? []).flatMap(c => c.lastMessage ?? [])
-      : [];
+      : getFrameEvents(frame, 'message').map(event => event.message);
   }
 
   private shouldNotify(conversation: Conversation, message: Message) {

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { ReadinessCheck } from '../../device/readiness';
+import { hasForegrounded } from '../../stores/connectionStore';
 import type { Context, Runner } from '../context';
 
 /** Keeps track of the system settings that could silence an alert. */
@@ -11,7 +12,8 @@ export class ReadinessMonitor implements Runner {
     this.refresh();
     return [
       stores.connection.subscribe(
-        (now, before) => now.active && !before.active && this.refresh(),
+        (current, previous) =>
+          hasForegrounded(current, previous) && this.refresh(),
       ),
       device.readiness.onChange?.(() => this.refresh()) ?? noop,
     ];

@@ -7,6 +7,7 @@ import { formatAgo } from '../../utils/time';
 import type { Alerts } from '../alerts';
 import type { Connection } from '../connection/connection';
 import { getActiveOrgId, type Context, type Runner } from '../context';
+import { getFrameEvents } from '../frameEvents';
 
 const criticalOptions = { channel: 'critical', sound: true } as const;
 
@@ -55,10 +56,8 @@ export class Ringer implements Runner {
           current.items !== previous.items && this.update(),
       ),
       this.connection.onFrame(frame => {
-        for (const event of frame.t === 'events' ? frame.events : []) {
-          if (event.type === 'alert_repeated') {
-            this.ring(this.activeNotifications.get(event.alertId));
-          }
+        for (const { alertId } of getFrameEvents(frame, 'alert_repeated')) {
+          this.ring(this.activeNotifications.get(alertId));
         }
       }),
       () => {

@@ -1,72 +1,16 @@
-import type { Attachment } from '@turnout/contract';
 import { omit } from 'es-toolkit';
-import { AppError, localError } from '../../api/errors';
-import { requestTimeoutMs } from '../../api/http';
-import type { FileInfo } from '../../device/files';
+import { AppError, localError, throwIfAborted } from '../../api/errors';
 import { isFor, type OutboxItem } from '../../stores/outboxStore';
 import type { Connection } from '../connection/connection';
 import type { Context } from '../context';
-import { Timer } from '../timer';
-import { getFileKey } from './fileKey';
 import type { Outbox } from './outbox';
+import { uploadAttachment } from './upload';
 
 interface DeliveryContext {
   context: Context;
   outbox: Outbox;
   connection: Connection;
   signal: AbortSignal;
-}
-
-// The system takes this much at once and then reports no progress while it leaves.
-const bufferedBytes = 256 * 1024;
-const slowestBytesPerMs = 0.25;
-
-function throwIfAborted(signal: AbortSignal) {
-  if (signal.aborted) {
-    throw localError('cancelled');
-  }
-}
-
-/** Has no limit on its whole time, only on standing still. */
-async function upload(
-  { context, signal }: DeliveryContext,
-  { clientId, userId, orgId }: OutboxItem,
-  file: FileInfo,
-): Promise<Attachment> {
-  const { api, device, stores } = context;
-  const form = new FormData();
-  // Platforms escape a multipart file name in different ways; a field arrives as it is.
-  form.append('name', file.name);
-  await device.files.appendTo(form, getFileKey(userId, clientId), file);
-  throwIfAborted(signal);
-
-  const request = new AbortController();
-  const abort = () => request.abort();
-  const stall = new Timer();
-  const stallMs =
-    requestTimeoutMs +
-    Math.min(file.sizeBytes, bufferedBytes) / slowestBytesPerMs;
-  signal.addEventListener('abort', abort);
-  stall.set(stallMs, abort);
-  try {
-    return await api.uploadMedia({
-      form,
-      orgId,
-      timeout: 0,
-      signal: request.signal,
-      onUploadProgress: ({ loaded, total = file.sizeBytes }) => {
-        stall.set(stallMs, abort);
-        stores.outbox.setState(({ progress }) => ({
-          progress: { ...progress, [clientId]: Math.min(1, loaded / total) },
-        }));
-      },
-    });
-  } finally {
-    stall.clear();
-    stores.outbox.setState(({ progress }) => ({
-      progress: omit(progress, [clientId]),
-    }));
-  }
 }
 
 async function deliverMessage(
@@ -82,7 +26,8 @@ async function deliverMessage(
     await connection.call('openConversation', orgId, opens);
   }
   if (file && !payload.attachment) {
-    payload = { ...payload, attachment: await upload(delivery, item, file) };
+    const attachment = await uploadAttachment(context, item, file, signal);
+    payload = { ...payload, attachment };
     await outbox.update(clientId, { payload });
   }
   throwIfAborted(signal);

@@ -1,7 +1,11 @@
 import type { ReplyOf, Routes, SocketRouteName } from '@turnout/contract';
 import { noop } from 'es-toolkit';
 import { errorReplyOf, isRefusal } from '../../api/errors';
-import { isLinked, type ConnectionState } from '../../stores/connectionStore';
+import {
+  hasForegrounded,
+  isLinked,
+  type ConnectionState,
+} from '../../stores/connectionStore';
 import type { OutboxItem } from '../../stores/outboxStore';
 import type { Connection } from '../connection/connection';
 import { getMediaHold, type Context, type Runner } from '../context';
@@ -88,7 +92,7 @@ export class Dispatcher implements Runner {
     previous: ConnectionState,
   ) {
     const hasReconnected = isLinked(current) && !isLinked(previous);
-    if (!hasReconnected && !(current.active && !previous.active)) {
+    if (!hasReconnected && !hasForegrounded(current, previous)) {
       return;
     }
     await this.outbox.load().catch(noop);

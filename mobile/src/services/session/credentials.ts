@@ -1,5 +1,5 @@
 import type { Tokens } from '@turnout/contract';
-import { Mutex, noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 import type { Api } from '../../api';
 import { AppError, isRefusal, localError } from '../../api/errors';
 import type { Keystore } from '../../device/keystore';
@@ -23,7 +23,6 @@ export class Credentials {
   private deviceId: string | null = null;
   private tokens: Tokens | null = null;
   private renewal: Promise<Tokens> | null = null;
-  private readonly writing = new Mutex();
   /** Called when the refresh token is rejected or missing. Never called for a network error. */
   onEnded?: () => void;
 
@@ -130,15 +129,13 @@ export class Credentials {
     return json ? (JSON.parse(json) as Secret) : { signIn: null, ended: [] };
   }
 
-  private async updateSecret(edit: (secret: Secret) => Secret) {
-    await this.writing.acquire();
-    try {
+  private readonly updateSecret = limitAsync(
+    async (edit: (secret: Secret) => Secret) => {
       const next = edit(await this.readSecret());
       await (next.signIn || next.ended.length > 0
         ? this.keystore.write(JSON.stringify(next))
         : this.keystore.clear());
-    } finally {
-      this.writing.release();
-    }
-  }
+    },
+    1,
+  );
 }

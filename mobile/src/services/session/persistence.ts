@@ -1,12 +1,11 @@
-import { isOpenFor, type UnitFix } from '@turnout/contract';
-import { noop, pick, pickBy } from 'es-toolkit';
+import type { UnitFix } from '@turnout/contract';
+import { noop, pick } from 'es-toolkit';
 import type { StateOf } from '../../stores';
-import { isLinked } from '../../stores/connectionStore';
-import { trimThread } from '../../stores/threadsStore';
+import { hasForegrounded, isLinked } from '../../stores/connectionStore';
 import type { SavedClock } from '../clock';
 import type { Context, Runner } from '../context';
 import { Timer } from '../timer';
-import type { Precondition } from '../jsonStorage';
+import { buildCache, restoreCache, type Cache } from './cache';
 
 const sessionFields = [
   'user',
@@ -20,20 +19,14 @@ export type SavedSession = Pick<
   (typeof sessionFields)[number]
 >;
 
-/** Saved atomically, so that the directory's cursors match the other stores. */
-type Cache = {
-  [Name in 'directory' | 'conversations' | 'threads' | 'alerts']: StateOf<Name>;
-};
-
 interface SavedPositions {
   orgId: string | null;
   fixes: UnitFix[];
 }
 
-const maxCachedThreads = 30;
-const maxCachedMessages = 50;
-const closedAlertRetentionMs = 24 * 3600_000;
 const saveDelayMs = { drafts: 300, cache: 2000, positions: 10_000 };
+
+type Part = keyof typeof saveDelayMs;
 
 const countKeys = (table: object) => Object.keys(table).length;
 
@@ -75,10 +68,9 @@ export class Persistence implements Runner {
     }
     stores.duty.setState(duty ?? {});
     stores.drafts.setState(drafts ?? {});
-    stores.directory.setState(cache?.directory ?? {});
-    stores.conversations.setState(cache?.conversations ?? {});
-    stores.threads.setState(cache?.threads ?? {});
-    stores.alerts.setState(cache?.alerts ?? {});
+    if (cache) {
+      restoreCache(stores, cache);
+    }
     stores.positions.setState({
       orgId: positions?.orgId ?? null,
       fixes: new Map(positions?.fixes.map(fix => [fix.slot, fix])),
@@ -87,7 +79,7 @@ export class Persistence implements Runner {
 
   run() {
     const { stores, storage } = this.context;
-    const scheduleSave = (part: keyof typeof saveDelayMs) => () => {
+    const scheduleSave = (part: Part) => () => {
       if (!this.timers[part].pending) {
         this.timers[part].set(saveDelayMs[part], () => this.save(part));
       }
@@ -122,10 +114,8 @@ export class Persistence implements Runner {
         if (hasBackgrounded || hasDisconnected) {
           this.flush();
         }
-        if (current.active && !previous.active) {
-          this.requireStoredSession(precondition =>
-            storage.isMet(precondition),
-          );
+        if (hasForegrounded(current, previous)) {
+          this.detectLostSession(storage.hasSession(this.deviceId));
         }
       }),
       () => Object.values(this.timers).forEach(timer => timer.clear()),
@@ -150,13 +140,16 @@ export class Persistence implements Runner {
     ]);
   }
 
-  /** Scoped to the sign-in, because another browser tab can sign out between a precondition check and its write. */
-  private getKey(part: keyof typeof saveDelayMs) {
-    return `${part}:${this.context.stores.session.getState().deviceId}`;
+  private get deviceId() {
+    return this.context.stores.session.getState().deviceId ?? '';
   }
 
-  /** A failed write leaves the earlier copy, from which the app catches up. */
-  private save(part: keyof typeof saveDelayMs) {
+  /** Scoped to the sign-in, because another browser tab can sign out between the session check and the write. */
+  private getKey(part: Part) {
+    return `${part}:${this.deviceId}`;
+  }
+
+  private save(part: Part) {
     const { stores, storage, clock } = this.context;
     const key = this.getKey(part);
     if (part === 'drafts') {
@@ -164,60 +157,31 @@ export class Persistence implements Runner {
       return;
     }
     const value =
-      part === 'cache' ? this.collectCache() : this.collectPositions();
-    this.requireStoredSession(precondition =>
-      storage.writeLarge(key, value, precondition),
+      part === 'cache'
+        ? buildCache(stores, clock.now())
+        : this.collectPositions();
+    this.detectLostSession(
+      storage.writeLargeForSession(this.deviceId, key, value),
     );
     this.writeValue('clock', clock.save());
   }
 
   private writeValue(key: string, value: unknown) {
-    this.requireStoredSession(precondition =>
-      this.context.storage.write(key, value, precondition),
-    );
+    const { storage } = this.context;
+    this.detectLostSession(storage.writeForSession(this.deviceId, key, value));
   }
 
-  /** Gives `operation` the precondition that storage still holds this sign-in, and reports if it was not met. */
-  private requireStoredSession(
-    operation: (precondition: Precondition) => Promise<boolean>,
-  ) {
-    const { deviceId } = this.context.stores.session.getState();
-    operation({ name: 'session', field: 'deviceId', value: deviceId })
-      .then(isMet => {
-        if (!isMet) {
-          this.onSessionLost?.();
-        }
-      })
-      .catch(noop);
+  /** Ignores a storage error: the previous value remains, and the app syncs from that. */
+  private detectLostSession(sessionCheck: Promise<boolean>) {
+    sessionCheck.then(hasSession => {
+      if (!hasSession) {
+        this.onSessionLost?.();
+      }
+    }, noop);
   }
 
   private collectPositions(): SavedPositions {
     const { orgId, fixes } = this.context.stores.positions.getState();
     return { orgId, fixes: [...fixes.values()] };
-  }
-
-  private collectCache(): Cache {
-    const { stores, clock } = this.context;
-    const conversations = stores.conversations.getState();
-    const getLastMessageTime = (id: string) =>
-      Date.parse(conversations.byId[id]?.lastMessageAt ?? '') || 0;
-    const threads = Object.entries(stores.threads.getState().byId)
-      .sort(([a], [b]) => getLastMessageTime(b) - getLastMessageTime(a))
-      .slice(0, maxCachedThreads)
-      .map(
-        ([id, thread]) => [id, trimThread(thread, maxCachedMessages)] as const,
-      );
-    const alerts = pickBy(
-      stores.alerts.getState().byId,
-      alert =>
-        isOpenFor(alert) ||
-        clock.now() - Date.parse(alert.sentAt) < closedAlertRetentionMs,
-    ) as Cache['alerts']['byId'];
-    return {
-      directory: stores.directory.getState(),
-      conversations,
-      threads: { byId: Object.fromEntries(threads) },
-      alerts: { byId: alerts, testing: false },
-    };
   }
 }

@@ -70,7 +70,7 @@ export class Session {
     this.appSubscriptions.splice(0).forEach(stop => stop());
     this.signOutRetry.clear();
     await this.pendingCleanup;
-    await this.context.storage.settled();
+    await this.context.storage.waitForPendingOperations();
   }
 
   requestCode(identifier: string) {
