@@ -1,6 +1,13 @@
 import { getRetryDelayMs } from '@turnout/mobile/src/services/outbox/queueRules';
 import { expect, test } from 'vitest';
-import { alert, command, crew, pass, scriptedPhone } from './support/scripted';
+import {
+  alert,
+  command,
+  crew,
+  orgId,
+  pass,
+  scriptedPhone,
+} from './support/scripted';
 
 const failing = (status, reason = 'unavailable') => ({
   status,
@@ -264,4 +271,22 @@ test('a mayday behind the clear of an earlier one is sent within two seconds of 
   await pass(2100);
 
   expect(phone.calls('raiseMayday')).toHaveLength(2);
+});
+
+test('a refusal that arrives after a removal does not replace the notice of unsent messages', async () => {
+  const phone = await scriptedPhone();
+  phone.script.answer = () => 'silence';
+  await phone.client.duty.goOnDuty();
+  await phone.client.messages.sendText(crew, 'Unsent');
+  await pass();
+  const [{ callId }] = phone.calls('setDuty');
+
+  phone.emit({ t: 'removed', orgId });
+  phone.emit({ t: 'reply', callId, ...failing(403, 'not_a_member') });
+  await pass();
+
+  expect(phone.state('session').notice).toMatchObject({
+    kind: 'removed',
+    unsentCount: 1,
+  });
 });

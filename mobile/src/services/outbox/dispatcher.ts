@@ -140,7 +140,7 @@ export class Dispatcher implements Runner {
 
   private abortObsoleteRequests(uploadsMustStop: boolean) {
     this.inFlightRequests.forEach((request, clientId) => {
-      const item = this.outbox.items.find(i => i.clientId === clientId);
+      const item = this.outbox.findItem(clientId);
       if (!item || (uploadsMustStop && needsUpload(item) && !item.sendNow)) {
         request.abort();
       }
@@ -165,7 +165,8 @@ export class Dispatcher implements Runner {
         this.outbox.remove(clientId);
       }
     } catch (error) {
-      if (isCurrent()) {
+      // An item that was removed while in flight has no failure to report.
+      if (isCurrent() && this.outbox.findItem(clientId)) {
         this.handleFailure(item, error, isCounted && !request.signal.aborted);
       }
     } finally {

@@ -36,6 +36,10 @@ export class Outbox {
     return this.pendingLoadCount > 0;
   }
 
+  findItem(clientId: string) {
+    return this.items.find(item => item.clientId === clientId);
+  }
+
   /** Includes other users' items, which are kept when the server ends their sign-in. */
   readStoredItems() {
     return this.context.storage.readAll<OutboxItem>(getStorageKey(''));
@@ -114,7 +118,7 @@ export class Outbox {
 
   /** Applies `change` in memory even if the storage write fails. */
   async update(clientId: string, change: Partial<OutboxItem>) {
-    const existing = this.items.find(item => item.clientId === clientId);
+    const existing = this.findItem(clientId);
     if (existing) {
       const next = { ...existing, ...change };
       const persisting = this.persistItem(next).catch(noop);
