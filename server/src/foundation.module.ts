@@ -1,6 +1,6 @@
 import { Global, Module, type DynamicModule } from '@nestjs/common';
 import { Database } from './database/database';
-import { Courier } from './delivery/courier';
+import { DeliveryService } from './delivery/delivery.service';
 import { Housekeeping } from './housekeeping/housekeeping';
 import { AttemptLimiter } from './limits/attempt-limiter';
 import { RequestLimiter } from './limits/request-limiter';
@@ -17,7 +17,7 @@ export interface Foundation {
 
 const services = [
   AttemptLimiter,
-  Courier,
+  DeliveryService,
   Housekeeping,
   Metrics,
   RequestLimiter,

@@ -1,5 +1,5 @@
 import { startInbox } from '@turnout/dev/src/inbox';
-import { Courier } from '@turnout/server/src/delivery/courier';
+import { DeliveryService } from '@turnout/server/src/delivery/delivery.service';
 import { readIdentifier } from '@turnout/server/src/delivery/identifier';
 import { buildSmtpOptions } from '@turnout/server/src/delivery/mail';
 import { sendSms } from '@turnout/server/src/delivery/sms';
@@ -37,14 +37,14 @@ it('sends an alert while every connection for sign-in codes is stalled', async (
     LOG_LEVEL: 'silent',
   });
   onTestFinished(server.stop);
-  const courier = server.app.get(Courier);
+  const delivery = server.app.get(DeliveryService);
   const sendCode = () =>
-    courier.send('a@example.org', { subject: 'Code', text: '' }, 'code');
+    delivery.send('a@example.org', { subject: 'Code', text: '' }, 'code');
   await sendCode();
   proxy.dropDownstream(60_000);
   const stalledCode = sendCode().catch(() => {});
 
-  await courier.send('b@example.org', { subject: 'Alert', text: '' }, 'alert');
+  await delivery.send('b@example.org', { subject: 'Alert', text: '' }, 'alert');
 
   expect(await Promise.race([stalledCode, 'pending'])).toBe('pending');
   await proxy.stop();

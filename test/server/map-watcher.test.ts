@@ -1,5 +1,5 @@
 import { EventBatch } from '@turnout/server/src/events/event-batch';
-import { PositionBoard } from '@turnout/server/src/positions/position-board';
+import { PositionCache } from '@turnout/server/src/positions/position-cache';
 import { MapWatcher } from '@turnout/server/src/realtime/map-watcher';
 import { TimeSlicedQueue } from '@turnout/server/src/realtime/time-sliced-queue';
 import { range } from 'es-toolkit';
@@ -16,34 +16,34 @@ const createFix = (slot, lat = 41) => ({
   at: 1000,
 });
 
-function createBoard() {
-  const board = new PositionBoard();
-  board.load({ seq: 0, fixes: [], untracked: [] });
-  return board;
+function createCache() {
+  const cache = new PositionCache();
+  cache.load({ seq: 0, fixes: [], untracked: [] });
+  return cache;
 }
 
 /** The test calls `runStep` itself, in place of the queue. */
-function createWatcher(board, room = 10_000) {
+function createWatcher(cache, room = 10_000) {
   const packets = [];
   const host = {
-    boards: { watch: () => board },
+    publisher: { watch: () => cache },
     positionQueue: { addTask() {} },
     outlet: { room: () => room, send: packet => packets.push(packet) },
     isSynced: () => true,
   };
   const watch = { watchId: 1, orgId: '', selectedSlot: null, bounds: null };
   const watcher = new MapWatcher(host, null, watch);
-  board.watchers.add(watcher);
+  cache.watchers.add(watcher);
   const getSentFixes = () => packets.flatMap(({ frame }) => frame.fixes);
   return { watcher, packets, getSentFixes };
 }
 
 describe('MapWatcher', () => {
   test('shares one encoded frame between watchers that keep up', () => {
-    const board = createBoard();
-    const first = createWatcher(board);
-    const second = createWatcher(board);
-    board.accept({ seq: 0, fixes: [createFix(1)] });
+    const cache = createCache();
+    const first = createWatcher(cache);
+    const second = createWatcher(cache);
+    cache.applyFixes({ seq: 0, fixes: [createFix(1)] });
     first.watcher.runStep();
     second.watcher.runStep();
 
@@ -52,34 +52,34 @@ describe('MapWatcher', () => {
   });
 
   test('drops a queued fix whose unit goes off duty before it is sent', () => {
-    const board = createBoard();
-    const { watcher, getSentFixes } = createWatcher(board);
-    board.accept({ seq: 0, fixes: [createFix(1), createFix(2)] });
+    const cache = createCache();
+    const { watcher, getSentFixes } = createWatcher(cache);
+    cache.applyFixes({ seq: 0, fixes: [createFix(1), createFix(2)] });
     const dutyEnded = {
       seq: 1,
       event: { type: 'duty' },
       scope: { clearedSlot: 1 },
     };
-    board.onEvents(new EventBatch({ seq: 0 }, [dutyEnded]));
+    cache.onEvents(new EventBatch({ seq: 0 }, [dutyEnded]));
     watcher.runStep();
 
     expect(getSentFixes()).toEqual([createFix(2)]);
   });
 
   test("sends only a unit's latest fix when two batches are queued", () => {
-    const board = createBoard();
-    const { watcher, getSentFixes } = createWatcher(board);
-    board.accept({ seq: 0, fixes: [createFix(1, 41), createFix(2)] });
-    board.accept({ seq: 0, fixes: [createFix(1, 42)] });
+    const cache = createCache();
+    const { watcher, getSentFixes } = createWatcher(cache);
+    cache.applyFixes({ seq: 0, fixes: [createFix(1, 41), createFix(2)] });
+    cache.applyFixes({ seq: 0, fixes: [createFix(1, 42)] });
     watcher.runStep();
 
     expect(getSentFixes()).toEqual([createFix(1, 42), createFix(2)]);
   });
 
   test('sends a pending fix first once the view moves over it', () => {
-    const board = createBoard();
-    const { watcher, getSentFixes } = createWatcher(board, 1);
-    board.accept({
+    const cache = createCache();
+    const { watcher, getSentFixes } = createWatcher(cache, 1);
+    cache.applyFixes({
       seq: 0,
       fixes: [createFix(1), createFix(2), createFix(3, 50)],
     });
@@ -92,10 +92,13 @@ describe('MapWatcher', () => {
   });
 
   test('serves every unit in turn on a link that never catches up', () => {
-    const board = createBoard();
-    const { watcher, getSentFixes } = createWatcher(board, 1);
+    const cache = createCache();
+    const { watcher, getSentFixes } = createWatcher(cache, 1);
     for (let step = 0; step < 4; step++) {
-      board.accept({ seq: 0, fixes: range(3).map(slot => createFix(slot)) });
+      cache.applyFixes({
+        seq: 0,
+        fixes: range(3).map(slot => createFix(slot)),
+      });
       watcher.runStep();
     }
 
@@ -103,10 +106,13 @@ describe('MapWatcher', () => {
   });
 
   test('does not scan the whole backlog to fill a small frame', () => {
-    const board = createBoard();
-    const { watcher } = createWatcher(board, 200);
-    board.accept({ seq: 0, fixes: range(5000).map(slot => createFix(slot)) });
-    const lookup = vi.spyOn(board, 'fixOf');
+    const cache = createCache();
+    const { watcher } = createWatcher(cache, 200);
+    cache.applyFixes({
+      seq: 0,
+      fixes: range(5000).map(slot => createFix(slot)),
+    });
+    const lookup = vi.spyOn(cache, 'getFix');
     watcher.runStep();
 
     expect(lookup.mock.calls.length).toBeLessThan(50);

@@ -21,7 +21,10 @@ export class Gate {
 
   /** Whose access token this is, provided that its sign-in has not ended. */
   async identify(accessToken: string): Promise<Actor> {
-    return this.admit('signed_in', await this.tokens.readAccess(accessToken));
+    return this.admit(
+      'signed_in',
+      await this.tokens.verifyAccessToken(accessToken),
+    );
   }
 
   /** `orgId` may be left out by someone who has exactly one organization. */

@@ -4,10 +4,10 @@ import {
   type ExecutionContext,
 } from '@nestjs/common';
 import { TokenService } from '../auth/token.service';
-import { bearerOf, orgIdOf } from '../http/headers';
-import { networkOf } from '../http/network';
+import { getBearerToken, getOrgIdHeader } from '../http/headers';
+import { getClientNetwork } from '../http/network';
 import { Refusal } from '../http/refusal';
-import { requestOf, routeOf } from '../http/serve';
+import { getRequest, getRoute } from '../http/serve';
 import { RequestLimiter } from '../limits/request-limiter';
 import { Gate } from './gate';
 
@@ -21,21 +21,23 @@ export class RouteGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const route = routeOf(context.getHandler());
+    const route = getRoute(context.getHandler());
     if (!route) {
       throw new Refusal(403, 'forbidden', 'Nobody may call this.');
     }
-    const request = requestOf(context);
+    const request = getRequest(context);
     if (route.who === 'anyone') {
-      await this.limiter.take(networkOf(request));
+      await this.limiter.consume(getClientNetwork(request));
       return true;
     }
-    const deviceId = await this.tokens.readAccess(bearerOf(request));
-    await this.limiter.take(deviceId);
+    const deviceId = await this.tokens.verifyAccessToken(
+      getBearerToken(request),
+    );
+    await this.limiter.consume(deviceId);
     request.actor = await this.gate.admit(
       route.who,
       deviceId,
-      orgIdOf(request),
+      getOrgIdHeader(request),
     );
     return true;
   }

@@ -2,7 +2,7 @@ import { Controller, Req } from '@nestjs/common';
 import { routes, type InputOf, type Routes } from '@turnout/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Actor } from '../access/actor';
-import { orgIdOf } from '../http/headers';
+import { getOrgIdHeader } from '../http/headers';
 import { Network } from '../http/network';
 import { Caller, Input, Serve } from '../http/serve';
 import { AlertPhoneService } from './alert-phone.service';
@@ -28,7 +28,7 @@ export class AccountsController {
     @Input() { body }: InputOf<Routes['updateMe']>,
     @Req() request: FastifyRequest,
   ) {
-    return this.profile.update(actor, orgIdOf(request), body);
+    return this.profile.update(actor, getOrgIdHeader(request), body);
   }
 
   @Serve(routes.deleteMe)
@@ -38,7 +38,7 @@ export class AccountsController {
 
   @Serve(routes.getServerInfo)
   serverInfo(@Caller() actor: Actor) {
-    return this.profile.serverInfo(actor.userId);
+    return this.profile.readServerInfo(actor.userId);
   }
 
   @Serve(routes.requestPhoneCode)

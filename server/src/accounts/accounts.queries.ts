@@ -23,7 +23,7 @@ export const readUser = async (db: Queryable, userId: string) =>
   toUser(await selectUser(db, userId));
 
 /** Keeps an account from being renamed or deleted while it gains a membership. */
-export const holdUser = async (tx: Tx, userId: string) =>
+export const lockUser = async (tx: Tx, userId: string) =>
   toUser(await selectUser(tx, userId).for('share'));
 
 export const readOwnMemberships = (db: Queryable, userId: string) =>

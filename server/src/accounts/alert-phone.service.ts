@@ -31,7 +31,7 @@ export class AlertPhoneService {
     phone: string,
     network: string,
   ): Promise<void> {
-    return this.codes.send(this.claimOf(userId, phone), network);
+    return this.codes.send(this.buildClaim(userId, phone), network);
   }
 
   confirm(
@@ -39,7 +39,7 @@ export class AlertPhoneService {
     phone: string,
     code: string,
   ): Promise<Account> {
-    const claim = this.claimOf(userId, phone);
+    const claim = this.buildClaim(userId, phone);
     return this.codes.redeem(claim, { code, attemptId: deviceId }, tx =>
       savePhone(tx, userId, claim.to),
     );
@@ -49,7 +49,7 @@ export class AlertPhoneService {
     return savePhone(this.db, userId, null);
   }
 
-  private claimOf(userId: string, phone: string): Claim {
+  private buildClaim(userId: string, phone: string): Claim {
     return {
       purpose: 'confirmation',
       to: readPhoneNumber(phone, this.settings.PHONE_REGION),

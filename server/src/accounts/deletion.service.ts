@@ -51,7 +51,7 @@ export class DeletionService {
           'You joined an organization just now. Try again.',
         );
       }
-      await this.devices.end(tx, eq(signIns.userId, userId));
+      await this.devices.deleteSignIns(tx, eq(signIns.userId, userId));
     });
   }
 }

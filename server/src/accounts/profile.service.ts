@@ -5,9 +5,9 @@ import type { Actor } from '../access/actor';
 import { Gate } from '../access/gate';
 import { mayCreateOrg } from '../access/org-creators';
 import { Database, type Queryable } from '../database/database';
-import { Courier } from '../delivery/courier';
+import { DeliveryService } from '../delivery/delivery.service';
 import { EventLog, type ChangeOptions } from '../events/event-log';
-import { announceMember } from '../members/member-changes';
+import { appendMemberEvent } from '../members/member-changes';
 import { MembersService } from '../members/members.service';
 import { Settings } from '../settings/settings';
 import {
@@ -25,7 +25,7 @@ export class ProfileService {
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
-    private readonly courier: Courier,
+    private readonly delivery: DeliveryService,
     private readonly gate: Gate,
     private readonly log: EventLog,
     private readonly members: MembersService,
@@ -35,12 +35,12 @@ export class ProfileService {
     return readAccount(this.db, userId);
   }
 
-  async serverInfo(userId: string): Promise<ServerInfo> {
+  async readServerInfo(userId: string): Promise<ServerInfo> {
     const { phoneOrEmail } = await readUser(this.db, userId);
     return {
       mapTileUrl: this.settings.MAP_TILE_URL ?? null,
       mapAttribution: this.settings.MAP_ATTRIBUTION ?? null,
-      sms: this.courier.canText,
+      sms: this.delivery.canSendSms,
       mayCreateOrg: mayCreateOrg(this.settings, phoneOrEmail),
     };
   }
@@ -51,13 +51,13 @@ export class ProfileService {
     orgId: string | undefined,
     { agencyId, ...names }: ProfileChange,
   ): Promise<Account> {
-    const [home] = await readOwnMemberships(this.db, userId);
-    if (agencyId || (agencyId === null && home)) {
+    const [firstMembership] = await readOwnMemberships(this.db, userId);
+    if (agencyId || (agencyId === null && firstMembership)) {
       const member = await this.gate.admit('participant', deviceId, orgId);
       await this.members.update(member, userId, { agencyId });
     }
     if (Object.keys(names).length > 0) {
-      await this.rename(userId, names, home?.orgId);
+      await this.rename(userId, names, firstMembership?.orgId);
     }
     return this.read(userId);
   }
@@ -70,17 +70,19 @@ export class ProfileService {
   ) {
     const save = (db: Queryable) =>
       db.update(users).set(names).where(eq(users.id, userId));
-    const tell = (orgId: string, options?: ChangeOptions) =>
+    const publishMember = (orgId: string, options?: ChangeOptions) =>
       this.log.transact(
         orgId,
-        change => announceMember(change, userId),
+        change => appendMemberEvent(change, userId),
         options,
       );
 
-    await (firstOrgId ? tell(firstOrgId, { prepare: save }) : save(this.db));
+    await (firstOrgId
+      ? publishMember(firstOrgId, { prepare: save })
+      : save(this.db));
     for (const { orgId } of await readOwnMemberships(this.db, userId)) {
       if (orgId !== firstOrgId) {
-        await tell(orgId);
+        await publishMember(orgId);
       }
     }
   }

@@ -1,5 +1,5 @@
 import type { Alert, AuditAction } from '@turnout/contract';
-import type { Deed } from '../records/audit';
+import type { NewAuditEntry } from '../records/audit';
 import type { AlertRow } from './alerts.tables';
 
 type Step = 'opened' | 'answered' | 'ended';
@@ -27,8 +27,8 @@ export const deedOn = (
   alert: AlertRow,
   step: Step,
   actorId: string | null,
-  detail: Deed['detail'] = {},
-): Deed => ({
+  detail: NewAuditEntry['detail'] = {},
+): NewAuditEntry => ({
   orgId: alert.orgId,
   action: auditActionFor[alert.kind][step],
   actorId,

@@ -1,6 +1,6 @@
 import { isLate, type Alert } from '@turnout/contract';
 import { compact } from 'es-toolkit';
-import type { Notice } from '../delivery/courier';
+import type { Notice } from '../delivery/delivery.service';
 
 const titles: Record<Alert['kind'], string> = {
   critical: 'Critical alert',

@@ -3,7 +3,7 @@ import { eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables';
 import type { Queryable } from '../database/database';
 import { duties, dutyOfMembership } from '../duty/duty.tables';
-import { locationFixOf } from '../duty/duty.views';
+import { toLocationFix } from '../duty/duty.views';
 import { memberColumns } from '../members/members.queries';
 import { memberships } from '../members/members.tables';
 import {
@@ -56,6 +56,6 @@ export async function readRoster(
     reachedAt: formatIso(row.reachedAt),
     ackAt: formatIso(row.ackAt),
     textedAt: formatIso(row.textedAt),
-    fix: alert.kind === 'roll_call' ? locationFixOf(duty) : null,
+    fix: alert.kind === 'roll_call' ? toLocationFix(duty) : null,
   }));
 }

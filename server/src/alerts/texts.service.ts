@@ -4,7 +4,7 @@ import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { attemptAsync, compact, uniq } from 'es-toolkit';
 import { users } from '../accounts/accounts.tables';
 import { Database, only } from '../database/database';
-import { Courier, type Notice } from '../delivery/courier';
+import { DeliveryService, type Notice } from '../delivery/delivery.service';
 import { Log } from '../logging/log';
 import { readOrganization } from '../orgs/orgs.queries';
 import { Settings } from '../settings/settings';
@@ -28,7 +28,7 @@ export class TextsService extends Ticker {
 
   constructor(
     private readonly db: Database,
-    private readonly courier: Courier,
+    private readonly delivery: DeliveryService,
     private readonly settings: Settings,
     protected readonly log: Log,
   ) {
@@ -127,8 +127,10 @@ export class TextsService extends Ticker {
       await this.db.select().from(users).where(eq(users.id, userId)),
     );
     for (const to of uniq(compact([user.alertPhone, user.phoneOrEmail]))) {
-      // The courier logs and counts a failure.
-      const [failure] = await attemptAsync(() => this.courier.send(to, notice));
+      // DeliveryService logs and counts a failure.
+      const [failure] = await attemptAsync(() =>
+        this.delivery.send(to, notice),
+      );
       if (!failure) {
         return true;
       }

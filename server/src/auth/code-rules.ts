@@ -1,8 +1,8 @@
 import { minute } from '../database/clock';
 import { Refusal } from '../http/refusal';
 
-export const codeLifeSeconds = 10 * minute;
-const triesPerCode = 5;
+export const codeLifetimeSeconds = 10 * minute;
+const maxAttemptsPerCode = 5;
 
 export interface SentCode {
   hash: string;
@@ -20,26 +20,26 @@ const messages = {
 export const codeRefusal = (reason: keyof typeof messages) =>
   new Refusal(401, reason, messages[reason]);
 
-const isSpent = (code: SentCode, attemptId: string) =>
+const isExpiredOrUsed = (code: SentCode, attemptId: string) =>
   code.isExpired || (code.usedBy !== null && code.usedBy !== attemptId);
 
-const isLocked = (code: SentCode) => code.wrongTries >= triesPerCode;
+const isLocked = (code: SentCode) => code.wrongTries >= maxAttemptsPerCode;
 
 /** Returns the code in `sentCodes` (newest first) that has `typedHash`, or the reason for refusing it. */
 export function matchCode<Code extends SentCode>(
   sentCodes: Code[],
-  typedHash: string,
+  inputHash: string,
   attemptId: string,
 ): Code | Refusal {
-  const match = sentCodes.find(code => code.hash === typedHash);
+  const match = sentCodes.find(code => code.hash === inputHash);
   if (!match) {
     // Spent codes are ignored, or a wrong guess would reveal that this identifier signed in recently.
-    const newest = sentCodes.find(code => !isSpent(code, attemptId));
+    const newest = sentCodes.find(code => !isExpiredOrUsed(code, attemptId));
     return codeRefusal(
       newest && isLocked(newest) ? 'code_locked' : 'code_wrong',
     );
   }
-  if (isSpent(match, attemptId)) {
+  if (isExpiredOrUsed(match, attemptId)) {
     return codeRefusal('code_expired');
   }
   return isLocked(match) ? codeRefusal('code_locked') : match;

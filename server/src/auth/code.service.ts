@@ -10,13 +10,13 @@ import {
   secondsFromNow,
 } from '../database/clock';
 import { Database, type Tx } from '../database/database';
-import { Courier } from '../delivery/courier';
+import { DeliveryService } from '../delivery/delivery.service';
 import { Housekeeping } from '../housekeeping/housekeeping';
 import { Refusal } from '../http/refusal';
-import { AttemptLimiter, type Allowance } from '../limits/attempt-limiter';
+import { AttemptLimiter, type RateLimit } from '../limits/attempt-limiter';
 import { Settings } from '../settings/settings';
 import { codes } from './auth.tables';
-import { codeLifeSeconds, matchCode } from './code-rules';
+import { codeLifetimeSeconds, matchCode } from './code-rules';
 import { keyedHash } from './secrets';
 
 /** What a code proves. One sent for any other claim does not count. */
@@ -33,12 +33,22 @@ export interface UsedCode {
   isRepeat: boolean;
 }
 
-const unusedCodesFor = (to: string): Allowance[] => [
-  { what: 'codes were asked for', per: to, most: 5, seconds: 10 * minute },
-  { what: 'codes were asked for', per: to, most: 20, seconds: day },
+const getRecipientLimits = (to: string): RateLimit[] => [
+  {
+    description: 'codes were asked for',
+    subject: to,
+    maxAttempts: 5,
+    windowSeconds: 10 * minute,
+  },
+  {
+    description: 'codes were asked for',
+    subject: to,
+    maxAttempts: 20,
+    windowSeconds: day,
+  },
 ];
 
-const randomCode = () =>
+const generateCode = () =>
   String(randomInt(10 ** limits.codeLength)).padStart(limits.codeLength, '0');
 
 /** One-time codes, which show that someone can read an address or number. */
@@ -47,7 +57,7 @@ export class CodeService {
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
-    private readonly courier: Courier,
+    private readonly delivery: DeliveryService,
     private readonly limiter: AttemptLimiter,
     housekeeping: Housekeeping,
   ) {
@@ -57,36 +67,36 @@ export class CodeService {
   }
 
   async send(claim: Claim, network: string): Promise<void> {
-    const allowances = unusedCodesFor(claim.to);
-    await this.limiter.spend([
-      ...allowances,
+    const recipientLimits = getRecipientLimits(claim.to);
+    await this.limiter.consume([
+      ...recipientLimits,
       {
-        what: 'codes were asked for from this network',
-        per: network,
-        most: this.settings.SIGN_INS_PER_ADDRESS,
-        seconds: 10 * minute,
+        description: 'codes were asked for from this network',
+        subject: network,
+        maxAttempts: this.settings.SIGN_INS_PER_ADDRESS,
+        windowSeconds: 10 * minute,
       },
     ]);
 
-    const code = randomCode();
+    const code = generateCode();
     const headline = `${code} is your Turnout ${claim.purpose} code`;
     const notice = {
       subject: headline,
       text: `${headline}. It works once, for ten minutes. Give it to nobody.`,
     };
     try {
-      await this.courier.send(claim.to, notice, 'code');
+      await this.delivery.send(claim.to, notice, 'code');
     } catch (error) {
-      await this.limiter.refund(allowances);
+      await this.limiter.refund(recipientLimits);
       throw error;
     }
 
     // Stored only now, or a failing delivery would give guesses that no limit counts.
-    const subject = this.subjectOf(claim);
+    const subject = this.hashClaim(claim);
     await this.db.insert(codes).values({
       subject,
-      hash: this.hashOf(subject, code),
-      expiresAt: secondsFromNow(codeLifeSeconds),
+      hash: this.hashCode(subject, code),
+      expiresAt: secondsFromNow(codeLifetimeSeconds),
     });
   }
 
@@ -96,9 +106,9 @@ export class CodeService {
     { code, attemptId = randomUUID() }: { code: string; attemptId?: string },
     grant: (tx: Tx, used: UsedCode) => Promise<Granted>,
   ): Promise<Granted> {
-    const subject = this.subjectOf(claim);
+    const subject = this.hashClaim(claim);
     const outcome = await this.db.transaction(async tx => {
-      const sent = await tx
+      const sentCodes = await tx
         .select({
           ...getTableColumns(codes),
           isExpired: lt(codes.expiresAt, now).mapWith(Boolean),
@@ -108,7 +118,11 @@ export class CodeService {
         .orderBy(desc(codes.expiresAt), codes.id)
         .for('update');
 
-      const match = matchCode(sent, this.hashOf(subject, code), attemptId);
+      const match = matchCode(
+        sentCodes,
+        this.hashCode(subject, code),
+        attemptId,
+      );
       if (match instanceof Refusal) {
         await tx
           .update(codes)
@@ -116,7 +130,7 @@ export class CodeService {
           .where(
             inArray(
               codes.id,
-              sent.map(({ id }) => id),
+              sentCodes.map(({ id }) => id),
             ),
           );
         // Returned, since throwing would roll the count back.
@@ -134,16 +148,16 @@ export class CodeService {
       throw outcome;
     }
     if (!outcome.used.isRepeat) {
-      await this.limiter.refund(unusedCodesFor(claim.to));
+      await this.limiter.refund(getRecipientLimits(claim.to));
     }
     return outcome.granted;
   }
 
-  private subjectOf({ purpose, to, userId = '' }: Claim): string {
+  private hashClaim({ purpose, to, userId = '' }: Claim): string {
     return keyedHash(this.settings, 'claim', purpose, to, userId);
   }
 
-  private hashOf(subject: string, code: string): string {
+  private hashCode(subject: string, code: string): string {
     return keyedHash(this.settings, 'code', subject, code);
   }
 }

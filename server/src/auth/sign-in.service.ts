@@ -14,7 +14,7 @@ import { invalidToken, signedOut, TokenService } from './token.service';
 
 type Verify = Routes['verifyCode'];
 
-async function openSignIn(
+async function createSignIn(
   tx: Tx,
   id: string,
   phoneOrEmail: string,
@@ -41,7 +41,7 @@ export class SignInService {
 
   /** Never looks at accounts, so neither its answer nor its timing shows whether one exists. */
   requestCode(identifier: string, network: string): Promise<void> {
-    return this.codes.send(this.claimOf(identifier), network);
+    return this.codes.send(this.buildClaim(identifier), network);
   }
 
   verify({
@@ -49,12 +49,12 @@ export class SignInService {
     deviceName = 'Unnamed device',
     ...attempt
   }: InputOf<Verify>['body']): Promise<ReplyOf<Verify>> {
-    const claim = this.claimOf(identifier);
+    const claim = this.buildClaim(identifier);
     // A sign-in takes its code's id, by which a repeated verify finds it.
     return this.codes.redeem(claim, attempt, async (tx, { id, isRepeat }) => {
       const [signIn] = isRepeat
         ? await tx.select().from(signIns).where(eq(signIns.id, id))
-        : await openSignIn(tx, id, claim.to, deviceName);
+        : await createSignIn(tx, id, claim.to, deviceName);
       if (signIn?.generation !== 0) {
         throw codeRefusal('code_expired');
       }
@@ -71,7 +71,8 @@ export class SignInService {
    * a refresh whose reply was lost, and be ahead of a restored backup.
    */
   async refresh(refreshToken: string): Promise<Tokens> {
-    const { deviceId, generation } = this.tokens.readRefresh(refreshToken);
+    const { deviceId, generation } =
+      this.tokens.verifyRefreshToken(refreshToken);
     const [highest] = await this.db
       .update(signIns)
       .set({
@@ -89,7 +90,7 @@ export class SignInService {
     return this.tokens.issue(deviceId, generation + 1);
   }
 
-  private claimOf(identifier: string): Claim {
+  private buildClaim(identifier: string): Claim {
     return {
       purpose: 'sign-in',
       to: readIdentifier(identifier, this.settings.PHONE_REGION),

@@ -34,13 +34,13 @@ export class TokenService {
       accessToken: await new SignJWT({ sub: deviceId, exp: expiresSec })
         .setProtectedHeader({ alg: 'HS256' })
         .sign(await this.accessKey),
-      refreshToken: this.refreshToken(deviceId, generation),
+      refreshToken: this.createRefreshToken(deviceId, generation),
       expiresAt: new Date(expiresSec * 1000).toISOString(),
     };
   }
 
   /** The id of the sign-in that this access token belongs to. */
-  async readAccess(token: string): Promise<string> {
+  async verifyAccessToken(token: string): Promise<string> {
     try {
       const { payload } = await jwtVerify<{ sub: string }>(
         token,
@@ -57,17 +57,17 @@ export class TokenService {
     }
   }
 
-  readRefresh(token: string): { deviceId: string; generation: number } {
+  verifyRefreshToken(token: string): { deviceId: string; generation: number } {
     const [deviceId = '', number] = token.split('.');
     const generation = Number(number);
-    if (!isSameSecret(token, this.refreshToken(deviceId, generation))) {
+    if (!isSameSecret(token, this.createRefreshToken(deviceId, generation))) {
       throw invalidToken();
     }
     return { deviceId, generation };
   }
 
-  private refreshToken(deviceId: string, generation: number): string {
-    const seal = keyedHash(this.settings, 'refresh', deviceId, generation);
-    return `${deviceId}.${generation}.${seal}`;
+  private createRefreshToken(deviceId: string, generation: number): string {
+    const signature = keyedHash(this.settings, 'refresh', deviceId, generation);
+    return `${deviceId}.${generation}.${signature}`;
   }
 }

@@ -11,8 +11,8 @@ export const isMailAddress = (identifier: string) => identifier.includes('@');
 const invalid = (message: string) =>
   new Refusal(400, 'invalid_identifier', message);
 
-function readMailAddress(typed: string): string {
-  const address = typed
+function readMailAddress(input: string): string {
+  const address = input
     .toLowerCase()
     .replace(/^mailto:/, '')
     // "Name <address>", unless another address and a separator precede it.
@@ -29,9 +29,9 @@ function readMailAddress(typed: string): string {
 }
 
 /** The number in E.164 form. */
-export function readPhoneNumber(typed: string, region: CountryCode): string {
+export function readPhoneNumber(input: string, region: CountryCode): string {
   const phone = parsePhoneNumberFromString(
-    normalizeInput(typed).replace(/^tel:|^[(']+(?=\+)/i, ''),
+    normalizeInput(input).replace(/^tel:|^[(']+(?=\+)/i, ''),
     {
       defaultCountry: region,
       extract: false,
@@ -49,8 +49,8 @@ export function readPhoneNumber(typed: string, region: CountryCode): string {
 }
 
 /** Removes what copying adds: invisible direction marks, a trailing list separator and enclosing quotes. */
-function normalizeInput(typed: string): string {
-  return typed
+function normalizeInput(input: string): string {
+  return input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/[‘’]/g, "'")
@@ -60,8 +60,8 @@ function normalizeInput(typed: string): string {
 }
 
 /** The one spelling of an e-mail address or phone number, however it was typed. */
-export function readIdentifier(typed: string, region: CountryCode): string {
-  const text = normalizeInput(typed);
+export function readIdentifier(input: string, region: CountryCode): string {
+  const text = normalizeInput(input);
   if (isMailAddress(text)) {
     return readMailAddress(text);
   }

@@ -11,7 +11,7 @@ import { Bus } from '../events/bus';
 import { Housekeeping } from '../housekeeping/housekeeping';
 import { notFound } from '../http/refusal';
 
-const unusedLife = 180 * day;
+const idleTimeoutSeconds = 180 * day;
 
 /** Lists and ends sign-ins. */
 @Injectable()
@@ -24,7 +24,7 @@ export class DevicesService {
     housekeeping: Housekeeping,
   ) {
     housekeeping.add('sign-ins', () =>
-      this.endWithDuty(lt(signIns.lastSeenAt, secondsAgo(unusedLife))),
+      this.endSignIns(lt(signIns.lastSeenAt, secondsAgo(idleTimeoutSeconds))),
     );
   }
 
@@ -48,13 +48,13 @@ export class DevicesService {
    * owner can end it even after a thief has rotated a copy.
    */
   async signOut(refreshToken: string): Promise<void> {
-    await this.endWithDuty(
-      eq(signIns.id, this.tokens.readRefresh(refreshToken).deviceId),
+    await this.endSignIns(
+      eq(signIns.id, this.tokens.verifyRefreshToken(refreshToken).deviceId),
     );
   }
 
   async signOutRemotely({ userId }: Actor, id: string): Promise<void> {
-    const ended = await this.endWithDuty(
+    const ended = await this.endSignIns(
       and(eq(signIns.id, id), eq(signIns.userId, userId)),
     );
     if (ended === 0) {
@@ -63,7 +63,7 @@ export class DevicesService {
   }
 
   /** Ends sign-ins and, once the transaction commits, closes their sockets on every instance. */
-  async end(tx: Tx, where: SQL): Promise<void> {
+  async deleteSignIns(tx: Tx, where: SQL): Promise<void> {
     const ended = await tx
       .delete(signIns)
       .where(where)
@@ -73,12 +73,14 @@ export class DevicesService {
     }
   }
 
-  private async endWithDuty(where: SQL | undefined): Promise<number> {
+  private async endSignIns(where: SQL | undefined): Promise<number> {
     const rows = await this.db.select().from(signIns).where(where);
     for (const { id, userId } of rows) {
       // Duty first: if this is interrupted, a repeat still finds the sign-in.
       await this.duty.endForDevice({ userId, deviceId: id });
-      await this.db.transaction(tx => this.end(tx, eq(signIns.id, id)));
+      await this.db.transaction(tx =>
+        this.deleteSignIns(tx, eq(signIns.id, id)),
+      );
       // An in-flight request may have started duty between the two steps.
       await this.duty.endForDevice({ userId, deviceId: id });
     }

@@ -7,7 +7,7 @@ import {
 import type { OrgChange } from '../events/event-log';
 import { recordAudit } from '../records/audit';
 import { duties, type DutyRow } from './duty.tables';
-import { dutyStateOf, noFix } from './duty.views';
+import { toDutyState, noFix } from './duty.views';
 
 /** Stores `edits` and appends their event. The fix is kept only while the same device is tracked. */
 export async function saveDuty(
@@ -24,7 +24,7 @@ export async function saveDuty(
     .insert(duties)
     .values(after)
     .onConflictDoUpdate({ target: [duties.orgId, duties.userId], set });
-  const duty = dutyStateOf(after);
+  const duty = toDutyState(after);
   append(
     { type: 'duty', duty },
     keepsFix ? undefined : { clearedSlot: after.slot },
@@ -37,7 +37,7 @@ export type Shift = Pick<DutyRow, 'onDuty' | 'sharing' | 'deviceId'>;
 export const isSameShift = (a: Shift, b: Shift): boolean =>
   a.onDuty === b.onDuty && a.sharing === b.sharing && a.deviceId === b.deviceId;
 
-function auditActionOf(before: Shift, after: Shift): AuditAction | null {
+function getAuditAction(before: Shift, after: Shift): AuditAction | null {
   if (before.onDuty !== after.onDuty) {
     return after.onDuty ? 'duty_started' : 'duty_ended';
   }
@@ -51,16 +51,16 @@ export async function changeShift(
   change: OrgChange,
   before: DutyRow,
   shift: Shift,
-  by: { userId: string | null; deviceId: string | null },
+  initiator: { userId: string | null; deviceId: string | null },
 ): Promise<DutyState> {
   // Always later than the last change, even if this instance's clock is behind.
   const at = new Date(Math.max(Date.now(), before.changedAt.getTime() + 1));
-  const action = auditActionOf(before, shift);
+  const action = getAuditAction(before, shift);
   if (action) {
     await recordAudit(change.tx, {
       orgId: before.orgId,
       action,
-      actorId: by.userId,
+      actorId: initiator.userId,
       subjectId: before.userId,
       detail: shift.onDuty ? { sharing: shift.sharing } : {},
     });
@@ -68,7 +68,7 @@ export async function changeShift(
   return saveDuty(change, before, {
     ...shift,
     changedAt: at,
-    changedBy: by.deviceId,
+    changedBy: initiator.deviceId,
     ...(action === 'duty_started' && {
       status: 'available',
       statusAt: at,

@@ -4,7 +4,7 @@ import { users } from '../accounts/accounts.tables';
 import { only, type Queryable } from '../database/database';
 import { isActive, membershipOf, memberships } from '../members/members.tables';
 import { duties, dutyOfMembership, type DutyRow } from './duty.tables';
-import { locationFixOf, neverOnDuty } from './duty.views';
+import { toLocationFix, createInitialDuty } from './duty.views';
 
 async function readDuties(db: Queryable, where: ReturnType<typeof and>) {
   const { orgId, userId, slot } = memberships;
@@ -13,7 +13,9 @@ async function readDuties(db: Queryable, where: ReturnType<typeof and>) {
     .from(memberships)
     .leftJoin(duties, dutyOfMembership)
     .where(where);
-  return rows.map(({ member, duty }): DutyRow => duty ?? neverOnDuty(member));
+  return rows.map(
+    ({ member, duty }): DutyRow => duty ?? createInitialDuty(member),
+  );
 }
 
 export const readDuty = async (db: Queryable, orgId: string, userId: string) =>
@@ -43,6 +45,6 @@ export async function readUnits(db: Queryable, orgId: string): Promise<Unit[]> {
     status: duty.status,
     statusAt: duty.statusAt.toISOString(),
     maydayId: duty.maydayId,
-    fix: locationFixOf(duty),
+    fix: toLocationFix(duty),
   }));
 }

@@ -17,29 +17,29 @@ import {
 import { readDuty, readOwnDuties } from './duty.queries';
 import { dutyChanged, maydayOpen, offDuty } from './duty.refusals';
 import { duties, type DutyRow } from './duty.tables';
-import { dutyStateOf, noFix } from './duty.views';
+import { toDutyState, noFix } from './duty.views';
 
 type DutyRequest = InputOf<Routes['setDuty']>['body'];
 type StatusRequest = InputOf<Routes['setStatus']>['body'];
-type By = Parameters<typeof changeShift>[3];
+type Initiator = Parameters<typeof changeShift>[3];
 
 /** Refuses a change that was queued before someone else's. */
 function requireUpToDate(
-  own: DutyRow[],
+  ownDuties: DutyRow[],
   { deviceId }: Actor,
   { seenAt }: DutyRequest,
 ) {
   const isUnseen = ({ changedBy, changedAt }: DutyRow) =>
     changedBy !== deviceId && changedAt > new Date(seenAt ?? 0);
-  if (seenAt !== undefined && own.some(isUnseen)) {
+  if (seenAt !== undefined && ownDuties.some(isUnseen)) {
     throw dutyChanged();
   }
 }
 
-async function endShift(change: OrgChange, row: DutyRow, by: By) {
+async function endShift(change: OrgChange, row: DutyRow, initiator: Initiator) {
   if (row.onDuty) {
     const shift = { onDuty: false, sharing: row.sharing, deviceId: null };
-    await changeShift(change, row, shift, by);
+    await changeShift(change, row, shift, initiator);
   }
 }
 
@@ -54,7 +54,9 @@ export class DutyService {
   async set(actor: OrgActor, request: DutyRequest): Promise<DutyState> {
     for (;;) {
       const outcome = await this.log
-        .transact(actor.orgId, change => this.setHere(change, actor, request))
+        .transact(actor.orgId, change =>
+          this.applyRequest(change, actor, request),
+        )
         .catch((error: unknown) => {
           // Another device went on duty elsewhere at this very moment.
           throw isUniqueViolation(error) ? dutyChanged() : error;
@@ -77,23 +79,23 @@ export class DutyService {
         throw offDuty();
       }
 
-      const chosen = request.at ? Date.parse(request.at) : Infinity;
+      const chosenAt = request.at ? Date.parse(request.at) : Infinity;
       // A phone that went on duty offline chose its status before the shift's recorded start.
       const since =
         row.statusChosenAt ??
         (row.deviceId === actor.deviceId ? 0 : row.statusAt);
-      if (row.status === request.status || chosen < Number(since)) {
-        return dutyStateOf(row);
+      if (row.status === request.status || chosenAt < Number(since)) {
+        return toDutyState(row);
       }
-      return changeStatus(change, row, request.status, chosen);
+      return changeStatus(change, row, request.status, chosenAt);
     });
   }
 
   /** An admin sets a member off duty. */
   endForMember(admin: OrgActor, userId: string): Promise<void> {
     return this.log.transact(admin.orgId, async change => {
-      const own = await readOwnDuties(change.tx, userId);
-      const row = own.find(({ orgId }) => orgId === admin.orgId);
+      const ownDuties = await readOwnDuties(change.tx, userId);
+      const row = ownDuties.find(({ orgId }) => orgId === admin.orgId);
       if (!row) {
         throw notFound('member');
       }
@@ -106,8 +108,8 @@ export class DutyService {
 
   /** Ends the shift that this device reports, if any. */
   async endForDevice({ userId, deviceId }: Actor): Promise<void> {
-    const own = await readOwnDuties(this.db, userId);
-    const orgId = own.find(row => row.deviceId === deviceId)?.orgId;
+    const ownDuties = await readOwnDuties(this.db, userId);
+    const orgId = ownDuties.find(row => row.deviceId === deviceId)?.orgId;
     if (orgId) {
       await this.log.transact(orgId, async change => {
         const row = await readDuty(change.tx, orgId, userId);
@@ -153,13 +155,13 @@ export class DutyService {
       .where(affected);
     for (const row of tracked ? [] : rows) {
       append(
-        { type: 'duty', duty: dutyStateOf(row) },
+        { type: 'duty', duty: toDutyState(row) },
         { clearedSlot: row.slot },
       );
     }
   }
 
-  private async setHere(
+  private async applyRequest(
     change: OrgChange,
     actor: OrgActor,
     request: DutyRequest,
@@ -169,18 +171,19 @@ export class DutyService {
       await lockSignIn(change.tx, actor.deviceId);
     }
     const shift = { onDuty, sharing, deviceId: onDuty ? actor.deviceId : null };
-    const own = await readOwnDuties(change.tx, actor.userId);
-    const here = own.find(({ orgId }) => orgId === actor.orgId);
-    if (!here) {
+    const ownDuties = await readOwnDuties(change.tx, actor.userId);
+    const current = ownDuties.find(({ orgId }) => orgId === actor.orgId);
+    if (!current) {
       throw notAMember();
     }
-    if (isSameShift(here, shift)) {
-      return dutyStateOf(here);
+    if (isSameShift(current, shift)) {
+      return toDutyState(current);
     }
-    requireUpToDate(own, actor, request);
-    const elsewhere = onDuty && own.find(row => row.onDuty && row !== here);
-    return elsewhere
-      ? { busyIn: elsewhere.orgId }
-      : changeShift(change, here, shift, actor);
+    requireUpToDate(ownDuties, actor, request);
+    const otherShift =
+      onDuty && ownDuties.find(row => row.onDuty && row !== current);
+    return otherShift
+      ? { busyIn: otherShift.orgId }
+      : changeShift(change, current, shift, actor);
   }
 }

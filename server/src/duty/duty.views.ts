@@ -17,7 +17,7 @@ export const noFix = {
 };
 
 /** The duty of a member who has no row yet. */
-export const neverOnDuty = ({
+export const createInitialDuty = ({
   orgId,
   userId,
   slot,
@@ -39,7 +39,7 @@ export const neverOnDuty = ({
 });
 
 /** As the person themselves sees it. */
-export const dutyStateOf = (row: DutyRow): DutyState => ({
+export const toDutyState = (row: DutyRow): DutyState => ({
   userId: row.userId,
   orgId: row.orgId,
   onDuty: row.onDuty,
@@ -51,14 +51,14 @@ export const dutyStateOf = (row: DutyRow): DutyState => ({
   maydayId: row.maydayId,
 });
 
-export function fixOf(row: DutyRow): Fix | null {
+export function extractFix(row: DutyRow): Fix | null {
   const { lat, lng, accuracyM, headingDeg, speedMps, fixAt: at } = row;
   return lat === null || lng === null || accuracyM === null || at === null
     ? null
     : { lat, lng, accuracyM, headingDeg, speedMps, at };
 }
 
-export function locationFixOf(row: DutyRow | null): LocationFix | null {
-  const fix = row && fixOf(row);
+export function toLocationFix(row: DutyRow | null): LocationFix | null {
+  const fix = row && extractFix(row);
   return fix && { userId: row.userId, orgId: row.orgId, ...toFixReport(fix) };
 }

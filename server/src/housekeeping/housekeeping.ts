@@ -5,34 +5,34 @@ import {
 } from '@nestjs/common';
 import { Log } from '../logging/log';
 
-const firstRunMs = 60_000;
-const everyMs = 60 * 60_000;
+const initialDelayMs = 60_000;
+const intervalMs = 60 * 60_000;
 
 /** Runs every module's pruning once an hour. Each instance does, so a chore must be safe to repeat. */
 @Injectable()
 export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
-  private readonly chores = new Map<string, () => PromiseLike<unknown>>();
+  private readonly tasks = new Map<string, () => PromiseLike<unknown>>();
   private timer?: NodeJS.Timeout;
   private running?: Promise<void>;
 
   constructor(private readonly log: Log) {}
 
-  add(name: string, chore: () => PromiseLike<unknown>) {
-    this.chores.set(name, chore);
+  add(name: string, task: () => PromiseLike<unknown>) {
+    this.tasks.set(name, task);
   }
 
   async run(): Promise<void> {
-    for (const [name, chore] of this.chores) {
+    for (const [name, task] of this.tasks) {
       try {
-        await chore();
+        await task();
       } catch (err) {
-        this.log.error({ err, chore: name }, 'Pruning failed');
+        this.log.error({ err, task: name }, 'Pruning failed');
       }
     }
   }
 
   onApplicationBootstrap() {
-    this.runAfter(firstRunMs);
+    this.scheduleRun(initialDelayMs);
   }
 
   async onModuleDestroy() {
@@ -40,10 +40,10 @@ export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
     await this.running;
   }
 
-  private runAfter(delayMs: number) {
+  private scheduleRun(delayMs: number) {
     this.timer = setTimeout(() => {
       this.running = this.run();
-      this.runAfter(everyMs);
+      this.scheduleRun(intervalMs);
     }, delayMs);
   }
 }

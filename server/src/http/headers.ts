@@ -1,9 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 
-export const bearerOf = ({ headers }: FastifyRequest): string =>
+export const getBearerToken = ({ headers }: FastifyRequest): string =>
   /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
-export const orgIdOf = ({ headers }: FastifyRequest): string | undefined =>
+export const getOrgIdHeader = ({
+  headers,
+}: FastifyRequest): string | undefined =>
   headers['x-org-id']?.toString().toLowerCase();
 
 // Kept short: at 2.4 kbit/s every 300 bytes of headers cost a second.

@@ -6,7 +6,10 @@ const parts = ['params', 'query', 'body'] as const;
 
 type RawInput = Partial<Record<(typeof parts)[number], unknown>>;
 
-function refusalFor([issue]: z.core.$ZodIssue[], part: string): Refusal {
+function toValidationRefusal(
+  [issue]: z.core.$ZodIssue[],
+  part: string,
+): Refusal {
   const reason: unknown = issue?.code === 'custom' && issue.params?.reason;
   const field = issue?.path.join('.').slice(0, 100) || part;
   return new Refusal(
@@ -25,7 +28,7 @@ export function parseInput<R extends Route>(
   for (const part of parts) {
     const result = route[part]?.safeParse(raw[part]);
     if (result?.error) {
-      throw refusalFor(result.error.issues, part);
+      throw toValidationRefusal(result.error.issues, part);
     }
     input[part] = result?.data;
   }

@@ -15,23 +15,23 @@ import { parseInput } from './input';
 
 const routeKey = Symbol('route');
 
-export type AdmittedRequest = FastifyRequest & { actor?: Actor };
+export type AuthorizedRequest = FastifyRequest & { actor?: Actor };
 
-export const successStatus = (route: Route) =>
+export const getSuccessStatus = (route: Route) =>
   route.reply || route.file ? 200 : 204;
 
 /** The route that a controller method serves, if any. */
-export const routeOf = (handler: object): Route | undefined =>
+export const getRoute = (handler: object): Route | undefined =>
   Reflect.getMetadata(routeKey, handler) as Route | undefined;
 
-export const requestOf = (context: ExecutionContext) =>
-  context.switchToHttp().getRequest<AdmittedRequest>();
+export const getRequest = (context: ExecutionContext) =>
+  context.switchToHttp().getRequest<AuthorizedRequest>();
 
 /** Makes a controller method the handler of a row of the route table. */
 export const Serve = (route: Route) =>
   applyDecorators(
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
-    HttpCode(successStatus(route)),
+    HttpCode(getSuccessStatus(route)),
     SetMetadata(routeKey, route),
     // A file keeps its length, by which a download shows progress.
     RouteConfig(route.file === 'download' ? { compress: false } : {}),
@@ -39,11 +39,11 @@ export const Serve = (route: Route) =>
 
 /** The validated `{params, query, body}`. */
 export const Input = createParamDecorator((_: unknown, context) => {
-  const route = routeOf(context.getHandler());
-  return route && parseInput(route, requestOf(context));
+  const route = getRoute(context.getHandler());
+  return route && parseInput(route, getRequest(context));
 });
 
 /** The Actor or, on a route that acts in an organization, the OrgActor. */
 export const Caller = createParamDecorator(
-  (_: unknown, context) => requestOf(context).actor,
+  (_: unknown, context) => getRequest(context).actor,
 );

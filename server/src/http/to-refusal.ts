@@ -9,7 +9,7 @@ const frameworkRefusals: Record<number, [reason: string, message: string]> = {
   415: ['unsupported_type', 'Send the body as application/json.'],
 };
 
-function statusOf(error: unknown): number {
+function getErrorStatus(error: unknown): number {
   if (error instanceof HttpException) {
     return error.getStatus();
   }
@@ -23,7 +23,7 @@ export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
-  const status = statusOf(error);
+  const status = getErrorStatus(error);
   if (status >= 400 && status < 500) {
     const [reason, message] = frameworkRefusals[status] ?? [
       'invalid_request',

@@ -8,18 +8,22 @@ import { readCertificate, type Settings } from '../settings/settings';
 import { createErrorHandler } from './errors';
 import { apiHeaders } from './headers';
 
-const jsonBodyBytes = 128 * 1024;
+const maxJsonBodyBytes = 128 * 1024;
 
 // At 2.4 kbit/s an upload takes hours and a new TLS connection over ten seconds.
 // So a request has no deadline, only silence ends it, and connections are kept for reuse.
-const openingMs = 3 * 60_000;
-const keepAliveMs = 10 * 60_000;
-const silenceMs = 15 * 60_000;
+const handshakeTimeoutMs = 3 * 60_000;
+const keepAliveTimeoutMs = 10 * 60_000;
+const idleTimeoutMs = 15 * 60_000;
 
 /** Without a certificate, whatever does not come through the proxy has travelled in the clear. */
-function admitOnlyProxies(http: FastifyInstance, proxies: string[], log: Log) {
+function dropNonProxyConnections(
+  http: FastifyInstance,
+  proxies: string[],
+  log: Log,
+) {
   const isProxy = proxyAddr.compile(proxies);
-  const report = throttle(
+  const logDrop = throttle(
     (peer: string) =>
       log.warn({ peer }, 'Dropped a connection from outside TRUST_PROXY'),
     10_000,
@@ -28,7 +32,7 @@ function admitOnlyProxies(http: FastifyInstance, proxies: string[], log: Log) {
   http.server.on('connection', (socket: Socket) => {
     const peer = socket.remoteAddress;
     if (peer && !isProxy(peer, 0)) {
-      report(peer);
+      logDrop(peer);
       socket.destroy();
     }
   });
@@ -42,21 +46,21 @@ export async function createTransport(settings: Settings, log: Log) {
     https: certificate && {
       ...certificate,
       minVersion: 'TLSv1.2',
-      handshakeTimeout: openingMs,
+      handshakeTimeout: handshakeTimeoutMs,
     },
     trustProxy: settings.TRUST_PROXY,
-    bodyLimit: jsonBodyBytes,
+    bodyLimit: maxJsonBodyBytes,
     requestTimeout: 0,
-    connectionTimeout: silenceMs,
-    keepAliveTimeout: keepAliveMs,
+    connectionTimeout: idleTimeoutMs,
+    keepAliveTimeout: keepAliveTimeoutMs,
     return503OnClosing: false,
     frameworkErrors: handleError,
   }) as FastifyInstance;
-  http.server.headersTimeout = openingMs;
+  http.server.headersTimeout = handshakeTimeoutMs;
   // Each device may hold one connection for requests beside its socket.
   http.server.maxConnections = 2 * settings.MAX_SOCKETS + 1000;
   if (!certificate) {
-    admitOnlyProxies(http, settings.TRUST_PROXY ?? [], log);
+    dropNonProxyConnections(http, settings.TRUST_PROXY ?? [], log);
   }
 
   // Nest installs its own handler last, too late for routes that an awaited plugin has already built.

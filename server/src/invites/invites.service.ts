@@ -24,10 +24,10 @@ import { Settings } from '../settings/settings';
 import { selectInvites } from './invites.queries';
 import { invites, type InviteRow } from './invites.tables';
 
-const defaultDays = 7;
-const defaultUses = 50;
+const defaultExpiryDays = 7;
+const defaultMaxUses = 50;
 /** Until then an old code is called expired, not unknown, and is not given out again. */
-const keptAfterExpiry = 90 * day;
+const expiredRetentionSeconds = 90 * day;
 
 const usableIn = (orgId: string) =>
   and(
@@ -36,15 +36,15 @@ const usableIn = (orgId: string) =>
     gt(invites.expiresAt, now),
   );
 
-const randomCode = () =>
+const generateCode = () =>
   Array.from(
     { length: limits.codeLength },
     () => inviteAlphabet[randomInt(inviteAlphabet.length)],
   ).join('');
 
-function expiryOf(wanted: string | undefined): Date {
+function resolveExpiry(requested: string | undefined): Date {
   const inDays = (days: number) => new Date(Date.now() + days * day * 1000);
-  const expiry = wanted ? new Date(wanted) : inDays(defaultDays);
+  const expiry = requested ? new Date(requested) : inDays(defaultExpiryDays);
   // The extra day allows for a device whose clock is ahead.
   if (expiry <= inDays(0) || expiry > inDays(limits.inviteDays + 1)) {
     throw new Refusal(
@@ -62,7 +62,7 @@ async function insertWithNewCode(
 ): Promise<InviteRow> {
   const [row] = await tx
     .insert(invites)
-    .values({ ...values, code: randomCode(), createdAt: clockTimestamp })
+    .values({ ...values, code: generateCode(), createdAt: clockTimestamp })
     .onConflictDoNothing()
     .returning();
   return row ?? insertWithNewCode(tx, values);
@@ -80,17 +80,17 @@ export class InvitesService {
     housekeeping.add('invites', () =>
       db
         .delete(invites)
-        .where(lt(invites.expiresAt, secondsAgo(keptAfterExpiry))),
+        .where(lt(invites.expiresAt, secondsAgo(expiredRetentionSeconds))),
     );
   }
 
   create(
     admin: OrgActor,
-    wanted: InputOf<Routes['createInvite']>['body'],
+    requested: InputOf<Routes['createInvite']>['body'],
   ): Promise<Invite> {
     const { orgId } = admin;
-    const { role, conversationId, maxUses = defaultUses } = wanted;
-    const expiresAt = expiryOf(wanted.expiresAt);
+    const { role, conversationId, maxUses = defaultMaxUses } = requested;
+    const expiresAt = resolveExpiry(requested.expiresAt);
     return this.log.transact(orgId, async change => {
       const { tx } = change;
       await requireStillAdmin(tx, admin);
@@ -115,7 +115,7 @@ export class InvitesService {
           expiresAt: expiresAt.toISOString(),
         },
       });
-      return this.announce(change, row);
+      return this.appendInviteEvent(change, row);
     });
   }
 
@@ -125,7 +125,7 @@ export class InvitesService {
       .orderBy(desc(invites.createdAt));
     return {
       invites: rows.map(row => ({
-        ...this.view(row),
+        ...this.toInvite(row),
         conversationTitle: row.conversationTitle,
       })),
     };
@@ -141,7 +141,7 @@ export class InvitesService {
         throw notFound('invite');
       }
       if (!row.revoked) {
-        await this.withdraw(change, row, userId);
+        await this.revokeInvite(change, row, userId);
       }
     });
   }
@@ -152,7 +152,7 @@ export class InvitesService {
       .select()
       .from(invites)
       .where(usableIn(change.org.id))) {
-      await this.withdraw(change, row, actorId);
+      await this.revokeInvite(change, row, actorId);
     }
   }
 
@@ -165,10 +165,14 @@ export class InvitesService {
       .update(invites)
       .set(values)
       .where(eq(invites.code, row.code));
-    this.announce(change, { ...row, ...values });
+    this.appendInviteEvent(change, { ...row, ...values });
   }
 
-  private async withdraw(change: OrgChange, row: InviteRow, actorId: string) {
+  private async revokeInvite(
+    change: OrgChange,
+    row: InviteRow,
+    actorId: string,
+  ) {
     await this.save(change, row, { revoked: true });
     await recordAudit(change.tx, {
       orgId: row.orgId,
@@ -178,13 +182,13 @@ export class InvitesService {
     });
   }
 
-  private announce(change: OrgChange, row: InviteRow): Invite {
-    const invite = this.view(row);
+  private appendInviteEvent(change: OrgChange, row: InviteRow): Invite {
+    const invite = this.toInvite(row);
     change.append({ type: 'invite', invite });
     return invite;
   }
 
-  private view(row: InviteRow): Invite {
+  private toInvite(row: InviteRow): Invite {
     return {
       ...pick(row, [
         'code',

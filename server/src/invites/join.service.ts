@@ -1,22 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import type { Membership, ReplyOf, Routes } from '@turnout/contract';
 import { pick } from 'es-toolkit';
-import { holdUser } from '../accounts/accounts.queries';
+import { lockUser } from '../accounts/accounts.queries';
 import { addMembers } from '../conversations/group-members';
 import { day, minute } from '../database/clock';
 import { Database } from '../database/database';
 import { EventLog, type OrgChange } from '../events/event-log';
-import { AttemptLimiter, type Allowance } from '../limits/attempt-limiter';
-import { changeRole, enrol } from '../members/member-changes';
+import { AttemptLimiter, type RateLimit } from '../limits/attempt-limiter';
+import { changeRole, addMember } from '../members/member-changes';
 import { readMembership } from '../members/members.queries';
 import { recordAudit } from '../records/audit';
 import { Settings } from '../settings/settings';
 import { InvitesService } from './invites.service';
 import { inviteUses } from './invites.tables';
-import { readInvite, readOffer } from './offer';
+import { readInvite, evaluateInvite } from './invite-rules';
 
 /** A person who presents a code, and where from. */
-interface Applicant {
+interface JoinRequest {
   userId: string;
   code: string;
   network: string;
@@ -34,13 +34,13 @@ export class JoinService {
   ) {}
 
   async preview(
-    applicant: Applicant,
+    request: JoinRequest,
   ): Promise<ReplyOf<Routes['previewInvite']>> {
-    const invite = await this.lookUp(applicant);
-    const { member, raisesRole } = await readOffer(
+    const invite = await this.lookUpInvite(request);
+    const { member, raisesRole } = await evaluateInvite(
       this.db,
       invite,
-      applicant.userId,
+      request.userId,
     );
     return {
       ...pick(invite, [
@@ -54,25 +54,29 @@ export class JoinService {
     };
   }
 
-  async accept(applicant: Applicant): Promise<Membership> {
-    const { orgId } = await this.lookUp(applicant);
-    return this.log.transact(orgId, change => this.admit(change, applicant), {
-      prepare: tx => holdUser(tx, applicant.userId),
-    });
+  async accept(request: JoinRequest): Promise<Membership> {
+    const { orgId } = await this.lookUpInvite(request);
+    return this.log.transact(
+      orgId,
+      change => this.applyInvite(change, request),
+      {
+        prepare: tx => lockUser(tx, request.userId),
+      },
+    );
   }
 
-  private async admit(change: OrgChange, { userId, code }: Applicant) {
+  private async applyInvite(change: OrgChange, { userId, code }: JoinRequest) {
     const { tx } = change;
     const invite = await readInvite(tx, code);
     const { orgId, role } = invite;
-    const { member, raisesRole, groupId, takesAUse } = await readOffer(
+    const { member, raisesRole, groupId, consumesUse } = await evaluateInvite(
       tx,
       invite,
       userId,
     );
 
     if (!member) {
-      await enrol(change, userId, role);
+      await addMember(change, userId, role);
       await recordAudit(tx, {
         orgId,
         action: 'member_joined',
@@ -85,7 +89,7 @@ export class JoinService {
     if (groupId) {
       await addMembers(change, groupId, [userId]);
     }
-    if (takesAUse) {
+    if (consumesUse) {
       await tx.insert(inviteUses).values({ code, userId });
       await this.invites.save(change, invite, { uses: invite.uses + 1 });
     }
@@ -93,25 +97,30 @@ export class JoinService {
   }
 
   /** Only a code that does not exist counts as a guess. */
-  private async lookUp({ userId, code, network }: Applicant) {
-    const guesses: Allowance[] = [
+  private async lookUpInvite({ userId, code, network }: JoinRequest) {
+    const guessLimits: RateLimit[] = [
       {
-        what: 'wrong invite codes',
-        per: userId,
-        most: 10,
-        seconds: 10 * minute,
+        description: 'wrong invite codes',
+        subject: userId,
+        maxAttempts: 10,
+        windowSeconds: 10 * minute,
       },
-      { what: 'wrong invite codes', per: userId, most: 30, seconds: day },
       {
-        what: 'wrong invite codes from this network',
-        per: network,
-        most: this.settings.SIGN_INS_PER_ADDRESS,
-        seconds: day,
+        description: 'wrong invite codes',
+        subject: userId,
+        maxAttempts: 30,
+        windowSeconds: day,
+      },
+      {
+        description: 'wrong invite codes from this network',
+        subject: network,
+        maxAttempts: this.settings.SIGN_INS_PER_ADDRESS,
+        windowSeconds: day,
       },
     ];
-    await this.limiter.spend(guesses);
+    await this.limiter.consume(guessLimits);
     const invite = await readInvite(this.db, code);
-    await this.limiter.refund(guesses);
+    await this.limiter.refund(guessLimits);
     return invite;
   }
 }

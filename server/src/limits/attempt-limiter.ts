@@ -8,13 +8,13 @@ import { Settings } from '../settings/settings';
 import { attempts } from './limits.tables';
 import { rateLimited } from './rate-limited';
 
-export interface Allowance {
+export interface RateLimit {
   /** What is counted, in the words of the refusal: "Too many ...". */
-  what: string;
+  description: string;
   /** Whom it is counted against. */
-  per: string;
-  most: number;
-  seconds: number;
+  subject: string;
+  maxAttempts: number;
+  windowSeconds: number;
 }
 
 const hasReset = lte(attempts.resetsAt, now);
@@ -34,16 +34,16 @@ export class AttemptLimiter {
    * Counts one attempt against every allowance, or refuses and counts none.
    * Spend before trying, so that attempts made at once cannot outrun the count.
    */
-  async spend(allowances: Allowance[]): Promise<void> {
+  async consume(rateLimits: RateLimit[]): Promise<void> {
     await this.db.transaction(async tx => {
-      for (const allowance of allowances) {
+      for (const rateLimit of rateLimits) {
         const { count, resetsAt } = only(
           await tx
             .insert(attempts)
             .values({
-              key: this.keyOf(allowance),
+              key: this.getKey(rateLimit),
               count: 1,
-              resetsAt: secondsFromNow(allowance.seconds),
+              resetsAt: secondsFromNow(rateLimit.windowSeconds),
             })
             .onConflictDoUpdate({
               target: attempts.key,
@@ -54,27 +54,36 @@ export class AttemptLimiter {
             })
             .returning(),
         );
-        if (count > allowance.most) {
-          throw rateLimited(allowance.what, resetsAt.getTime() - Date.now());
+        if (count > rateLimit.maxAttempts) {
+          throw rateLimited(
+            rateLimit.description,
+            resetsAt.getTime() - Date.now(),
+          );
         }
       }
     });
   }
 
   /** Gives back an attempt that turned out to be honest. */
-  async refund(allowances: Allowance[]): Promise<void> {
+  async refund(rateLimits: RateLimit[]): Promise<void> {
     // One row at a time, which cannot deadlock with a spend.
-    for (const allowance of allowances) {
+    for (const rateLimit of rateLimits) {
       await this.db
         .update(attempts)
         .set({ count: sql`${attempts.count} - 1` })
         .where(
-          and(eq(attempts.key, this.keyOf(allowance)), gt(attempts.count, 0)),
+          and(eq(attempts.key, this.getKey(rateLimit)), gt(attempts.count, 0)),
         );
     }
   }
 
-  private keyOf({ what, per, seconds }: Allowance): string {
-    return keyedHash(this.settings, 'attempts', what, seconds, per);
+  private getKey({ description, subject, windowSeconds }: RateLimit): string {
+    return keyedHash(
+      this.settings,
+      'attempts',
+      description,
+      windowSeconds,
+      subject,
+    );
   }
 }

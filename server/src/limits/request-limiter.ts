@@ -6,18 +6,18 @@ import { rateLimited } from './rate-limited';
 /** The ceiling on ordinary requests, counted in this process. */
 @Injectable()
 export class RequestLimiter {
-  private readonly counts: RateLimiterMemory;
+  private readonly limiter: RateLimiterMemory;
 
   constructor(settings: Settings) {
-    this.counts = new RateLimiterMemory({
+    this.limiter = new RateLimiterMemory({
       points: settings.REQUESTS_PER_MINUTE,
       duration: 60,
     });
   }
 
   /** `caller` is a device or, before sign-in, a network. */
-  async take(caller: string): Promise<void> {
-    await this.counts
+  async consume(caller: string): Promise<void> {
+    await this.limiter
       .consume(caller)
       .catch(({ msBeforeNext }: RateLimiterRes) => {
         throw rateLimited('requests', msBeforeNext);

@@ -16,10 +16,10 @@ export const toAttachment = (row: MediaRow): Attachment => ({
 });
 
 /** Gives an upload to a message. Of what the sender said about it, only the address is used. */
-export async function takeAttachment(tx: Tx, actor: OrgActor, url: string) {
+export async function claimAttachment(tx: Tx, actor: OrgActor, url: string) {
   const { data: id } = idField.safeParse(url.replace(urlPrefix, ''));
   // The update's row lock settles a race with the pruning of unattached uploads.
-  const [taken] =
+  const [claimed] =
     id && (await findMediaFor(tx, actor.userId, id))
       ? await tx
           .update(media)
@@ -27,12 +27,12 @@ export async function takeAttachment(tx: Tx, actor: OrgActor, url: string) {
           .where(and(eq(media.id, id), eq(media.orgId, actor.orgId)))
           .returning()
       : [];
-  if (!taken) {
+  if (!claimed) {
     throw new Refusal(
       400,
       'attachment_unknown',
       'The attachment is not on the server. Upload it again.',
     );
   }
-  return { mediaId: taken.id, attachment: toAttachment(taken) };
+  return { mediaId: claimed.id, attachment: toAttachment(claimed) };
 }

@@ -36,11 +36,14 @@ export class MediaController {
     @Input() { params }: InputOf<Routes['getThumbnail']>,
     @Res() reply: FastifyReply,
   ) {
-    await sendDownload(reply, await this.media.thumbnail(actor, params.id));
+    await sendDownload(
+      reply,
+      await this.media.downloadThumbnail(actor, params.id),
+    );
   }
 
   @Serve(routes.getStorage)
   getStorage(@Caller() actor: OrgActor) {
-    return this.media.storage(actor.orgId);
+    return this.media.readUsage(actor.orgId);
   }
 }

@@ -17,7 +17,7 @@ import { media, mediaUsage } from './media.tables';
 import { makeThumbnail } from './thumbnail';
 import type { Upload } from './upload-form';
 
-const unattachedLifeMs = 24 * 60 * 60_000;
+const unattachedRetentionMs = 24 * 60 * 60_000;
 
 /** Returns the new total. */
 async function addUsage(tx: Tx, orgId: string, bytes: number) {
@@ -44,7 +44,7 @@ export class MediaService {
     housekeeping: Housekeeping,
   ) {
     this.quotaMb = settings.MEDIA_QUOTA_MB;
-    housekeeping.add('media', () => this.prune());
+    housekeeping.add('media', () => this.pruneUnattached());
   }
 
   async upload(
@@ -52,7 +52,7 @@ export class MediaService {
     { name, mime, bytes }: Upload,
   ): Promise<Attachment> {
     const id = randomUUID();
-    const known = {
+    const metadata = {
       id,
       orgId: actor.orgId,
       uploaderId: actor.userId,
@@ -64,7 +64,7 @@ export class MediaService {
         const thumbnail = mime.startsWith('image/')
           ? await makeThumbnail(path)
           : null;
-        return this.register({ ...known, sizeBytes, thumbnail });
+        return this.insertUpload({ ...metadata, sizeBytes, thumbnail });
       });
     } catch (err) {
       if (!['ENOSPC', 'EDQUOT'].includes(errorCode(err))) {
@@ -88,7 +88,7 @@ export class MediaService {
     return { ...toAttachment(upload), body };
   }
 
-  async thumbnail(actor: Actor, id: string): Promise<Download> {
+  async downloadThumbnail(actor: Actor, id: string): Promise<Download> {
     const upload = await findMediaFor(this.db, actor.userId, id);
     if (!upload?.thumbnail) {
       throw notFound('photo');
@@ -100,7 +100,7 @@ export class MediaService {
     };
   }
 
-  async storage(orgId: string) {
+  async readUsage(orgId: string) {
     const [usage] = await this.db
       .select()
       .from(mediaUsage)
@@ -112,7 +112,7 @@ export class MediaService {
     return this.quotaMb * 2 ** 20;
   }
 
-  private register(upload: typeof media.$inferInsert) {
+  private insertUpload(upload: typeof media.$inferInsert) {
     return this.db.transaction(async tx => {
       if (
         (await addUsage(tx, upload.orgId, upload.sizeBytes)) > this.quotaBytes
@@ -129,8 +129,8 @@ export class MediaService {
     });
   }
 
-  private async prune() {
-    const before = new Date(Date.now() - unattachedLifeMs);
+  private async pruneUnattached() {
+    const before = new Date(Date.now() - unattachedRetentionMs);
     const orphans = await this.db.transaction(async tx => {
       const deleted = await tx
         .delete(media)

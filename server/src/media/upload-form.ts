@@ -25,7 +25,9 @@ const invalid = (message: string) =>
 const noFile = () =>
   invalid('Send multipart/form-data with the file in the field "file".');
 
-async function* readWhole(file: MultipartFile['file']): AsyncGenerator<Buffer> {
+async function* streamFile(
+  file: MultipartFile['file'],
+): AsyncGenerator<Buffer> {
   // Past the limit the parser drops the rest without an error.
   const refuseSize = () =>
     file.destroy(
@@ -49,9 +51,9 @@ export async function readUploadForm(request: FastifyRequest): Promise<Upload> {
   if (part?.fieldname !== 'file') {
     throw noFile();
   }
-  const [named] = [part.fields.name].flat();
+  const [nameField] = [part.fields.name].flat();
   const { data: name } = Attachment.shape.name.safeParse(
-    named?.type === 'field' ? named.value : part.filename,
+    nameField?.type === 'field' ? nameField.value : part.filename,
   );
   if (!name) {
     throw invalid(
@@ -61,5 +63,5 @@ export async function readUploadForm(request: FastifyRequest): Promise<Upload> {
   const mime = mimePattern.test(part.mimetype)
     ? part.mimetype
     : 'application/octet-stream';
-  return { name, mime, bytes: readWhole(part.file) };
+  return { name, mime, bytes: streamFile(part.file) };
 }

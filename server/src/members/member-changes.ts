@@ -13,9 +13,9 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 type MembershipRow = typeof memberships.$inferSelect;
 
-const orgsPerPerson = 50;
+const maxOrgsPerUser = 50;
 
-export async function announceMember(
+export async function appendMemberEvent(
   { tx, org, append }: OrgChange,
   userId: string,
 ) {
@@ -31,7 +31,7 @@ export async function saveMember(
     .update(memberships)
     .set(values)
     .where(membershipOf(change.org.id, userId));
-  await announceMember(change, userId);
+  await appendMemberEvent(change, userId);
 }
 
 export async function requireAnotherAdmin(
@@ -39,7 +39,7 @@ export async function requireAnotherAdmin(
   org: { id: string; name: string },
   userId: string,
 ) {
-  const others = await db.$count(
+  const otherAdminCount = await db.$count(
     memberships,
     activeIn(
       org.id,
@@ -47,7 +47,7 @@ export async function requireAnotherAdmin(
       ne(memberships.userId, userId),
     ),
   );
-  if (others === 0) {
+  if (otherAdminCount === 0) {
     throw new Refusal(
       409,
       'last_admin',
@@ -57,20 +57,20 @@ export async function requireAnotherAdmin(
 }
 
 /** Adds a newcomer, or brings a former member back with the slot that they had. */
-export async function enrol(change: OrgChange, userId: string, role: Role) {
+export async function addMember(change: OrgChange, userId: string, role: Role) {
   const { tx, org } = change;
-  const held = await tx.$count(
+  const membershipCount = await tx.$count(
     memberships,
     and(eq(memberships.userId, userId), isActive),
   );
-  if (held >= orgsPerPerson) {
+  if (membershipCount >= maxOrgsPerUser) {
     throw new Refusal(
       409,
       'too_many_orgs',
-      `A person can belong to at most ${orgsPerPerson} organizations.`,
+      `A person can belong to at most ${maxOrgsPerUser} organizations.`,
     );
   }
-  const afresh = {
+  const initialValues = {
     role,
     status: 'active',
     agencyId: null,
@@ -81,14 +81,14 @@ export async function enrol(change: OrgChange, userId: string, role: Role) {
   const nextSlot = sql`(select coalesce(max(slot), 0) + 1 from ${memberships} where org_id = ${org.id})`;
   await tx
     .insert(memberships)
-    .values({ ...afresh, orgId: org.id, userId, slot: nextSlot })
+    .values({ ...initialValues, orgId: org.id, userId, slot: nextSlot })
     .onConflictDoUpdate({
       target: [memberships.userId, memberships.orgId],
-      set: afresh,
+      set: initialValues,
     });
   // A former member has left all groups, so only direct conversations remain.
   await setConversationsSuspended(change, userId, role === 'guest');
-  await announceMember(change, userId);
+  await appendMemberEvent(change, userId);
   await change.resetRights([userId]);
 }
 

@@ -5,7 +5,7 @@ import { only, type Queryable } from '../database/database';
 import { organizations } from '../orgs/orgs.tables';
 import { isActive, membershipOf, memberships } from './members.tables';
 
-const standing = {
+const commonColumns = {
   userId: memberships.userId,
   agencyId: memberships.agencyId,
   role: memberships.role,
@@ -13,7 +13,7 @@ const standing = {
 };
 
 export const memberColumns = {
-  ...standing,
+  ...commonColumns,
   slot: memberships.slot,
   displayName: sql<string>`coalesce(${memberships.formerName}, ${users.displayName})`,
   callsign: sql<string>`coalesce(${memberships.formerCallsign}, ${users.callsign})`,
@@ -43,7 +43,7 @@ export async function readMemberships(
       id: memberships.id,
       orgId: memberships.orgId,
       orgName: organizations.name,
-      ...standing,
+      ...commonColumns,
       joinedAt: memberships.joinedAt,
     })
     .from(memberships)
@@ -71,5 +71,5 @@ export async function findMembershipRow(
   return row;
 }
 
-export const activeIn = (orgId: string, ...more: SQL[]) =>
-  and(eq(memberships.orgId, orgId), isActive, ...more);
+export const activeIn = (orgId: string, ...conditions: SQL[]) =>
+  and(eq(memberships.orgId, orgId), isActive, ...conditions);

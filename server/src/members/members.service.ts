@@ -92,7 +92,7 @@ export class MembersService {
       if (!rowCount) {
         throw notFound('member');
       }
-      await this.depart(change, userId, admin.userId);
+      await this.endMembership(change, userId, admin.userId);
     });
   }
 
@@ -107,12 +107,12 @@ export class MembersService {
         // Anyone who joined later would have no admin.
         await this.invites.revokeAll(change, userId);
       }
-      await this.depart(change, userId, userId);
+      await this.endMembership(change, userId, userId);
     });
   }
 
   /** The one way out of an organization: by removal, by leaving, or by deleting the account. */
-  private async depart(
+  private async endMembership(
     change: OrgChange,
     userId: string,
     actorId: string,

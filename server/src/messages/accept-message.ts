@@ -20,7 +20,7 @@ import { readmitSuspendedGuest } from '../conversations/suspension';
 import type { Tx } from '../database/database';
 import { runsValue } from '../database/slot-runs';
 import type { OrgChange } from '../events/event-log';
-import { takeAttachment } from '../media/attachments';
+import { claimAttachment } from '../media/attachments';
 import { toMessage } from './message-views';
 import { messages, type MessageRow } from './messages.tables';
 import { timeMessage } from './timing';
@@ -67,7 +67,7 @@ export async function acceptMessage(
         )
       : null;
   const attached = draft.attachment
-    ? await takeAttachment(tx, actor, draft.attachment.url)
+    ? await claimAttachment(tx, actor, draft.attachment.url)
     : { mediaId: null, attachment: null };
   const timing = await timeMessage(tx, actor.deviceId, draft);
   const content = {

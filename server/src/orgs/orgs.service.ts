@@ -12,12 +12,12 @@ import { randomUUID } from 'node:crypto';
 import type { Actor, OrgActor } from '../access/actor';
 import { mayCreateOrg } from '../access/org-creators';
 import { requireActiveMembership } from '../access/current-membership';
-import { holdUser } from '../accounts/accounts.queries';
+import { lockUser } from '../accounts/accounts.queries';
 import { Database, type Tx } from '../database/database';
 import { DutyService } from '../duty/duty.service';
 import { EventLog, type OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
-import { enrol } from '../members/member-changes';
+import { addMember } from '../members/member-changes';
 import { activeIn, selectMembers } from '../members/members.queries';
 import { memberships } from '../members/members.tables';
 import { recordAudit } from '../records/audit';
@@ -61,7 +61,7 @@ export class OrgsService {
   ): Promise<Organization> {
     const orgId = clientId ?? randomUUID();
     const prepare = async (tx: Tx) => {
-      const { phoneOrEmail } = await holdUser(tx, userId);
+      const { phoneOrEmail } = await lockUser(tx, userId);
       if (!mayCreateOrg(this.settings, phoneOrEmail)) {
         throw new Refusal(
           403,
@@ -79,7 +79,7 @@ export class OrgsService {
       async change => {
         const isNew = change.org.eventSeq === 0;
         if (isNew) {
-          await enrol(change, userId, 'admin');
+          await addMember(change, userId, 'admin');
           await recordAudit(change.tx, {
             orgId,
             action: 'org_created',
@@ -116,11 +116,11 @@ export class OrgsService {
 
   updatePolicy(
     { orgId, userId }: OrgActor,
-    wanted: Partial<OrgPolicy>,
+    requested: Partial<OrgPolicy>,
   ): Promise<OrgPolicy> {
     return this.log.transact(orgId, async change => {
       const before = change.org.policy;
-      const changed = pickBy(wanted, (value, key) => value !== before[key]);
+      const changed = pickBy(requested, (value, key) => value !== before[key]);
       const policy = { ...before, ...changed };
       if (Object.keys(changed).length === 0) {
         return policy;

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { PositionBoards } from './position-boards';
+import { PositionPublisher } from './position-publisher';
 import { PositionsController } from './positions.controller';
 import { PositionsService } from './positions.service';
 
 @Module({
   controllers: [PositionsController],
-  providers: [PositionBoards, PositionsService],
-  exports: [PositionBoards, PositionsService],
+  providers: [PositionPublisher, PositionsService],
+  exports: [PositionPublisher, PositionsService],
 })
 export class PositionsModule {}

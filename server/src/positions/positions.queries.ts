@@ -2,7 +2,7 @@ import type { Fix, UnitFix } from '@turnout/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
 import { duties } from '../duty/duty.tables';
-import { fixOf } from '../duty/duty.views';
+import { extractFix } from '../duty/duty.views';
 import { organizations } from '../orgs/orgs.tables';
 
 export interface Report extends Fix {
@@ -63,11 +63,11 @@ const selectDuties = (db: Queryable) =>
     .from(duties)
     .innerJoin(organizations, eq(organizations.id, duties.orgId));
 
-type Selected = Awaited<ReturnType<typeof selectDuties>>;
+type DutyRows = Awaited<ReturnType<typeof selectDuties>>;
 
-const fixesOf = (rows: Selected) =>
+const extractFixes = (rows: DutyRows) =>
   rows.flatMap(({ duty }) => {
-    const fix = fixOf(duty);
+    const fix = extractFix(duty);
     const storedAt = duty.fixStoredAt ?? 0;
     return fix ? [{ ...fix, slot: duty.slot, storedAt }] : [];
   });
@@ -77,7 +77,7 @@ export async function readAllFixes(db: Queryable, orgId: string) {
   const rows = await selectDuties(db).where(eq(duties.orgId, orgId));
   return {
     seq: rows[0]?.seq ?? 0,
-    fixes: fixesOf(rows),
+    fixes: extractFixes(rows),
     untracked: rows.flatMap(({ duty }) => (duty.tracked ? [] : [duty.slot])),
   };
 }
@@ -91,5 +91,5 @@ export async function readFixesSince(
   const rows = await selectDuties(db)
     .where(and(eq(duties.orgId, orgId), gt(duties.fixStoredAt, since)))
     .orderBy(duties.fixStoredAt);
-  return { readAt: rows[0]?.readAt ?? since, fixes: fixesOf(rows) };
+  return { readAt: rows[0]?.readAt ?? since, fixes: extractFixes(rows) };
 }

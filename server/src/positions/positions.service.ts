@@ -3,70 +3,73 @@ import { toFix, type FixReport, type UnitFix } from '@turnout/contract';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Actor } from '../access/actor';
 import { Database } from '../database/database';
-import { PositionBoards } from './position-boards';
+import { PositionPublisher } from './position-publisher';
 import { storeReports, type Report } from './positions.queries';
 
-const gatherMs = 250;
+const batchIntervalMs = 250;
 
 /** An organization's fixes that are waiting to be written, by device. */
-interface Gathering {
+interface Batch {
   reports: Map<string, Report>;
   /** The devices whose fix was stored. */
-  stored: Promise<Set<string>>;
+  storedDeviceIds: Promise<Set<string>>;
 }
 
 /** Writes fixes in batches, and passes on those that were stored. */
 @Injectable()
 export class PositionsService {
-  private readonly gathering = new Map<string, Gathering>();
+  private readonly openBatches = new Map<string, Batch>();
   /** For each organization that wrote a moment ago, when it may write again. */
-  private readonly pauses = new Map<string, Promise<unknown>>();
+  private readonly cooldowns = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly db: Database,
-    private readonly boards: PositionBoards,
+    private readonly publisher: PositionPublisher,
   ) {}
 
   /** Resolves, once its batch is written, to whether this device's newest fix in it was stored. */
   async report(
     { userId, deviceId }: Actor,
     orgId: string,
-    reported: FixReport,
+    fixReport: FixReport,
   ): Promise<boolean> {
-    const fix = toFix(reported);
+    const fix = toFix(fixReport);
     const at = Math.min(fix.at, Date.now());
-    const { reports, stored } = this.gathering.get(orgId) ?? this.gather(orgId);
+    const { reports, storedDeviceIds } =
+      this.openBatches.get(orgId) ?? this.openBatch(orgId);
     if (at >= (reports.get(deviceId)?.at ?? -Infinity)) {
       reports.set(deviceId, { userId, deviceId, ...fix, at });
     }
-    return (await stored).has(deviceId);
+    return (await storedDeviceIds).has(deviceId);
   }
 
-  private gather(orgId: string): Gathering {
+  private openBatch(orgId: string): Batch {
     const reports = new Map<string, Report>();
-    const stored = Promise.resolve(this.pauses.get(orgId)).then(() => {
-      this.gathering.delete(orgId);
-      const writing = this.write(orgId, reports);
-      this.pauses.set(
-        orgId,
-        Promise.allSettled([writing, sleep(gatherMs)]).then(() =>
-          this.pauses.delete(orgId),
-        ),
-      );
-      return writing;
-    });
-    this.gathering.set(orgId, { reports, stored });
-    return { reports, stored };
+    const storedDeviceIds = Promise.resolve(this.cooldowns.get(orgId)).then(
+      () => {
+        this.openBatches.delete(orgId);
+        const writing = this.writeBatch(orgId, reports);
+        this.cooldowns.set(
+          orgId,
+          Promise.allSettled([writing, sleep(batchIntervalMs)]).then(() =>
+            this.cooldowns.delete(orgId),
+          ),
+        );
+        return writing;
+      },
+    );
+    this.openBatches.set(orgId, { reports, storedDeviceIds });
+    return { reports, storedDeviceIds };
   }
 
-  private async write(orgId: string, reports: Map<string, Report>) {
+  private async writeBatch(orgId: string, reports: Map<string, Report>) {
     const rows = await storeReports(this.db, orgId, [...reports.values()]);
     const fixes = rows.flatMap(({ deviceId, slot }): UnitFix[] => {
       const report = reports.get(deviceId);
       return report ? [{ slot, ...report }] : [];
     });
     if (rows[0]) {
-      this.boards.publish(orgId, { seq: rows[0].seq, fixes });
+      this.publisher.publish(orgId, { seq: rows[0].seq, fixes });
     }
     return new Set(rows.map(({ deviceId }) => deviceId));
   }

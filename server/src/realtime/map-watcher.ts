@@ -1,14 +1,17 @@
 import { isWithin, type UnitFix, type Watch } from '@turnout/contract';
 import type { OrgChannel } from '../events/org-channel';
-import type { BoardWatcher, PositionBoard } from '../positions/position-board';
-import type { PositionBoards } from '../positions/position-boards';
+import type {
+  PositionWatcher,
+  PositionCache,
+} from '../positions/position-cache';
+import type { PositionPublisher } from '../positions/position-publisher';
 import type { Outlet } from './outlet';
 import { fillPacket, Packet } from './packet';
 import { PendingSlots } from './pending-slots';
 import type { Task, TimeSlicedQueue } from './time-sliced-queue';
 
 export interface MapHost {
-  readonly boards: PositionBoards;
+  readonly publisher: PositionPublisher;
   readonly positionQueue: TimeSlicedQueue;
   readonly outlet: Outlet;
   /** Whether no page or event is waiting to be sent. */
@@ -58,8 +61,8 @@ export const fillWithFixes = (
  * Sends one client the fixes of the map that it shows. For a client that cannot
  * keep up it remembers which units have moved, never the fixes themselves.
  */
-export class MapWatcher implements BoardWatcher, Task {
-  private readonly board: PositionBoard;
+export class MapWatcher implements PositionWatcher, Task {
+  private readonly cache: PositionCache;
   /** The newest batch, until its turn. Watchers that keep up share its encoded frame. */
   private unsentBatch: readonly UnitFix[] | null = null;
   private readonly pending = new PendingSlots();
@@ -70,8 +73,8 @@ export class MapWatcher implements BoardWatcher, Task {
     channel: OrgChannel,
     public watch: Watch,
   ) {
-    this.board = host.boards.watch(channel, this);
-    this.markPending(this.board.slots());
+    this.cache = host.publisher.watch(channel, this);
+    this.markPending(this.cache.getSlots());
   }
 
   update(watch: Watch): void {
@@ -81,7 +84,7 @@ export class MapWatcher implements BoardWatcher, Task {
     }
     this.watch = watch;
     this.markPending(
-      isNewWatch ? this.board.slots() : this.pending.listSlots(),
+      isNewWatch ? this.cache.getSlots() : this.pending.listSlots(),
     );
   }
 
@@ -140,12 +143,12 @@ export class MapWatcher implements BoardWatcher, Task {
 
   stop(): void {
     this.host.positionQueue.removeTask(this);
-    this.host.boards.unwatch(this.watch.orgId, this);
+    this.host.publisher.unwatch(this.watch.orgId, this);
   }
 
   private sendSharedBatch(room: number): boolean {
     const batch = this.unsentBatch;
-    if (!batch || !this.pending.isEmpty() || !this.board.isCurrent(batch)) {
+    if (!batch || !this.pending.isEmpty() || !this.cache.isCurrent(batch)) {
       return false;
     }
     const packet = getSharedPacket(batch, this.watch.watchId);
@@ -162,7 +165,7 @@ export class MapWatcher implements BoardWatcher, Task {
     const selected = this.getPendingSelectedFix();
     const candidates = selected ? [selected] : [];
     for (const slot of slots) {
-      const fix = this.board.fixOf(slot);
+      const fix = this.cache.getFix(slot);
       if (!fix) {
         this.pending.removeSlot(slot);
       } else if (fix !== selected) {
@@ -186,7 +189,7 @@ export class MapWatcher implements BoardWatcher, Task {
   private getPendingSelectedFix(): UnitFix | undefined {
     const slot = this.watch.selectedSlot;
     return slot !== null && this.pending.hasSlot(slot)
-      ? this.board.fixOf(slot)
+      ? this.cache.getFix(slot)
       : undefined;
   }
 
@@ -199,7 +202,7 @@ export class MapWatcher implements BoardWatcher, Task {
 
   private markPending(slots: Iterable<number>) {
     for (const slot of slots) {
-      const fix = this.board.fixOf(slot);
+      const fix = this.cache.getFix(slot);
       if (fix) {
         this.pending.addSlot(slot, isInView(this.watch, fix));
       }

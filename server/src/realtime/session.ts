@@ -3,7 +3,7 @@ import type { Actor } from '../access/actor';
 import { readOpenAlerts } from '../alerts/alert-views';
 import type { Database } from '../database/database';
 import type { EventStream } from '../events/event-stream';
-import type { PositionBoards } from '../positions/position-boards';
+import type { PositionPublisher } from '../positions/position-publisher';
 import type { AlertPacket } from './alert-packet';
 import { Feed, type FeedHost } from './feed';
 import { HeldAlerts } from './held-alerts';
@@ -38,7 +38,7 @@ export class Session implements FeedHost, MapHost {
   constructor(
     readonly db: Database,
     readonly stream: EventStream,
-    readonly boards: PositionBoards,
+    readonly publisher: PositionPublisher,
     readonly positionQueue: TimeSlicedQueue,
     readonly actor: Actor,
     /** Null once it has been answered. */

@@ -11,7 +11,7 @@ import { Bus } from '../events/bus';
 import { EventStream } from '../events/event-stream';
 import { Refusal } from '../http/refusal';
 import { Log } from '../logging/log';
-import { PositionBoards } from '../positions/position-boards';
+import { PositionPublisher } from '../positions/position-publisher';
 import type { Outlet } from './outlet';
 import { Packet } from './packet';
 import { findChangedSignIns } from './realtime.queries';
@@ -38,7 +38,7 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
     private readonly db: Database,
     private readonly bus: Bus,
     private readonly stream: EventStream,
-    private readonly boards: PositionBoards,
+    private readonly publisher: PositionPublisher,
     private readonly log: Log,
   ) {}
 
@@ -72,11 +72,11 @@ export class Sessions implements OnModuleInit, OnModuleDestroy {
 
   /** The session sends nothing until its first `refresh`. */
   open(actor: Actor, resume: Resume, outlet: Outlet): Session {
-    const { db, stream, boards, positionQueue, byDevice } = this;
+    const { db, stream, publisher, positionQueue, byDevice } = this;
     const session = new Session(
       db,
       stream,
-      boards,
+      publisher,
       positionQueue,
       actor,
       resume,

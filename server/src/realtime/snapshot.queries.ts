@@ -5,7 +5,7 @@ import { users } from '../accounts/accounts.tables';
 import type { Database } from '../database/database';
 import { readDuty } from '../duty/duty.queries';
 import { duties, dutyOfMembership } from '../duty/duty.tables';
-import { dutyStateOf } from '../duty/duty.views';
+import { toDutyState } from '../duty/duty.views';
 import {
   memberColumns,
   readMember,
@@ -29,7 +29,7 @@ export async function readSnapshotHead(
   return {
     head: { org, agencies, membership },
     members: [member],
-    duties: [dutyStateOf(duty)],
+    duties: [toDutyState(duty)],
   };
 }
 
@@ -67,6 +67,6 @@ export async function readSnapshotMembers(
     .limit(limit);
   return rows.map(({ member, duty }) => ({
     member,
-    duty: duty && dutyFor(viewer, dutyStateOf(duty)),
+    duty: duty && dutyFor(viewer, toDutyState(duty)),
   }));
 }

@@ -10,7 +10,7 @@ import type { Actor } from '../access/actor';
 import { Gate } from '../access/gate';
 import { parseInput } from '../http/input';
 import { notFound } from '../http/refusal';
-import { routeOf, successStatus } from '../http/serve';
+import { getRoute, getSuccessStatus } from '../http/serve';
 import { toRefusal } from '../http/to-refusal';
 import { RequestLimiter } from '../limits/request-limiter';
 import { Log } from '../logging/log';
@@ -37,7 +37,7 @@ export class SocketCalls implements OnModuleInit {
       const prototype = Reflect.getPrototypeOf(controller);
       for (const name of this.scanner.getAllMethodNames(prototype)) {
         const method = controller[name];
-        const route = method && routeOf(method);
+        const route = method && getRoute(method);
         if (route) {
           this.handlers.set(route, method.bind(controller));
         }
@@ -53,10 +53,10 @@ export class SocketCalls implements OnModuleInit {
       if (!handler) {
         throw notFound('route');
       }
-      await this.limiter.take(deviceId);
+      await this.limiter.consume(deviceId);
       const actor = await this.gate.admit(route.who, deviceId, call.orgId);
       const body = await handler(actor, parseInput(route, call));
-      return { ...reply, status: successStatus(route), body };
+      return { ...reply, status: getSuccessStatus(route), body };
     } catch (err) {
       const { status, body } = toRefusal(err);
       if (status === 500) {

@@ -8,7 +8,7 @@ import { users } from '../accounts/accounts.tables';
 import type { Queryable } from '../database/database';
 import { auditEntries } from './records.tables';
 
-export interface Deed {
+export interface NewAuditEntry {
   orgId: string;
   action: AuditAction;
   /** Null for what the server did by itself. */
@@ -18,7 +18,7 @@ export interface Deed {
   detail?: AuditEntry['detail'];
 }
 
-const categoryOf = new Map(
+const categoryByAction = new Map(
   Object.entries(auditActions).flatMap(([category, actions]) =>
     actions.map(action => [action, category] as const),
   ),
@@ -27,11 +27,11 @@ const categoryOf = new Map(
 /** Adds to the audit trail, with people's names as they are now. */
 export async function recordAudit(
   db: Queryable,
-  deeds: Deed | Deed[],
+  entries: NewAuditEntry | NewAuditEntry[],
 ): Promise<void> {
-  const rows = [deeds].flat().map(deed => ({
-    ...deed,
-    category: categoryOf.get(deed.action),
+  const rows = [entries].flat().map(entry => ({
+    ...entry,
+    category: categoryByAction.get(entry.action),
   }));
   if (rows.length === 0) {
     return;
@@ -43,6 +43,6 @@ export async function recordAudit(
       "actorId", coalesce((select display_name from ${users} where id = "actorId"), ''),
       "subjectId", (select display_name from ${users} where id = "subjectId"),
       coalesce(detail, '{}')
-    from json_to_recordset(${JSON.stringify(rows)}) as deed(
+    from json_to_recordset(${JSON.stringify(rows)}) as entry(
       "orgId" uuid, category text, action text, "actorId" uuid, "subjectId" uuid, detail jsonb)`);
 }

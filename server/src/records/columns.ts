@@ -1,6 +1,6 @@
 import type { Alert, AuditEntry, RosterEntry } from '@turnout/contract';
 import type { Columns } from './csv';
-import { archivePath, type Line } from './transcript';
+import { getArchivePath, type TranscriptRow } from './transcript';
 
 export const trailColumns: Columns<AuditEntry> = {
   Entry: entry => entry.id,
@@ -29,7 +29,7 @@ export const rosterColumns = (alert: Alert): Columns<RosterEntry> => ({
   'User (id)': entry => entry.userId,
 });
 
-export const transcriptColumns: Columns<Line> = {
+export const transcriptColumns: Columns<TranscriptRow> = {
   Written: line => line.createdAt.toISOString(),
   Sent: line => line.sentAt.toISOString(),
   Sender: line => line.senderName,
@@ -39,7 +39,7 @@ export const transcriptColumns: Columns<Line> = {
   Text: line => line.text,
   Attachment: line => line.attachment?.name,
   'File in ZIP': ({ seq, attachment }) =>
-    attachment && archivePath(seq, attachment.name),
+    attachment && getArchivePath(seq, attachment.name),
   Latitude: line => line.pin?.lat,
   Longitude: line => line.pin?.lng,
   'Pin label': line => line.pin?.label,

@@ -8,7 +8,7 @@ export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 export type Pages<Row> = AsyncIterable<Row[]> | Row[][];
 
-async function* write<Row>(columns: Columns<Row>, pages: Pages<Row>) {
+async function* generateCsv<Row>(columns: Columns<Row>, pages: Pages<Row>) {
   const cells = Object.values(columns);
   const options = {
     record_delimiter: 'windows',
@@ -32,5 +32,7 @@ async function* write<Row>(columns: Columns<Row>, pages: Pages<Row>) {
 }
 
 /** A CSV file in which no text is taken for a formula. It reads a page only when the last has been sent. */
-export const csvStream = <Row>(columns: Columns<Row>, pages: Pages<Row>) =>
-  Readable.from(write(columns, pages), { objectMode: false });
+export const createCsvStream = <Row>(
+  columns: Columns<Row>,
+  pages: Pages<Row>,
+) => Readable.from(generateCsv(columns, pages), { objectMode: false });

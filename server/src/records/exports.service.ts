@@ -11,14 +11,14 @@ import { Database } from '../database/database';
 import type { Download } from '../media/download';
 import { MediaFiles } from '../media/media-files';
 import { messages } from '../messages/messages.tables';
-import { recordAudit, type Deed } from './audit';
+import { recordAudit, type NewAuditEntry } from './audit';
 import { rosterColumns, trailColumns, transcriptColumns } from './columns';
-import { csvStream } from './csv';
+import { createCsvStream } from './csv';
 import { readPages } from './pages';
 import { within } from './period';
 import { readTrail, type TrailFilter } from './trail';
-import { archivePath, readTranscript } from './transcript';
-import { zipStream, type ZipEntry } from './zip';
+import { getArchivePath, readTranscript } from './transcript';
+import { createZipStream, type ZipEntry } from './zip';
 
 const mimes = { csv: 'text/csv; charset=utf-8', zip: 'application/zip' };
 
@@ -45,11 +45,11 @@ export class ExportsService {
     const pages = readPages<AuditEntry>(this.db, (tx, lastRow, limit) =>
       readTrail(tx, admin.orgId, filter, {
         order: 'oldest_first',
-        pastId: lastRow?.id,
+        afterId: lastRow?.id,
         limit,
       }),
     );
-    return createDownload('audit', 'csv', csvStream(trailColumns, pages));
+    return createDownload('audit', 'csv', createCsvStream(trailColumns, pages));
   }
 
   async exportRoster(admin: OrgActor, alertId: string): Promise<Download> {
@@ -59,7 +59,7 @@ export class ExportsService {
     return createDownload(
       'roster',
       'csv',
-      csvStream(rosterColumns(view), pages),
+      createCsvStream(rosterColumns(view), pages),
     );
   }
 
@@ -86,13 +86,16 @@ export class ExportsService {
     );
     const body =
       query.format === 'zip'
-        ? zipStream(this.generateZipEntries(condition))
+        ? createZipStream(this.generateZipEntries(condition))
         : this.streamTranscript(condition);
     return createDownload('conversation', query.format, body);
   }
 
   private streamTranscript(condition: SQL | undefined) {
-    return csvStream(transcriptColumns, readTranscript(this.db, condition));
+    return createCsvStream(
+      transcriptColumns,
+      readTranscript(this.db, condition),
+    );
   }
 
   private async *generateZipEntries(
@@ -111,7 +114,7 @@ export class ExportsService {
         if (!mediaId || !attachment) {
           continue;
         }
-        const path = archivePath(seq, attachment.name);
+        const path = getArchivePath(seq, attachment.name);
         const body = await this.files.read(mediaId);
         if (body) {
           yield { path, body, compress: false };
@@ -129,7 +132,10 @@ export class ExportsService {
     }
   }
 
-  private recordExport({ orgId, userId }: OrgActor, detail: Deed['detail']) {
+  private recordExport(
+    { orgId, userId }: OrgActor,
+    detail: NewAuditEntry['detail'],
+  ) {
     return recordAudit(this.db, {
       orgId,
       action: 'exported',

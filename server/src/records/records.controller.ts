@@ -23,7 +23,7 @@ export class RecordsController {
     const { before, limit } = query;
     const entries = await readTrail(this.db, actor.orgId, query, {
       order: 'newest_first',
-      pastId: before,
+      afterId: before,
       limit: limit + 1,
     });
     return {

@@ -11,7 +11,7 @@ export type TrailFilter = InputOf<Routes['exportAudit']>['query'];
 interface Page {
   order: 'oldest_first' | 'newest_first';
   /** The last entry of the page before. */
-  pastId: number | undefined;
+  afterId: number | undefined;
   limit: number;
 }
 
@@ -19,13 +19,13 @@ export async function readTrail(
   db: Queryable,
   orgId: string,
   filter: TrailFilter,
-  { order, pastId, limit }: Page,
+  { order, afterId, limit }: Page,
 ): Promise<AuditEntry[]> {
   const { at, id, category, actorId, subjectId } = auditEntries;
-  const [sort, past] =
+  const [sort, comparison] =
     order === 'oldest_first' ? [asc, sql`>`] : [desc, sql`<`];
-  const edge = sql`(select at, id from ${auditEntries} where id = ${pastId} and org_id = ${orgId})`;
-  const select = (about?: SQL) =>
+  const cursor = sql`(select at, id from ${auditEntries} where id = ${afterId} and org_id = ${orgId})`;
+  const select = (userCondition?: SQL) =>
     db
       .select()
       .from(auditEntries)
@@ -34,10 +34,10 @@ export async function readTrail(
           eq(auditEntries.orgId, orgId),
           filter.category && eq(category, filter.category),
           within(at, filter),
-          pastId === undefined
+          afterId === undefined
             ? undefined
-            : sql`(${at}, ${id}) ${past} ${edge}`,
-          about,
+            : sql`(${at}, ${id}) ${comparison} ${cursor}`,
+          userCondition,
         ),
       )
       .orderBy(sort(at), sort(id))

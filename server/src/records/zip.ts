@@ -9,7 +9,7 @@ export interface ZipEntry {
 }
 
 /** A ZIP that opens each entry only when the last has been sent, and stops if its reader goes away. */
-export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
+export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   const reader = new AbortController();
@@ -17,13 +17,13 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
   output.once('close', () => reader.abort());
   zip.on('error', fail);
 
-  const fill = async () => {
+  const addEntries = async () => {
     for await (const { path, body, compress } of entries) {
       zip.addReadStream(body, path, { compress });
       await finished(addAbortSignal(reader.signal, body));
     }
     zip.end();
   };
-  fill().catch(fail);
+  addEntries().catch(fail);
   return output;
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const isLoopback = (url: string) =>
   /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
 
-export const address = (...schemes: string[]) =>
+export const urlWithScheme = (...schemes: string[]) =>
   z
     .string()
     .refine(
@@ -18,12 +18,12 @@ export const address = (...schemes: string[]) =>
       },
     );
 
-export const secureAddress = address('https', 'http').refine(
+export const secureUrl = urlWithScheme('https', 'http').refine(
   value => new URL(value).protocol === 'https:' || isLoopback(value),
   'must start with https:// unless it is on this machine',
 );
 
-export const whole = (min: number, max: number) => {
+export const integerInRange = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
@@ -42,7 +42,7 @@ export const listOf = (
     )
     .pipe(z.array(item).min(1, 'must list at least one entry'));
 
-export const folder = z.string().transform(path => resolve(path));
+export const directoryPath = z.string().transform(path => resolve(path));
 
 export const readableFile = z.string().refine(path => {
   try {

@@ -2,26 +2,26 @@ import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
 import { builtWebDir } from '../paths';
 import {
-  address,
-  folder,
+  urlWithScheme,
+  directoryPath,
   listOf,
   readableFile,
-  secureAddress,
-  whole,
+  secureUrl,
+  integerInRange,
 } from './fields';
 
-const port = whole(0, 65535);
+const port = integerInRange(0, 65535);
 
 /** docs/operations.md explains each of these. */
 export const schema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL_SIZE: whole(4, 500).default(10),
+  DATABASE_POOL_SIZE: integerInRange(4, 500).default(10),
 
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(8443),
-  PUBLIC_URL: secureAddress
+  PUBLIC_URL: secureUrl
     .refine(value => new URL(value).pathname === '/', 'must have no path')
     .transform(value => new URL(value).origin),
   TLS_CERT_FILE: readableFile.optional(),
@@ -36,13 +36,13 @@ export const schema = z.object({
   ).optional(),
 
   TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters'),
-  ACCESS_TOKEN_SECONDS: whole(1, 86_400).default(3600),
+  ACCESS_TOKEN_SECONDS: integerInRange(1, 86_400).default(3600),
   // A phone number may hold spaces, so a space separates only after a letter.
   ORG_CREATORS: listOf(z.string(), /[,;\n]|(?<=[a-z])\s/i).optional(),
 
-  SMTP_URL: address('smtp', 'smtps'),
+  SMTP_URL: urlWithScheme('smtp', 'smtps'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
-  SMS_URL: secureAddress.optional(),
+  SMS_URL: secureUrl.optional(),
   PHONE_REGION: z
     .string()
     .toUpperCase()
@@ -50,12 +50,12 @@ export const schema = z.object({
     .transform(code => code as CountryCode)
     .default('US'),
 
-  MEDIA_DIR: folder.prefault('.data/media'),
-  MEDIA_QUOTA_MB: whole(1, 100_000_000).default(10_240),
-  EVENT_RETENTION_DAYS: whole(1, 3650).default(30),
+  MEDIA_DIR: directoryPath.prefault('.data/media'),
+  MEDIA_QUOTA_MB: integerInRange(1, 100_000_000).default(10_240),
+  EVENT_RETENTION_DAYS: integerInRange(1, 3650).default(30),
 
-  WEB_DIR: folder.prefault(builtWebDir),
-  MAP_TILE_URL: secureAddress
+  WEB_DIR: directoryPath.prefault(builtWebDir),
+  MAP_TILE_URL: secureUrl
     .refine(
       value => ['{z}', '{x}', 'y}'].every(part => value.includes(part)),
       'must hold {z}, {x} and {y}',
@@ -85,9 +85,9 @@ export const schema = z.object({
     )
     .optional(),
 
-  MAX_SOCKETS: whole(1, 1_000_000).default(20_000),
-  REQUESTS_PER_MINUTE: whole(1, 1e9).default(6000),
-  SIGN_INS_PER_ADDRESS: whole(1, 1e9).default(1000),
+  MAX_SOCKETS: integerInRange(1, 1_000_000).default(20_000),
+  REQUESTS_PER_MINUTE: integerInRange(1, 1e9).default(6000),
+  SIGN_INS_PER_ADDRESS: integerInRange(1, 1e9).default(1000),
 
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),

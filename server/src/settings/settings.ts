@@ -10,9 +10,9 @@ export abstract class Settings extends injectable<z.output<typeof schema>>() {}
 
 export class SettingsError extends Error {}
 
-type Given = Partial<Record<keyof Settings, string>>;
+type RawSettings = Partial<Record<keyof Settings, string>>;
 
-const pairs = [
+const pairedSettings = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
   ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256'],
 ] as const;
@@ -23,18 +23,18 @@ export const readCertificate = ({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) =>
     ? { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }
     : null;
 
-function* missingPartners(given: Given) {
-  for (const [one, other] of pairs) {
-    if (!given[one] !== !given[other]) {
+function* findMissingSettings(raw: RawSettings) {
+  for (const [one, other] of pairedSettings) {
+    if (!raw[one] !== !raw[other]) {
       yield `${one} and ${other} must be set together`;
     }
   }
-  if (!given.TLS_CERT_FILE && !given.TLS_KEY_FILE && !given.TRUST_PROXY) {
+  if (!raw.TLS_CERT_FILE && !raw.TLS_KEY_FILE && !raw.TRUST_PROXY) {
     yield 'TLS_CERT_FILE and TLS_KEY_FILE, or else TRUST_PROXY, must be set: all traffic uses TLS';
   }
 }
 
-function* unusableValues(settings: Settings) {
+function* findInvalidValues(settings: Settings) {
   const [badPair] = attempt(() =>
     createSecureContext({ ...readCertificate(settings) }),
   );
@@ -53,17 +53,17 @@ function* unusableValues(settings: Settings) {
 export function readSettings(
   env: Record<string, string | undefined>,
 ): Settings {
-  const given: Given = mapValues(env, value => value?.trim() || undefined);
-  const { data, error } = schema.safeParse(given, {
+  const raw: RawSettings = mapValues(env, value => value?.trim() || undefined);
+  const { data, error } = schema.safeParse(raw, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });
   const problems = [
     ...(data
-      ? unusableValues(data)
+      ? findInvalidValues(data)
       : error.issues.map(
           ({ path, message }) => `${String(path[0])} ${message}`,
         )),
-    ...missingPartners(given),
+    ...findMissingSettings(raw),
   ];
   if (!data || problems.length > 0) {
     throw new SettingsError(uniq(problems).join('\n'));

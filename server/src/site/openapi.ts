@@ -5,7 +5,7 @@ import {
   type Route,
 } from '@turnout/contract';
 import { z } from 'zod';
-import { successStatus } from '../http/serve';
+import { getSuccessStatus } from '../http/serve';
 
 const audiences: Record<Audience, string> = {
   anyone: 'Open to all.',
@@ -36,47 +36,50 @@ const upload = {
   },
 };
 
-const describe = (schema: z.ZodType, io: 'input' | 'output') => ({
+const toJsonSchema = (schema: z.ZodType, io: 'input' | 'output') => ({
   ...z.toJSONSchema(schema, { io }),
   $schema: undefined,
 });
 
-const json = (schema: z.ZodType | undefined, io: 'input' | 'output') =>
-  schema && { 'application/json': { schema: describe(schema, io) } };
+const describeJsonContent = (
+  schema: z.ZodType | undefined,
+  io: 'input' | 'output',
+) => schema && { 'application/json': { schema: toJsonSchema(schema, io) } };
 
-function parameters(
-  place: 'path' | 'query',
+function describeParameters(
+  location: 'path' | 'query',
   fields: z.ZodObject = z.object({}),
 ) {
-  const { properties = {}, required = [] } = describe(fields, 'input');
+  const { properties = {}, required = [] } = toJsonSchema(fields, 'input');
   return Object.entries(properties).map(([name, schema]) => ({
     name,
-    in: place,
+    in: location,
     required: required.includes(name),
     schema,
   }));
 }
 
-function operation(operationId: string, route: Route) {
+function describeOperation(operationId: string, route: Route) {
   const isInOrg = route.who !== 'anyone' && route.who !== 'signed_in';
-  const request = route.file === 'upload' ? upload : json(route.body, 'input');
+  const request =
+    route.file === 'upload' ? upload : describeJsonContent(route.body, 'input');
   const reply =
     route.file === 'download'
       ? { '*/*': { schema: bytes } }
-      : json(route.reply, 'output');
+      : describeJsonContent(route.reply, 'output');
   return {
     operationId,
     summary: route.summary,
     description: audiences[route.who],
     security: route.who === 'anyone' ? [] : [{ bearer: [] }],
     parameters: [
-      ...parameters('path', route.params),
-      ...parameters('query', route.query),
+      ...describeParameters('path', route.params),
+      ...describeParameters('query', route.query),
       ...(isInOrg ? [orgHeader] : []),
     ],
     requestBody: request && { required: true, content: request },
     responses: {
-      [successStatus(route)]: { description: 'Done.', content: reply },
+      [getSuccessStatus(route)]: { description: 'Done.', content: reply },
       default: { $ref: '#/components/responses/Refusal' },
     },
   };
@@ -89,7 +92,7 @@ export function describeApi(publicUrl: string) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = {
       ...paths[path],
-      [route.method.toLowerCase()]: operation(name, route),
+      [route.method.toLowerCase()]: describeOperation(name, route),
     };
   }
   return {
@@ -102,7 +105,7 @@ export function describeApi(publicUrl: string) {
       responses: {
         Refusal: {
           description: 'A stable reason, and a sentence for people.',
-          content: json(ErrorReply, 'output'),
+          content: describeJsonContent(ErrorReply, 'output'),
         },
       },
     },

@@ -2,11 +2,11 @@ import helmet from 'helmet';
 import type { Settings } from '../settings/settings';
 
 /** A template's `{s}` stands for any of several subdomains. */
-const tileSource = (template: string) =>
+const getTileSource = (template: string) =>
   new URL(template).origin.replace(/\/\/[^.]*\{s\}[^.]*/, '//*');
 
 /** The headers of the browser app's own files. */
-export const pageHeaders = ({ MAP_TILE_URL, PUBLIC_URL }: Settings) =>
+export const createPageHeaders = ({ MAP_TILE_URL, PUBLIC_URL }: Settings) =>
   helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -20,7 +20,7 @@ export const pageHeaders = ({ MAP_TILE_URL, PUBLIC_URL }: Settings) =>
           "'self'",
           'blob:',
           'data:',
-          ...(MAP_TILE_URL ? [tileSource(MAP_TILE_URL)] : []),
+          ...(MAP_TILE_URL ? [getTileSource(MAP_TILE_URL)] : []),
         ],
         connectSrc: ["'self'", 'blob:', PUBLIC_URL.replace(/^http/, 'ws')],
         workerSrc: ["'self'", 'blob:'],

@@ -9,7 +9,7 @@ import { Settings } from '../settings/settings';
 import { describeApi } from './openapi';
 import { z } from 'zod';
 
-const open = (path: string, summary: string): Route => ({
+const definePublicRoute = (path: string, summary: string): Route => ({
   method: 'GET',
   path,
   who: 'anyone',
@@ -27,19 +27,24 @@ export class SiteController {
     private readonly settings: Settings,
   ) {}
 
-  @Serve(open('/health', 'Whether this instance can reach its database'))
+  @Serve(
+    definePublicRoute(
+      '/health',
+      'Whether this instance can reach its database',
+    ),
+  )
   async health() {
     await this.db.execute(sql`select 1`);
     return { status: 'ok' };
   }
 
-  @Serve(open('/openapi.json', 'The API'))
+  @Serve(definePublicRoute('/openapi.json', 'The API'))
   openApi() {
     return this.api();
   }
 
   @Serve(
-    open(
+    definePublicRoute(
       '/.well-known/assetlinks.json',
       'Lets the Android app open invite links',
     ),
@@ -62,7 +67,7 @@ export class SiteController {
   }
 
   @Serve(
-    open(
+    definePublicRoute(
       '/.well-known/apple-app-site-association',
       'Lets the iOS app open invite links',
     ),

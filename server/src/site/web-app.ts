@@ -3,7 +3,7 @@ import { invitePath, routes } from '@turnout/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { dirname, join } from 'node:path';
 import type { Settings } from '../settings/settings';
-import { pageHeaders } from './page-headers';
+import { createPageHeaders } from './page-headers';
 
 const anyFile = '/*';
 const apiPaths = new Set<string | undefined>(
@@ -11,7 +11,7 @@ const apiPaths = new Set<string | undefined>(
 );
 
 /** Whether a person is opening an address of the app, which may also be a path of the API. */
-function wantsPage({ method, url, headers, routeOptions }: FastifyRequest) {
+function isPageRequest({ method, url, headers, routeOptions }: FastifyRequest) {
   return (
     (method === 'GET' || method === 'HEAD') &&
     !headers.authorization &&
@@ -22,7 +22,7 @@ function wantsPage({ method, url, headers, routeOptions }: FastifyRequest) {
 
 /** Serves the built browser app. */
 export async function serveWebApp(http: FastifyInstance, settings: Settings) {
-  const setPageHeaders = pageHeaders(settings);
+  const setPageHeaders = createPageHeaders(settings);
   const hashedDir = join(settings.WEB_DIR, 'assets');
 
   await http.register(fastifyStatic, {
@@ -43,7 +43,7 @@ export async function serveWebApp(http: FastifyInstance, settings: Settings) {
   });
 
   http.addHook('onRequest', (request, reply, next) => {
-    if (wantsPage(request)) {
+    if (isPageRequest(request)) {
       reply.header('vary', 'accept').sendFile('index.html');
     } else {
       next();

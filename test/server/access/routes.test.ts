@@ -5,7 +5,7 @@ import {
   type Route,
   type RouteName,
 } from '@turnout/contract';
-import { routeOf } from '@turnout/server/src/http/serve';
+import { getRoute } from '@turnout/server/src/http/serve';
 import { difference, zipObject } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../../support/server';
@@ -44,7 +44,7 @@ describe('the route table', () => {
       .flatMap(({ instance }) =>
         new MetadataScanner()
           .getAllMethodNames(Object.getPrototypeOf(instance))
-          .flatMap(methodName => routeOf(instance[methodName]) ?? []),
+          .flatMap(methodName => getRoute(instance[methodName]) ?? []),
       );
 
     expect(

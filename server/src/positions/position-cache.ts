@@ -3,7 +3,7 @@ import type { EventBatch } from '../events/event-batch';
 import type { Follower } from '../events/org-channel';
 import type { StoredFixes } from './positions.queries';
 
-export interface BoardWatcher {
+export interface PositionWatcher {
   /** Every watcher is handed the same array. */
   onFixes(fixes: readonly UnitFix[]): void;
 }
@@ -27,19 +27,22 @@ const copyFix = (fix: UnitFix): UnitFix => ({
  * Fixes and duty events travel apart and can cross, so both carry an event
  * number: a fix that was stored before a duty ended never outlives that end.
  */
-export class PositionBoard implements Follower {
-  readonly watchers = new Set<BoardWatcher>();
-  private readonly units = new Map<number, { fix: UnitFix; seq: number }>();
-  private readonly clearedAt = new Map<number, number>();
-  private loaded = false;
+export class PositionCache implements Follower {
+  readonly watchers = new Set<PositionWatcher>();
+  private readonly entriesBySlot = new Map<
+    number,
+    { fix: UnitFix; seq: number }
+  >();
+  private readonly clearedSeqBySlot = new Map<number, number>();
+  private isLoaded = false;
   private currentBatch: readonly UnitFix[] | null = null;
 
-  fixOf(slot: number): UnitFix | undefined {
-    return this.units.get(slot)?.fix;
+  getFix(slot: number): UnitFix | undefined {
+    return this.entriesBySlot.get(slot)?.fix;
   }
 
-  slots(): Iterable<number> {
-    return this.loaded ? this.units.keys() : [];
+  getSlots(): Iterable<number> {
+    return this.isLoaded ? this.entriesBySlot.keys() : [];
   }
 
   /** Whether no fix has been replaced or cleared since `batch` was handed to the watchers. */
@@ -50,56 +53,61 @@ export class PositionBoard implements Follower {
   /** Merges in what the table holds. Watchers hear nothing before the first time. */
   load(table: StoredFixes & { untracked: number[] }): void {
     for (const slot of table.untracked) {
-      this.clear(slot, table.seq);
+      this.clearSlot(slot, table.seq);
     }
-    const isNews = ({ slot, at }: UnitFix) => at !== this.fixOf(slot)?.at;
-    this.accept({ seq: table.seq, fixes: table.fixes.filter(isNews) });
-    if (!this.loaded) {
-      this.loaded = true;
-      this.tell([...this.units.values()].map(({ fix }) => fix));
+    const hasChanged = ({ slot, at }: UnitFix) => at !== this.getFix(slot)?.at;
+    this.applyFixes({ seq: table.seq, fixes: table.fixes.filter(hasChanged) });
+    if (!this.isLoaded) {
+      this.isLoaded = true;
+      this.notifyWatchers(
+        [...this.entriesBySlot.values()].map(({ fix }) => fix),
+      );
     }
   }
 
-  accept({ seq, fixes }: StoredFixes): void {
-    const current = fixes
+  applyFixes({ seq, fixes }: StoredFixes): void {
+    const accepted = fixes
       .filter(
         ({ slot, at }) =>
-          seq >= (this.clearedAt.get(slot) ?? 0) &&
-          at >= (this.fixOf(slot)?.at ?? -Infinity),
+          seq >= (this.clearedSeqBySlot.get(slot) ?? 0) &&
+          at >= (this.getFix(slot)?.at ?? -Infinity),
       )
       .map(copyFix);
-    for (const fix of current) {
-      this.units.set(fix.slot, { fix, seq });
+    for (const fix of accepted) {
+      this.entriesBySlot.set(fix.slot, { fix, seq });
     }
-    this.tell(current);
+    this.notifyWatchers(accepted);
   }
 
   onEvents({ events }: EventBatch): void {
     for (const { scope, seq } of events) {
       if (scope?.clearedSlot !== undefined) {
-        this.clear(scope.clearedSlot, seq);
+        this.clearSlot(scope.clearedSlot, seq);
       }
     }
   }
 
-  /** Its watchers' feeds start over too, and they then get a new board. */
+  /** Its watchers' feeds start over too, and they then get a new cache. */
   onReset(): void {
     this.currentBatch = null;
-    this.units.clear();
-    this.clearedAt.clear();
+    this.entriesBySlot.clear();
+    this.clearedSeqBySlot.clear();
   }
 
-  private clear(slot: number, seq: number) {
-    this.clearedAt.set(slot, Math.max(seq, this.clearedAt.get(slot) ?? 0));
-    const unit = this.units.get(slot);
-    if (unit && unit.seq < seq) {
-      this.units.delete(slot);
+  private clearSlot(slot: number, seq: number) {
+    this.clearedSeqBySlot.set(
+      slot,
+      Math.max(seq, this.clearedSeqBySlot.get(slot) ?? 0),
+    );
+    const entry = this.entriesBySlot.get(slot);
+    if (entry && entry.seq < seq) {
+      this.entriesBySlot.delete(slot);
       this.currentBatch = null;
     }
   }
 
-  private tell(fixes: UnitFix[]) {
-    if (this.loaded && fixes.length > 0) {
+  private notifyWatchers(fixes: UnitFix[]) {
+    if (this.isLoaded && fixes.length > 0) {
       this.currentBatch = fixes;
       for (const watcher of this.watchers) {
         watcher.onFixes(fixes);

@@ -19,7 +19,7 @@ type NoticeKind = 'alert' | 'code';
 
 /** Reaches a person outside the app, by e-mail or SMS. */
 @Injectable()
-export class Courier implements OnApplicationShutdown {
+export class DeliveryService implements OnApplicationShutdown {
   private readonly mailTransports: Record<
     NoticeKind,
     ReturnType<typeof createMailTransport>
@@ -43,7 +43,7 @@ export class Courier implements OnApplicationShutdown {
     });
   }
 
-  get canText(): boolean {
+  get canSendSms(): boolean {
     return this.settings.SMS_URL !== undefined;
   }
 

@@ -7,7 +7,7 @@ import { findMembershipRow } from '../members/members.queries';
 import { selectInvites } from './invites.queries';
 import { invites, inviteUses, type InviteRow } from './invites.tables';
 
-const gone = (reason: string, cause: string) =>
+const inviteGone = (reason: string, cause: string) =>
   new Refusal(410, reason, `${cause}. Ask an admin for a new one.`);
 
 export async function readInvite(db: Queryable, code: string) {
@@ -36,16 +36,16 @@ const isConversationMember = async (
   (await db.$count(conversationMembers, memberOf(conversationId, userId))) > 0;
 
 /** What an invite would give this person. Refuses one that they cannot use, with the cause. */
-export async function readOffer(
+export async function evaluateInvite(
   db: Queryable,
   invite: InviteRow,
   userId: string,
 ) {
   if (invite.revoked) {
-    throw gone('invite_revoked', 'Invite revoked');
+    throw inviteGone('invite_revoked', 'Invite revoked');
   }
   if (invite.expiresAt <= new Date()) {
-    throw gone('invite_expired', 'Invite expired');
+    throw inviteGone('invite_expired', 'Invite expired');
   }
 
   const { conversationId } = invite;
@@ -56,21 +56,21 @@ export async function readOffer(
     conversationId && !(await isConversationMember(db, conversationId, userId))
       ? conversationId
       : null;
-  const givesAnything = !member || raisesRole || groupId !== null;
-  const takesAUse = givesAnything && !(await hasUsed(db, invite.code, userId));
+  const grantsAccess = !member || raisesRole || groupId !== null;
+  const consumesUse = grantsAccess && !(await hasUsed(db, invite.code, userId));
 
   if (
-    givesAnything &&
+    grantsAccess &&
     row?.restrictedAt &&
     invite.createdAt < row.restrictedAt
   ) {
-    throw gone(
+    throw inviteGone(
       'invite_predates_removal',
       'This invite was made before an admin withdrew your access',
     );
   }
-  if (takesAUse && invite.uses >= invite.maxUses) {
-    throw gone('invite_used_up', 'Invite used up');
+  if (consumesUse && invite.uses >= invite.maxUses) {
+    throw inviteGone('invite_used_up', 'Invite used up');
   }
-  return { member, raisesRole, groupId, takesAUse };
+  return { member, raisesRole, groupId, consumesUse };
 }
