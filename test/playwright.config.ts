@@ -13,13 +13,15 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // Each worker has its own server, whose pool counts against PostgreSQL's 100 connections.
   workers: clamp(availableParallelism() - 1, 2, 4),
-  // A test that passes on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(
+      // A page lives for seconds, too short to repay the mid-tier compiler.
+      '--js-flags=--no-maglev',
+      '--disable-audio-output',
+    ),
     actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'America/Chicago',

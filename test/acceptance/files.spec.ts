@@ -112,6 +112,7 @@ test('an upload that is cancelled partway sends no message', async ({
 
   await expect(messagesWith(page, 'plan.pdf')).toHaveCount(0);
   await expect.poll(listMessages).toMatchObject([{ text: 'Wrong file' }]);
+  await devtools.detach();
 });
 
 for (const { network, reason, action } of [

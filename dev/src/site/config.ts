@@ -34,7 +34,6 @@ export const siteConfig = (...plugins: Plugin[]): InlineConfig => ({
   ),
   server: { host: '127.0.0.1' },
   build: {
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {

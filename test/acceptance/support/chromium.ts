@@ -27,7 +27,7 @@ const disabledFeatures = [
 ];
 
 /** Launch options for the installed Chromium, with its background networking disabled. */
-export function chromiumOptions() {
+export function chromiumOptions(...extraArgs: string[]) {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     usualNames.map(name => which.sync(name, { nothrow: true })).find(Boolean);
@@ -47,6 +47,7 @@ export function chromiumOptions() {
       '--disable-software-rasterizer',
       '--no-first-run',
       `--disable-features=${disabledFeatures.join(',')}`,
+      ...extraArgs,
     ],
   };
 }

@@ -2,8 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import { loadSample } from '@turnout/dev/src/sample/load';
 import { accounts } from '@turnout/dev/src/sample/people';
 import type { PhoneState } from '@turnout/dev/src/standIns/phoneState';
-import { installCamera } from './camera';
 import { collectErrors } from './console';
+import { PagePool } from './pagePool';
 import { startSite, type Site } from './site';
 import { TestPhone } from './testPhone';
 
@@ -31,6 +31,7 @@ interface Fixtures {
 
 interface WorkerFixtures {
   server: Site;
+  pagePool: PagePool;
   /** The sample organization's accounts, with its units on duty and moving. */
   sample: typeof accounts;
 }
@@ -43,6 +44,12 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await site.close();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  pagePool: [
+    ({ browser, server }, provide) =>
+      provide(new PagePool(browser, server.siteUrl)),
+    { scope: 'worker' },
   ],
 
   sample: [
@@ -61,7 +68,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     expect(errors, 'errors in the console').toEqual([]);
   },
 
-  async openPhone({ browser, server, pageErrors }, provide) {
+  async openPhone({ pagePool, server, pageErrors }, provide) {
     const phones: TestPhone[] = [];
     await provide(async (account, options = {}) => {
       const {
@@ -71,18 +78,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         path,
         ...state
       } = options;
-      const context = await browser.newContext({
-        baseURL: server.siteUrl,
-        viewport: { width, height },
-        colorScheme,
-        permissions: ['clipboard-read', 'clipboard-write'],
-      });
-      collectErrors(context, pageErrors);
-      await installCamera(context);
-      if (!process.env.SHOTS_DIR) {
-        await context.addInitScript('window.omitStreets = true');
-      }
-      const phone = new TestPhone(await context.newPage(), server.inbox);
+      const page = await pagePool.acquirePage();
+      await page.setViewportSize({ width, height });
+      await page.emulateMedia({ colorScheme });
+      collectErrors(page.context(), pageErrors);
+      const phone = new TestPhone(page, server.inbox);
       phones.push(phone);
 
       await phone.openApp(path);
@@ -93,6 +93,6 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await phone.set(state);
       return phone;
     });
-    await Promise.all(phones.map(({ page }) => page.context().close()));
+    await Promise.all(phones.map(({ page }) => pagePool.releasePage(page)));
   },
 });

@@ -13,14 +13,10 @@ function launchBrowserTrusting(certificate: string) {
     type: 'spki',
     format: 'der',
   });
-  const { executablePath, args } = chromiumOptions();
-  return chromium.launch({
-    executablePath,
-    args: [
-      ...args,
-      `--ignore-certificate-errors-spki-list=${createHash('sha256').update(key).digest('base64')}`,
-    ],
-  });
+  const fingerprint = createHash('sha256').update(key).digest('base64');
+  return chromium.launch(
+    chromiumOptions(`--ignore-certificate-errors-spki-list=${fingerprint}`),
+  );
 }
 
 /** Builds the release web app, serves it from the built server over TLS, and launches a browser that trusts the certificate. */

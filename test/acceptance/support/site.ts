@@ -6,11 +6,12 @@ import { spawnServer } from '../../support/server-process';
 
 export type Site = Awaited<ReturnType<typeof startSite>>;
 
-/** Vite's preview server would gzip the bundle again for every page load. */
-const uncompressedAssets: Plugin = {
-  name: 'uncompressed-assets',
+/** Vite's preview server would have each page load revalidate the bundle, and gzip it for each download. */
+const cachedAssets: Plugin = {
+  name: 'cached-assets',
   configurePreviewServer({ middlewares }) {
-    middlewares.use('/assets', (request, _response, next) => {
+    middlewares.use('/assets', (request, response, next) => {
+      response.setHeader('Cache-Control', 'max-age=3600, immutable');
       delete request.headers['accept-encoding'];
       next();
     });
@@ -20,10 +21,7 @@ const uncompressedAssets: Plugin = {
 /** A real server with its own database and inbox, and the built dev site in front of it. */
 export async function startSite(env: Env = {}) {
   const port = await freePort();
-  const config = siteConfig(
-    links(`http://127.0.0.1:${port}`),
-    uncompressedAssets,
-  );
+  const config = siteConfig(links(`http://127.0.0.1:${port}`), cachedAssets);
   const front = await preview(
     mergeConfig(config, {
       build: { outDir: process.env.SITE_DIR },
