@@ -2,11 +2,18 @@ import type { MapViewProps } from '@turnout/mobile/src/device/mapView';
 import { useIsAdmin } from '@turnout/mobile/src/hooks/useOrg';
 import { useServerInfo } from '@turnout/mobile/src/hooks/useServerInfo';
 import { escape } from 'es-toolkit';
+import { DomUtil, type TileEvent } from 'leaflet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TileLayer } from 'react-leaflet';
 import { CoordinateGrid } from './CoordinateGrid';
 import { LeafletMap, maxZoom } from './LeafletMap';
+
+/** With Leaflet's 3D transform, Chromium would apply the dark theme's filter again in every frame. */
+function flattenTileTransform({ tile }: TileEvent) {
+  const { x, y } = DomUtil.getPosition(tile);
+  tile.style.transform = `translate(${x}px, ${y}px)`;
+}
 
 /** Draws the tiles that the server names. The grid shows if there are none, and beneath them once one has failed to load. */
 export function MapView(props: MapViewProps) {
@@ -20,11 +27,13 @@ export function MapView(props: MapViewProps) {
       {(!server?.mapTileUrl || hasTileError) && <CoordinateGrid />}
       {server?.mapTileUrl && (
         <TileLayer
-          className="map-tiles"
           url={server.mapTileUrl}
           attribution={escape(server.mapAttribution ?? '')}
           maxZoom={maxZoom}
-          eventHandlers={{ tileerror: () => setHasTileError(true) }}
+          eventHandlers={{
+            tileloadstart: flattenTileTransform,
+            tileerror: () => setHasTileError(true),
+          }}
         />
       )}
       {isAdmin && server?.mapTileUrl === null && (

@@ -11,9 +11,21 @@
   outline-offset: -2px;
 }
 
-/* A pan then updates only the compositor, without a repaint. */
+/*
+ * `will-change` saves a repaint in each frame of a pan. Chromium still reassigns the whole page to
+ * compositor layers, unless the transform has an animation. This one stays paused before its start.
+ */
 .map .leaflet-map-pane {
   will-change: transform;
+  animation: map-pan-hint 1s 1s paused;
+  /* An inherited cursor would restyle every marker when a drag starts or ends. */
+  cursor: grab;
+}
+
+@keyframes map-pan-hint {
+  to {
+    transform: none;
+  }
 }
 
 /* A box under all markers lets the browser merge them into one compositor layer. */
@@ -42,7 +54,8 @@
   height: 257px !important;
 }
 
-.map-dark .map-tiles {
+/* A filter on each tile runs once. On their container it would run in every frame. */
+.map-dark img.leaflet-tile {
   filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.5);
 }
 

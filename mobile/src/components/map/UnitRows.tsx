@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useMapNow, useOwnFix } from '../../hooks/useFixes';
 import type { Selection } from '../../hooks/useUnitBoard';
+import { themedStyles } from '../../theme';
 import type { MapUnit } from '../../utils/units';
 import { UnitRow } from './UnitRow';
 
@@ -22,6 +23,7 @@ export function UnitRows({
   scrollResetKey,
   onSelect,
 }: UnitRowsProps) {
+  const styles = useStyles();
   const list = useRef<FlashListRef<MapUnit>>(null);
   const now = useMapNow();
   const from = useOwnFix(now);
@@ -33,6 +35,7 @@ export function UnitRows({
     <FlashList
       ref={list}
       nestedScrollEnabled
+      contentContainerStyle={styles.content}
       data={units}
       keyExtractor={unit => unit.id}
       keyboardShouldPersistTaps="handled"
@@ -49,3 +52,8 @@ export function UnitRows({
     />
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  // Without an opaque background, a browser makes compositor layers for each row.
+  content: { backgroundColor: colors.card },
+}));

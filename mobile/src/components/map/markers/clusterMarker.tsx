@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { MapMarker } from '../../../device/mapView';
 import { i18n } from '../../../i18n';
-import { radius, useTheme } from '../../../theme';
+import { radius, themedStyles, useTheme } from '../../../theme';
 import type { Cluster } from '../../../utils/clusters';
 import { AppText } from '../../common';
 import { colorOf } from '../unitWords';
@@ -51,6 +51,7 @@ interface ClusterRingProps {
 
 /** The count, in a ring that shows the agencies' shares and how many are stale. */
 function ClusterRing({ shares, count, size }: ClusterRingProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const middle = size / 2;
   const r = middle - ringWidth / 2 - 2;
@@ -59,8 +60,7 @@ function ClusterRing({ shares, count, size }: ClusterRingProps) {
 
   return (
     <View style={[styles.cluster, { width: size, height: size }]}>
-      <Svg width={size} height={size}>
-        <Circle cx={middle} cy={middle} r={middle} fill={colors.card} />
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         {shares.map(([color, units]) => {
           drawn += units;
           return (
@@ -78,21 +78,21 @@ function ClusterRing({ shares, count, size }: ClusterRingProps) {
           );
         })}
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.centre]}>
-        <AppText variant="label" allowFontScaling={false} style={styles.count}>
-          {count}
-        </AppText>
-      </View>
+      <AppText variant="label" allowFontScaling={false} style={styles.count}>
+        {count}
+      </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   cluster: {
     ...markerShadow,
     margin: shadowMargin,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.round,
+    backgroundColor: colors.card,
   },
-  centre: { alignItems: 'center', justifyContent: 'center' },
   count: { fontWeight: '700' },
-});
+}));
