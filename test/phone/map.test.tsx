@@ -5,6 +5,7 @@ import {
 } from '@turnout/mobile/src/native/map/camera';
 import { GoogleMap } from '@turnout/mobile/src/native/map/GoogleMap';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import MapView, { MapMarker } from 'react-native-maps';
 import { emitLayout } from './support/layout';
 
@@ -45,6 +46,7 @@ describe('GoogleMap', () => {
     lat: 41.85,
     lng: -87.65,
     look: 'fresh',
+    label: 'E-12, Fire',
     draw: () => null,
   };
   let props;
@@ -122,4 +124,19 @@ describe('GoogleMap', () => {
     );
     expect(redraw).toHaveBeenCalledTimes(count);
   });
+
+  test.each([
+    [true, 'E-12, Fire'],
+    [false, undefined],
+  ])(
+    "with a screen reader %j a marker's title is %j",
+    async (isEnabled, expected) => {
+      await emitMapReady();
+      const [, onScreenReaderChanged] = jest.mocked(
+        AccessibilityInfo.addEventListener,
+      ).mock.lastCall;
+      await act(async () => onScreenReaderChanged(isEnabled));
+      expect(screen.UNSAFE_getByType(MapMarker).props.title).toBe(expected);
+    },
+  );
 });

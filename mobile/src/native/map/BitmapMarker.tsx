@@ -5,11 +5,18 @@ import type { MapMarker } from '../../device/mapView';
 import { areMarkersEqual } from '../../utils/areMarkersEqual';
 import { toLatLng } from './camera';
 
+interface BitmapMarkerProps extends MapMarker {
+  isScreenReaderEnabled: boolean;
+}
+
 /**
  * Google Maps shows a bitmap of the marker's view. `tracksViewChanges` would redraw it
  * every 40 ms, so it is redrawn only when `look` or the layout changes.
  */
-function BitmapMarkerView(marker: MapMarker) {
+function BitmapMarkerView({
+  isScreenReaderEnabled,
+  ...marker
+}: BitmapMarkerProps) {
   const { id, look, label, width, height, anchor, zIndex, draw } = marker;
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
 
@@ -23,7 +30,9 @@ function BitmapMarkerView(marker: MapMarker) {
       anchor={anchor}
       zIndex={zIndex}
       tracksViewChanges={false}
-      accessibilityLabel={label}
+      // The library does not pass `accessibilityLabel` to Google Maps, which announces the title.
+      // A title also opens a callout on a press, so only screen reader users get one.
+      title={isScreenReaderEnabled ? label : undefined}
       stopPropagation
     >
       <View
@@ -37,4 +46,9 @@ function BitmapMarkerView(marker: MapMarker) {
   );
 }
 
-export const BitmapMarker = memo(BitmapMarkerView, areMarkersEqual);
+export const BitmapMarker = memo(
+  BitmapMarkerView,
+  (previous, next) =>
+    areMarkersEqual(previous, next) &&
+    previous.isScreenReaderEnabled === next.isScreenReaderEnabled,
+);

@@ -5,6 +5,7 @@ import type { MapViewProps } from '../../device/mapView';
 import { toLatLng, toPoint } from './camera';
 import { BitmapMarker } from './BitmapMarker';
 import { useCamera } from './useCamera';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 type Size = { width: number; height: number };
 
@@ -27,6 +28,7 @@ export function GoogleMap(props: MapViewProps) {
 function MeasuredMap({ size, ...props }: MapViewProps & { size: Size }) {
   const { markers, circle, padding, dark, onMarkerPress, onPress } = props;
   const cameraProps = useCamera(props, { ...size, ...padding });
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const colorScheme = dark ? 'dark' : 'light';
 
   return (
@@ -57,7 +59,11 @@ function MeasuredMap({ size, ...props }: MapViewProps & { size: Size }) {
         />
       )}
       {markers.map(marker => (
-        <BitmapMarker key={marker.id} {...marker} />
+        <BitmapMarker
+          key={marker.id}
+          {...marker}
+          isScreenReaderEnabled={isScreenReaderEnabled}
+        />
       ))}
     </MapView>
   );
