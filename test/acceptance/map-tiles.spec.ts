@@ -54,6 +54,18 @@ test.describe('with MAP_TILE_URL', () => {
     await expect(map.getByText('© <County> GIS')).toBeVisible();
     await expect(map).not.toContainText('MAP_TILE_URL');
   });
+
+  test('tiles that fail to load give way to the grid and a notice', async ({
+    page,
+  }) => {
+    await page.route(/\/\d+\/\d+\/\d+\.png$/, route =>
+      route.fulfill({ body: 'not an image' }),
+    );
+    const { admin } = await createOrg(server);
+    const map = await openMapAtPin(page, server, admin);
+    await expect(map.getByText('The street map did not load.')).toBeVisible();
+    await expect(map.locator('canvas.leaflet-tile').last()).toBeVisible();
+  });
 });
 
 test.describe('without MAP_TILE_URL', () => {

@@ -56,6 +56,9 @@ async function launchAndSignIn({ identifier }) {
   );
 }
 
+const resizeWindow = size =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), ...size } });
+
 const sendToGroup = (kind, text) =>
   server.callApi(admin, 'sendMessage', {
     body: { clientId: randomUUID(), conversationId: group.id, kind, text },
@@ -206,13 +209,26 @@ describe('map', () => {
     expect(await screen.findByText(/M-1/)).toBeOnTheScreen();
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   });
+
+  test('keeps its search and selection when a tablet rotates into the desk', async () => {
+    setBuildSettings({ hasMapsKey: false });
+    resizeWindow({ width: 820, height: 1180 });
+    await launchAndSignIn(admin);
+    await fillField('Search units or coordinates', 'M-1');
+    await pressControl('button', /^M-1,/);
+
+    await act(async () => resizeWindow({ width: 1180, height: 820 }));
+    await screen.findByRole('button', { name: 'Broadcast' });
+    expect(screen.getByDisplayValue('M-1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Unit M-1')).toBeOnTheScreen();
+  });
 });
 
 test.each([
   ['phone', { width: 390, height: 844 }],
   ['tablet', { width: 1366, height: 1024 }],
 ])('renders every screen on a %s', async (_device, size) => {
-  Dimensions.set({ window: { ...Dimensions.get('window'), ...size } });
+  resizeWindow(size);
   const alert = await sendToGroup('alert', 'Evacuate');
   const params = {
     conversationId: group.id,

@@ -15,7 +15,7 @@ export function useMapNow(): number {
   return useNow(isMapShown ? ageTickMs : 60_000);
 }
 
-/** Every unit's fix, and the server's time. Updates are throttled by 1 ms per unit, up to one second. */
+/** Every unit's fix, and the server's time. Updates are throttled by 1 ms per unit already drawn, up to one second. */
 export function useFixes() {
   const { stores, clock } = useClient();
   const { positions } = stores;
@@ -29,12 +29,13 @@ export function useFixes() {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let delayMs = 0;
     function update() {
       timer = undefined;
+      delayMs = Math.min(1000, positions.getState().fixes.size);
       startTransition(() => setSnapshot(readSnapshot()));
     }
     function scheduleUpdate() {
-      const delayMs = Math.min(1000, positions.getState().fixes.size);
       timer ??= setTimeout(update, delayMs);
     }
     update();

@@ -1,18 +1,20 @@
 import type { Pin } from '@turnout/contract';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common';
-import { sortByName } from '../utils/search';
-import {
-  buildUnits,
-  getCallsign,
-  noFilter,
-  searchUnits,
-  type UnitFilter,
-} from '../utils/units';
+import { getCallsign, searchUnits, type UnitFilter } from '../utils/units';
 import { useStoreOf } from './useClient';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useAgencies, useDuties, useMembers, useOrgLoaded } from './useOrg';
+import { useAgencies, useDirectory, useOrgLoaded } from './useOrg';
+import { useUnits } from './useUnits';
 
 /** What the map is centred on. Each new object centres it again. */
 export type Selection =
@@ -20,28 +22,35 @@ export type Selection =
 
 export type UnitBoard = ReturnType<typeof useUnitBoard>;
 
+interface UnitBoardState {
+  filter: UnitFilter;
+  setFilter: Dispatch<SetStateAction<UnitFilter>>;
+  selection: Selection | null;
+  select(selection: Selection | null): void;
+}
+
+export const UnitBoardContext = createContext<UnitBoardState | null>(null);
+
+function useUnitBoardState(): UnitBoardState {
+  const state = useContext(UnitBoardContext);
+  if (!state) {
+    throw new Error('UnitBoardProvider is missing above this component');
+  }
+  return state;
+}
+
 /** The units, the filter and the selection that a map, a list and a card share. No fix changes it. */
 export function useUnitBoard() {
   const { t } = useTranslation();
-  const duties = useDuties();
+  const units = useUnits();
   const agencies = useAgencies();
   const loaded = useOrgLoaded();
-  const latestMembers = useMembers();
-  // Sorting all members again for each page of a snapshot would take quadratic time.
-  const debouncedMembers = useDebouncedValue(latestMembers, 500);
-  const members = loaded ? latestMembers : debouncedMembers;
   const live = useStoreOf('connection', state => state.phase === 'live');
-  const [filter, setFilter] = useState(noFilter);
-  const [selection, select] = useState<Selection | null>(null);
+  const { filter, setFilter, selection, select } = useUnitBoardState();
+  const selectedMember = useDirectory(
+    directory => directory?.members[selection?.userId ?? ''],
+  );
 
-  const sortedMembers = useMemo(
-    () => sortByName(Object.values(members), getCallsign),
-    [members],
-  );
-  const units = useMemo(
-    () => buildUnits(sortedMembers, duties, agencies),
-    [sortedMembers, duties, agencies],
-  );
   // A deleted agency has no chip left to turn off.
   const agencyIds = useMemo(
     () => filter.agencyIds.filter(id => id in agencies),
@@ -61,10 +70,9 @@ export function useUnitBoard() {
 
   const isSelectionMissing = loaded && live && !!selection?.userId && !selected;
   const clearMissingSelection = useEffectEvent(() => {
-    const member = members[selection?.userId ?? ''];
     showToast(
-      member
-        ? t('map.card.left', { callsign: getCallsign(member) })
+      selectedMember
+        ? t('map.card.left', { callsign: getCallsign(selectedMember) })
         : t('map.card.notOnDuty'),
       'neutral',
     );
@@ -92,6 +100,8 @@ export function useUnitBoard() {
     },
     selection,
     selected,
+    /** False while a selected unit is not in `units`. */
+    hasSelection: !!(selected ?? selection?.pin),
     select,
   };
 }

@@ -4,6 +4,7 @@ import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertOverlay } from '../components/alerts/AlertOverlay';
 import { OrphanedMessagesDialog } from '../components/comms/OrphanedMessagesDialog';
+import { UnitBoardProvider } from '../components/map/UnitBoardProvider';
 import { SessionNotices } from '../components/settings/SessionNotices';
 import { useClient } from '../hooks/useClient';
 import { useMembership } from '../hooks/useOrg';
@@ -20,7 +21,11 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const renderLayout = (props: DeskLayoutProps) => <DeskLayout {...props} />;
+const renderLayout = (props: DeskLayoutProps) => (
+  <UnitBoardProvider>
+    <DeskLayout {...props} />
+  </UnitBoardProvider>
+);
 
 interface SignedInStackProps {
   getFirstLink: LinkingOptions<StackParams>['getInitialURL'];

@@ -21,7 +21,7 @@ function drawGrid(pen: CanvasRenderingContext2D, tile: Coords, look: Palette) {
   const first = CRS.EPSG3857.pointToLatLng(corner, tile.z);
   const last = CRS.EPSG3857.pointToLatLng(corner.add([tilePx, tilePx]), tile.z);
 
-  pen.font = `10px ${mapFont}`;
+  pen.font = `12px ${mapFont}`;
   for (const lat of linesBetween(last.lat, first.lat)) {
     for (const lng of linesBetween(first.lng, last.lng)) {
       const { x, y } = CRS.EPSG3857.latLngToPoint(latLng(lat, lng), tile.z)
@@ -32,7 +32,7 @@ function drawGrid(pen: CanvasRenderingContext2D, tile: Coords, look: Palette) {
       pen.fillRect(0, y, tilePx, 1);
       if (Math.abs(lat) <= 85) {
         pen.fillStyle = look.muted;
-        pen.fillText(`${lat}, ${lng}`, x + 5, y + 14);
+        pen.fillText(`${lat}, ${lng}`, x + 5, y + 16);
       }
     }
   }

@@ -21,6 +21,15 @@ export function MapView(props: MapViewProps) {
   const isAdmin = useIsAdmin();
   const { data: server } = useServerInfo();
   const [hasTileError, setHasTileError] = useState(false);
+  const [didLastTileFail, setDidLastTileFail] = useState(false);
+  const tileHandlers = {
+    tileloadstart: flattenTileTransform,
+    tileload: () => setDidLastTileFail(false),
+    tileerror() {
+      setHasTileError(true);
+      setDidLastTileFail(true);
+    },
+  };
 
   return (
     <LeafletMap {...props}>
@@ -30,12 +39,10 @@ export function MapView(props: MapViewProps) {
           url={server.mapTileUrl}
           attribution={escape(server.mapAttribution ?? '')}
           maxZoom={maxZoom}
-          eventHandlers={{
-            tileloadstart: flattenTileTransform,
-            tileerror: () => setHasTileError(true),
-          }}
+          eventHandlers={tileHandlers}
         />
       )}
+      {didLastTileFail && <p className="map-hint">{t('map.tileError')}</p>}
       {isAdmin && server?.mapTileUrl === null && (
         <p className="map-hint">{t('map.noTiles')}</p>
       )}

@@ -8,6 +8,7 @@ import { StatusPicker } from '../duty/StatusPicker';
 import { CardDock } from './cards/CardDock';
 import { SelectionCard } from './cards/SelectionCard';
 import { FilterChips } from './FilterChips';
+import { maxHeadingFontScale } from './ListHeading';
 import { NoUnitsState } from './NoUnitsState';
 import { handleHeight, UnitDrawer } from './UnitDrawer';
 import { UnitMap, type MapLayoutProps } from './UnitMap';
@@ -29,7 +30,8 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
   const [card, onCardLayout] = useMeasured();
   const [snapIndex, setSnapIndex] = useState(peekIndex);
 
-  const collapsed = handleHeight * Math.max(1, fontScale * 0.8);
+  const headingScale = Math.min(fontScale, maxHeadingFontScale);
+  const collapsed = handleHeight * Math.max(1, headingScale * 0.8);
   const expanded = Math.max(collapsed, height - top - space.xs);
   const peek = Math.min(
     Math.max(collapsed + 1.5 * rowHeight, peekShare * height),
@@ -37,7 +39,7 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
   );
   const snapPoints = [collapsed, peek, expanded];
   const isEmpty = board.loaded && board.units.length === 0;
-  const hasSelection = !!(board.selected ?? board.selection?.pin);
+  const { hasSelection } = board;
   const hasCard = hasSelection || isEmpty;
   const isCramped = hasSelection && height - card.height < minHeightWithSearch;
   const showsChips =
@@ -68,7 +70,7 @@ export function DrawerLayout({ MapView, board }: MapLayoutProps) {
             MapView={MapView}
             board={board}
             padding={padding}
-            buttonInset={coveredHeight}
+            buttonInsets={{ top, bottom: coveredHeight }}
           />
         )}
         <View style={styles.overMap} onLayout={onTopLayout}>

@@ -8,6 +8,9 @@ import { size, space } from '../../theme';
 import { AppText, IconButton } from '../common';
 import { StatusFilterButton } from './StatusFilterButton';
 
+/** The heading does not scroll away, so its height must stay bounded. */
+export const maxHeadingFontScale = 1.4;
+
 interface ListHeadingProps {
   board: UnitBoard;
   /** More buttons. */
@@ -22,7 +25,10 @@ export function ListHeading({ board, children }: ListHeadingProps) {
   const total = board.units.length;
   const shown = board.shown.length;
 
-  function title() {
+  function getTitle() {
+    if (!board.loaded) {
+      return t('map.list.loading');
+    }
     if (shown === 0) {
       return t(total === 0 ? 'map.list.label' : 'map.noMatch');
     }
@@ -34,11 +40,21 @@ export function ListHeading({ board, children }: ListHeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <AppText role="heading" aria-level={2} variant="cardTitle">
-          {title()}
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxHeadingFontScale}
+        >
+          {getTitle()}
         </AppText>
         {shown > 1 && (
-          <AppText variant="caption" tone="muted">
+          <AppText
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={maxHeadingFontScale}
+          >
             {t(located ? 'map.list.nearestFirst' : 'map.list.byCallsign')}
           </AppText>
         )}

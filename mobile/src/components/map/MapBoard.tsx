@@ -1,13 +1,9 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenDevice } from '../../hooks/useClient';
 import { useMeasured } from '../../hooks/useMeasured';
-import {
-  useUnitBoard,
-  type Selection,
-  type UnitBoard,
-} from '../../hooks/useUnitBoard';
+import { useUnitBoard, type Selection } from '../../hooks/useUnitBoard';
 import { size, space, themedStyles } from '../../theme';
 import { StatusPicker } from '../duty/StatusPicker';
 import { CardDock } from './cards/CardDock';
@@ -15,8 +11,8 @@ import { SelectionCard } from './cards/SelectionCard';
 import { DrawerLayout } from './DrawerLayout';
 import { FilterChips } from './FilterChips';
 import { ListHeading } from './ListHeading';
+import { ListOnlyLayout } from './ListOnlyLayout';
 import { MaydayBanner } from './MaydayBanner';
-import { NoMapBanner } from './NoMapBanner';
 import { UnitList } from './UnitList';
 import { UnitMap, type MapLayoutProps } from './UnitMap';
 import { UnitSearch } from './UnitSearch';
@@ -57,14 +53,19 @@ function SideBySideLayout({ MapView, board }: MapLayoutProps) {
   return (
     <View style={[styles.fill, styles.row]}>
       <View style={styles.panel}>
-        <Panel board={board} />
+        <StatusPicker />
+        <View style={styles.panelHead}>
+          <UnitSearch board={board} />
+          <ListHeading board={board} />
+        </View>
+        <UnitList board={board} />
       </View>
       <View style={styles.fill}>
         <UnitMap
           MapView={MapView}
           board={board}
           padding={{ top: chips.height, bottom: card.height }}
-          buttonInset={0}
+          buttonInsets={{ top: chips.height, bottom: 0 }}
         />
         <View style={styles.chips} onLayout={onChipsLayout}>
           <FilterChips board={board} />
@@ -77,46 +78,12 @@ function SideBySideLayout({ MapView, board }: MapLayoutProps) {
   );
 }
 
-function ListOnlyLayout({ board }: { board: UnitBoard }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.fill, styles.surface]}>
-      <NoMapBanner />
-      <Panel board={board}>
-        <FilterChips board={board} />
-      </Panel>
-      <CardDock>
-        <SelectionCard board={board} />
-      </CardDock>
-    </View>
-  );
-}
-
-/** `children` go under the search box. */
-function Panel({ board, children }: PropsWithChildren<{ board: UnitBoard }>) {
-  const styles = useStyles();
-  return (
-    <>
-      <StatusPicker />
-      <View style={styles.panelHead}>
-        <UnitSearch board={board} />
-        {children}
-        <ListHeading board={board} />
-      </View>
-      <UnitList board={board} />
-    </>
-  );
-}
-
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  surface: { backgroundColor: colors.card },
   chips: { paddingTop: space.md, pointerEvents: 'box-none' },
   besideButtons: { alignItems: 'flex-start', paddingRight: 80 },
   panelHead: { gap: space.xs, paddingVertical: space.xs },
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  hidden: { display: 'none' },
   panel: {
     width: panelWidth,
     borderRightWidth: 1,

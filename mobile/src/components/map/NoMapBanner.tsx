@@ -3,13 +3,5 @@ import { Banner } from '../common';
 
 export function NoMapBanner() {
   const { t } = useTranslation();
-  return (
-    <Banner
-      flush
-      tone="neutral"
-      icon="map"
-      title={t('map.noMap')}
-      body={t('map.noMapBody')}
-    />
-  );
+  return <Banner flush tone="neutral" icon="map" title={t('map.noMap')} />;
 }

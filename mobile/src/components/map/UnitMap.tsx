@@ -34,8 +34,8 @@ export interface MapLayoutProps {
 }
 
 interface UnitMapProps extends MapLayoutProps, Pick<MapViewProps, 'padding'> {
-  /** The covered height of the lower right corner. */
-  buttonInset: number;
+  /** The covered heights at the right edge, where the buttons are. */
+  buttonInsets: MapViewProps['padding'];
 }
 
 /** The units on a map that fills its parent. */
@@ -43,7 +43,7 @@ export function UnitMap({
   MapView,
   board,
   padding,
-  buttonInset,
+  buttonInsets,
 }: UnitMapProps) {
   const { shown, selection, selected, select } = board;
   const { t } = useTranslation();
@@ -74,7 +74,8 @@ export function UnitMap({
     visibleHeight: height - padding.top - padding.bottom,
   });
   // Deferred, so that React renders the new markers between frames of the next gesture.
-  const viewport = useDeferredValue(camera.viewport);
+  // The first viewport is not: the updates of a starting app would keep restarting that render.
+  const viewport = useDeferredValue(camera.viewport) ?? camera.viewport;
   const zoom = viewport?.zoom ?? 0;
 
   const selectedSlot = selected?.member.slot ?? null;
@@ -155,8 +156,8 @@ export function UnitMap({
       />
       <UnitMapButtons
         camera={camera}
-        bottomInset={buttonInset}
-        availableHeight={height - padding.top - buttonInset}
+        bottomInset={buttonInsets.bottom}
+        availableHeight={height - buttonInsets.top - buttonInsets.bottom}
         onFitAll={placed.length > 0 ? fitAllUnits : undefined}
       />
       {choices && (

@@ -3,7 +3,8 @@ import { useIsDesk } from '../../hooks/useDesk';
 import type { FollowingCamera } from '../../hooks/useFollowingCamera';
 import { MapButton, MapButtons, RecentreButton } from './MapButtons';
 
-const minHeightForButtons = 130;
+const minHeightForRecentreButton = 74;
+const minHeightForFitButton = 130;
 const minHeightForZoomButtons = 250;
 
 interface UnitMapButtonsProps {
@@ -24,7 +25,7 @@ export function UnitMapButtons({
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const { viewport } = camera;
-  if (!viewport || availableHeight < minHeightForButtons) {
+  if (!viewport || availableHeight < minHeightForRecentreButton) {
     return null;
   }
   const zoomBy = (levels: number) =>
@@ -46,7 +47,7 @@ export function UnitMapButtons({
           />
         </>
       )}
-      {onFitAll && (
+      {onFitAll && availableHeight >= minHeightForFitButton && (
         <MapButton
           icon="zoom-out-map"
           label={t('map.fitAll')}

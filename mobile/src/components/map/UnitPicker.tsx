@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import type { PlacedUnit } from '../../utils/units';
 import { Sheet } from '../common';
@@ -21,6 +22,10 @@ export function UnitPicker({ board, choices, onClose }: UnitPickerProps) {
     const ids = new Set(choices.map(({ unit }) => unit.id));
     return board.units.filter(unit => ids.has(unit.id));
   }, [board.units, choices]);
+  // Large text wraps, so the rows' height is not known.
+  const height = useHasLargeText()
+    ? maxHeight
+    : Math.min(maxHeight, units.length * rowHeight);
 
   return (
     <Sheet
@@ -29,7 +34,7 @@ export function UnitPicker({ board, choices, onClose }: UnitPickerProps) {
       title={t('map.pick', { count: units.length })}
       onClose={onClose}
     >
-      <View style={{ height: Math.min(maxHeight, units.length * rowHeight) }}>
+      <View style={{ height }}>
         <UnitRows
           units={units}
           selectedId={board.selected?.id}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSighting } from '../../hooks/useFixes';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOwnId } from '../../hooks/useOrg';
 import { useDistanceText } from '../../hooks/usePlaceText';
 import type { Selection } from '../../hooks/useUnitBoard';
@@ -39,6 +40,7 @@ export const UnitRow = memo(function Row({
   const { t } = useTranslation();
   const ownId = useOwnId();
   const distanceText = useDistanceText();
+  const hasLargeText = useHasLargeText();
   const { state, fix } = useSighting(unit, now);
   const mayday = unit.duty.maydayId !== null;
   const marked = state === 'hidden' ? undefined : fix;
@@ -56,6 +58,11 @@ export const UnitRow = memo(function Row({
     from && marked && metres
       ? `${distanceText(metres)} ${compassPoint(bearingBetween(from, marked))}`
       : '';
+  const distance = away !== '' && (
+    <AppText variant="label" style={styles.distance}>
+      {away}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -80,7 +87,7 @@ export const UnitRow = memo(function Row({
           >
             {who}
           </AppText>
-          <AppText variant="label">{away}</AppText>
+          {!hasLargeText && distance}
         </View>
         <View style={[styles.line, styles.facts]}>
           <AppText
@@ -89,6 +96,7 @@ export const UnitRow = memo(function Row({
           >
             {status}
           </AppText>
+          {hasLargeText && distance}
           <View style={styles.seen}>
             {state !== 'fresh' && (
               <Icon
@@ -100,6 +108,7 @@ export const UnitRow = memo(function Row({
             <AppText
               variant="small"
               tone={state === 'fresh' ? 'muted' : 'warning'}
+              style={styles.shrinks}
             >
               {seen}
             </AppText>
@@ -131,5 +140,11 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'space-between',
   },
   shrinks: { flexShrink: 1 },
-  seen: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  distance: { flexShrink: 0 },
+  seen: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
 }));

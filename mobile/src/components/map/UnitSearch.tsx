@@ -2,6 +2,7 @@ import type { Point } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsDesk } from '../../hooks/useDesk';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
 import { radius, shadow, space } from '../../theme';
 import { matchUnits, searchUnits } from '../../utils/units';
@@ -20,6 +21,7 @@ export function UnitSearch({ board, isCollapsed }: UnitSearchProps) {
   const { units, filter, updateFilter, select } = board;
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const hasLargeText = useHasLargeText();
 
   function selectPoint(point: Point) {
     Keyboard.dismiss();
@@ -44,7 +46,9 @@ export function UnitSearch({ board, isCollapsed }: UnitSearchProps) {
         <View style={[styles.box, isCollapsed && styles.hidden]}>
           <SearchBox
             label={t('map.search')}
-            placeholder={t('map.searchHint')}
+            placeholder={t(
+              hasLargeText ? 'map.shortSearchHint' : 'map.searchHint',
+            )}
             value={filter.query}
             onChangeText={query => updateFilter({ query })}
             onSubmitEditing={selectOnlyResult}

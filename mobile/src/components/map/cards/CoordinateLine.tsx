@@ -18,7 +18,9 @@ export function CoordinateLine({ point }: { point: Point }) {
       onPress={() => copyText(text)}
       style={styles.line}
     >
-      <AppText style={styles.text}>{text}</AppText>
+      <AppText maxFontSizeMultiplier={1.5} style={styles.text}>
+        {text}
+      </AppText>
       <Icon name="content-copy" size={20} tone="primary" />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { shadow, size, space, type Tone } from '../../../theme';
 import { AppText, Card, IconButton } from '../../common';
 
@@ -28,6 +29,7 @@ export function PlaceCard({
   children,
 }: PlaceCardProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       flush
@@ -38,18 +40,19 @@ export function PlaceCard({
     >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.top}>
-          {emblem}
+          {!hasLargeText && <View style={styles.emblem}>{emblem}</View>}
           <View style={styles.words}>
             <View style={styles.titleLine}>
               <AppText
                 role="heading"
                 aria-level={2}
                 variant="section"
+                maxFontSizeMultiplier={1.5}
                 style={styles.title}
               >
                 {title}
               </AppText>
-              {badge}
+              {badge && <View style={styles.badge}>{badge}</View>}
             </View>
             {!!subtitle && (
               <AppText variant="small" tone="muted">
@@ -82,13 +85,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: space.sm,
   },
-  words: { flex: 1, marginLeft: space.md },
+  emblem: {
+    alignSelf: 'flex-start',
+    marginTop: space.xs,
+    marginRight: space.md,
+  },
+  words: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
   },
-  title: { flexShrink: 1 },
-  close: { marginRight: -space.sm },
+  title: { maxWidth: '100%' },
+  badge: { maxWidth: '100%' },
+  close: { alignSelf: 'flex-start', marginRight: -space.sm },
 });
