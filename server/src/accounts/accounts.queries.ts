@@ -22,7 +22,7 @@ function toUser([row]: (typeof users.$inferSelect)[]): User {
 export const readUser = async (db: Queryable, userId: string) =>
   toUser(await selectUser(db, userId));
 
-/** Keeps an account from being renamed or deleted while it gains a membership. */
+/** Blocks a concurrent rename or deletion of the user until `tx` ends. */
 export const lockUser = async (tx: Tx, userId: string) =>
   toUser(await selectUser(tx, userId).for('share'));
 

@@ -62,7 +62,7 @@ export class ProfileService {
     return this.read(userId);
   }
 
-  /** The change commits with its event in one organization, and the others are told straight after. */
+  /** Commits the change with its event in `firstOrgId`, then appends an event in each other organization. */
   private async rename(
     userId: string,
     names: Omit<ProfileChange, 'agencyId'>,

@@ -25,7 +25,7 @@ const isExpiredOrUsed = (code: SentCode, attemptId: string) =>
 
 const isLocked = (code: SentCode) => code.wrongTries >= maxAttemptsPerCode;
 
-/** Returns the code in `sentCodes` (newest first) that has `typedHash`, or the reason for refusing it. */
+/** Returns the code in `sentCodes` (newest first) that has `inputHash`, or the reason for refusing it. */
 export function matchCode<Code extends SentCode>(
   sentCodes: Code[],
   inputHash: string,
@@ -33,7 +33,8 @@ export function matchCode<Code extends SentCode>(
 ): Code | Refusal {
   const match = sentCodes.find(code => code.hash === inputHash);
   if (!match) {
-    // Spent codes are ignored, or a wrong guess would reveal that this identifier signed in recently.
+    // Expired and used codes are ignored, or a wrong guess would reveal that this identifier signed in
+    // recently.
     const newest = sentCodes.find(code => !isExpiredOrUsed(code, attemptId));
     return codeRefusal(
       newest && isLocked(newest) ? 'code_locked' : 'code_wrong',

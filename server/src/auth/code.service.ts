@@ -19,7 +19,7 @@ import { codes } from './auth.tables';
 import { codeLifetimeSeconds, matchCode } from './code-rules';
 import { keyedHash } from './secrets';
 
-/** What a code proves. One sent for any other claim does not count. */
+/** What a code verifies. A code is valid only for the claim that it was sent for. */
 export interface Claim {
   purpose: 'sign-in' | 'confirmation';
   /** The address or number that it goes to. */
@@ -51,7 +51,7 @@ const getRecipientLimits = (to: string): RateLimit[] => [
 const generateCode = () =>
   String(randomInt(10 ** limits.codeLength)).padStart(limits.codeLength, '0');
 
-/** One-time codes, which show that someone can read an address or number. */
+/** Sends and verifies one-time codes, which prove control of an e-mail address or phone number. */
 @Injectable()
 export class CodeService {
   constructor(
@@ -91,7 +91,8 @@ export class CodeService {
       throw error;
     }
 
-    // Stored only now, or a failing delivery would give guesses that no limit counts.
+    // Stored after delivery, because the limits are refunded on failure and would allow unlimited
+    // guesses.
     const subject = this.hashClaim(claim);
     await this.db.insert(codes).values({
       subject,
@@ -100,7 +101,7 @@ export class CodeService {
     });
   }
 
-  /** Uses the code up and runs `grant` in one transaction, or counts a wrong try and refuses. */
+  /** Marks the code as used and runs `grant` in one transaction, or counts a wrong attempt and throws. */
   async redeem<Granted>(
     claim: Claim,
     { code, attemptId = randomUUID() }: { code: string; attemptId?: string },

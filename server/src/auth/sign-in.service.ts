@@ -67,8 +67,8 @@ export class SignInService {
   }
 
   /**
-   * Any token at or above the highest one used is good. That lets a device repeat
-   * a refresh whose reply was lost, and be ahead of a restored backup.
+   * Accepts any generation at or above the highest one used, so that a device can retry a
+   * refresh whose reply was lost, or be ahead of a restored backup.
    */
   async refresh(refreshToken: string): Promise<Tokens> {
     const { deviceId, generation } =

@@ -12,7 +12,7 @@ export const invalidToken = () =>
 export const signedOut = () =>
   new Refusal(401, 'signed_out', 'This device was signed out. Sign in again.');
 
-/** Makes and reads tokens. Whether their sign-in still stands is for the database to say. */
+/** Issues and verifies tokens. Callers must check in the database that the sign-in still exists. */
 @Injectable()
 export class TokenService {
   private readonly accessKey: Promise<webcrypto.CryptoKey>;

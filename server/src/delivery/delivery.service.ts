@@ -8,7 +8,7 @@ import { isMailAddress } from './identifier';
 import { createMailTransport } from './mail';
 import { sendSms } from './sms';
 
-/** An SMS holds only the text. */
+/** An SMS omits `subject`. */
 export interface Notice {
   subject: string;
   text: string;
@@ -17,7 +17,7 @@ export interface Notice {
 /** Each kind has its own SMTP pool, so that a burst of sign-in codes cannot delay an alert. */
 type NoticeKind = 'alert' | 'code';
 
-/** Reaches a person outside the app, by e-mail or SMS. */
+/** Sends e-mail and SMS. */
 @Injectable()
 export class DeliveryService implements OnApplicationShutdown {
   private readonly mailTransports: Record<

@@ -59,7 +59,7 @@ function normalizeInput(input: string): string {
     .replace(/^["“'](.*)["”']$/, '$1');
 }
 
-/** The one spelling of an e-mail address or phone number, however it was typed. */
+/** Returns the canonical form of an e-mail address or phone number. */
 export function readIdentifier(input: string, region: CountryCode): string {
   const text = normalizeInput(input);
   if (isMailAddress(text)) {

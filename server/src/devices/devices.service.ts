@@ -44,8 +44,8 @@ export class DevicesService {
   }
 
   /**
-   * Safe to repeat. Any token that the sign-in ever had will do, so that its
-   * owner can end it even after a thief has rotated a copy.
+   * Idempotent. Accepts a refresh token of any generation, so that the owner can sign out
+   * even after a stolen copy was rotated.
    */
   async signOut(refreshToken: string): Promise<void> {
     await this.endSignIns(

@@ -46,7 +46,7 @@ function getAuditAction(before: Shift, after: Shift): AuditAction | null {
     : null;
 }
 
-/** `by.deviceId` is null unless the person made the change on a device of their own. */
+/** `initiator.deviceId` is null unless the user made the change on one of their own devices. */
 export async function changeShift(
   change: OrgChange,
   before: DutyRow,

@@ -21,7 +21,7 @@ async function readDuties(db: Queryable, where: ReturnType<typeof and>) {
 export const readDuty = async (db: Queryable, orgId: string, userId: string) =>
   only(await readDuties(db, membershipOf(orgId, userId)));
 
-/** One for each organization that the person is in. */
+/** Returns one row per active membership. */
 export const readOwnDuties = (db: Queryable, userId: string) =>
   readDuties(db, and(eq(memberships.userId, userId), isActive));
 

@@ -23,7 +23,7 @@ type DutyRequest = InputOf<Routes['setDuty']>['body'];
 type StatusRequest = InputOf<Routes['setStatus']>['body'];
 type Initiator = Parameters<typeof changeShift>[3];
 
-/** Refuses a change that was queued before someone else's. */
+/** Throws `duty_changed` if another device or an admin changed the duty after `seenAt`. */
 function requireUpToDate(
   ownDuties: DutyRow[],
   { deviceId }: Actor,
@@ -58,7 +58,7 @@ export class DutyService {
           this.applyRequest(change, actor, request),
         )
         .catch((error: unknown) => {
-          // Another device went on duty elsewhere at this very moment.
+          // Another device concurrently went on duty in another organization.
           throw isUniqueViolation(error) ? dutyChanged() : error;
         });
       if (!('busyIn' in outcome)) {
@@ -120,7 +120,7 @@ export class DutyService {
     }
   }
 
-  /** Ends someone's shift, if any, as part of a larger change. */
+  /** Ends the user's shift, if any, within the caller's transaction. */
   async end(change: OrgChange, userId: string, actorId: string | null) {
     const row = await readDuty(change.tx, change.org.id, userId);
     await endShift(change, row, { userId: actorId, deviceId: null });

@@ -38,7 +38,7 @@ export const createInitialDuty = ({
   ...noFix,
 });
 
-/** As the person themselves sees it. */
+/** Includes `deviceId`, which must be removed for any other viewer. */
 export const toDutyState = (row: DutyRow): DutyState => ({
   userId: row.userId,
   orgId: row.orgId,

@@ -8,7 +8,7 @@ import { Log } from '../logging/log';
 const initialDelayMs = 60_000;
 const intervalMs = 60 * 60_000;
 
-/** Runs every module's pruning once an hour. Each instance does, so a chore must be safe to repeat. */
+/** Runs every module's cleanup task hourly. Every instance does so, so a task must be idempotent. */
 @Injectable()
 export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly tasks = new Map<string, () => PromiseLike<unknown>>();

@@ -19,7 +19,7 @@ function toValidationRefusal(
   );
 }
 
-/** Checks and tidies a request by its route's schemas. */
+/** Validates and normalizes a request with its route's schemas. */
 export function parseInput<R extends Route>(
   route: R,
   raw: RawInput,

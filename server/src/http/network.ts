@@ -3,7 +3,10 @@ import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { getRequest } from './serve';
 
-/** Where a request came from: an IPv4 address, or the /64 within which an IPv6 host can pick any. */
+/**
+ * Returns the client's IPv4 address or IPv6 /64 prefix, since an IPv6 host can use any
+ * address in its /64.
+ */
 export function getClientNetwork({ ip }: FastifyRequest): string {
   // Some proxies add the client's port.
   const address = String(ip).replace(/^(?:\[(.+)\]|([\d.]+)):\d+$/, '$1$2');

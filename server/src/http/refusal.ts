@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@turnout/contract';
 
-/** A request that the server declines, with a stable reason and a sentence for people. */
+/** An expected request error, with a stable `reason` and a user-facing `message`. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
@@ -16,6 +16,6 @@ export class Refusal extends Error {
   }
 }
 
-/** Also the answer for a record that exists and that the caller may not see. */
+/** Also used for a record that the caller is not authorized to see. */
 export const notFound = (what: string) =>
   new Refusal(404, 'not_found', `There is no such ${what}.`);

@@ -27,13 +27,13 @@ export const getRoute = (handler: object): Route | undefined =>
 export const getRequest = (context: ExecutionContext) =>
   context.switchToHttp().getRequest<AuthorizedRequest>();
 
-/** Makes a controller method the handler of a row of the route table. */
+/** Registers a controller method as the handler of `route`. */
 export const Serve = (route: Route) =>
   applyDecorators(
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
     HttpCode(getSuccessStatus(route)),
     SetMetadata(routeKey, route),
-    // A file keeps its length, by which a download shows progress.
+    // Compression would remove Content-Length, which download progress needs.
     RouteConfig(route.file === 'download' ? { compress: false } : {}),
   );
 

@@ -18,7 +18,7 @@ function getErrorStatus(error: unknown): number {
     : 500;
 }
 
-/** What the caller is told of any error, over HTTP or the socket. */
+/** Maps any error to the response for an HTTP request or a socket call. */
 export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;

@@ -10,13 +10,13 @@ import { apiHeaders } from './headers';
 
 const maxJsonBodyBytes = 128 * 1024;
 
-// At 2.4 kbit/s an upload takes hours and a new TLS connection over ten seconds.
-// So a request has no deadline, only silence ends it, and connections are kept for reuse.
+// At 2.4 kbit/s an upload takes hours, and a TLS handshake over ten seconds. Requests therefore have
+// only an idle timeout, and connections are kept alive.
 const handshakeTimeoutMs = 3 * 60_000;
 const keepAliveTimeoutMs = 10 * 60_000;
 const idleTimeoutMs = 15 * 60_000;
 
-/** Without a certificate, whatever does not come through the proxy has travelled in the clear. */
+/** Without a certificate, a connection that bypasses the proxy is unencrypted. */
 function dropNonProxyConnections(
   http: FastifyInstance,
   proxies: string[],

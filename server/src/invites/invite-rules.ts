@@ -35,7 +35,7 @@ const isConversationMember = async (
 ) =>
   (await db.$count(conversationMembers, memberOf(conversationId, userId))) > 0;
 
-/** What an invite would give this person. Refuses one that they cannot use, with the cause. */
+/** Returns the effects of accepting `invite`. Throws a specific refusal if `userId` cannot use it. */
 export async function evaluateInvite(
   db: Queryable,
   invite: InviteRow,

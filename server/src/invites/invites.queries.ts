@@ -4,7 +4,7 @@ import type { Queryable } from '../database/database';
 import { organizations } from '../orgs/orgs.tables';
 import { invites } from './invites.tables';
 
-/** Invites with the names of what they lead to. */
+/** Selects invites with their organization's name and conversation's title. */
 export const selectInvites = (db: Queryable) =>
   db
     .select({

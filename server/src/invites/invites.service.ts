@@ -26,7 +26,7 @@ import { invites, type InviteRow } from './invites.tables';
 
 const defaultExpiryDays = 7;
 const defaultMaxUses = 50;
-/** Until then an old code is called expired, not unknown, and is not given out again. */
+/** While the row exists, its code is reported as expired instead of unknown, and is not reissued. */
 const expiredRetentionSeconds = 90 * day;
 
 const usableIn = (orgId: string) =>
@@ -68,7 +68,7 @@ async function insertWithNewCode(
   return row ?? insertWithNewCode(tx, values);
 }
 
-/** Invites as an admin handles them. */
+/** Creates, lists and revokes invites. */
 @Injectable()
 export class InvitesService {
   constructor(
@@ -146,7 +146,7 @@ export class InvitesService {
     });
   }
 
-  /** Closes an organization that its last person is leaving. */
+  /** Called when an organization's last member leaves. */
   async revokeAll(change: OrgChange, actorId: string): Promise<void> {
     for (const row of await change.tx
       .select()

@@ -15,14 +15,13 @@ import { InvitesService } from './invites.service';
 import { inviteUses } from './invites.tables';
 import { readInvite, evaluateInvite } from './invite-rules';
 
-/** A person who presents a code, and where from. */
 interface JoinRequest {
   userId: string;
   code: string;
   network: string;
 }
 
-/** Invites as the invited person meets them. */
+/** Previews and accepts invites. */
 @Injectable()
 export class JoinService {
   constructor(

@@ -9,9 +9,9 @@ import { attempts } from './limits.tables';
 import { rateLimited } from './rate-limited';
 
 export interface RateLimit {
-  /** What is counted, in the words of the refusal: "Too many ...". */
+  /** Completes the error message "Too many ...". It is also part of the counter's key. */
   description: string;
-  /** Whom it is counted against. */
+  /** The user, identifier or network whose attempts are counted. */
   subject: string;
   maxAttempts: number;
   windowSeconds: number;
@@ -31,8 +31,8 @@ export class AttemptLimiter {
   }
 
   /**
-   * Counts one attempt against every allowance, or refuses and counts none.
-   * Spend before trying, so that attempts made at once cannot outrun the count.
+   * Counts one attempt against every limit, or throws and counts none. Call it before the
+   * attempt, so that concurrent attempts cannot exceed a limit.
    */
   async consume(rateLimits: RateLimit[]): Promise<void> {
     await this.db.transaction(async tx => {
@@ -64,9 +64,9 @@ export class AttemptLimiter {
     });
   }
 
-  /** Gives back an attempt that turned out to be honest. */
+  /** Reverses `consume`, for an attempt that should not count. */
   async refund(rateLimits: RateLimit[]): Promise<void> {
-    // One row at a time, which cannot deadlock with a spend.
+    // One row per statement, which cannot deadlock with `consume`.
     for (const rateLimit of rateLimits) {
       await this.db
         .update(attempts)

@@ -2,7 +2,7 @@ import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { moment } from '../database/columns';
 
 export const attempts = pgTable('attempts', {
-  /** A keyed hash of the limit and of whom it counts. */
+  /** A keyed hash of the limit and its subject. */
   key: text().primaryKey(),
   count: integer().notNull(),
   resetsAt: moment().notNull(),

@@ -3,7 +3,7 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { Settings } from '../settings/settings';
 import { rateLimited } from './rate-limited';
 
-/** The ceiling on ordinary requests, counted in this process. */
+/** The general request rate limit, counted per process. */
 @Injectable()
 export class RequestLimiter {
   private readonly limiter: RateLimiterMemory;

@@ -15,7 +15,7 @@ export const toAttachment = (row: MediaRow): Attachment => ({
   sizeBytes: row.sizeBytes,
 });
 
-/** Gives an upload to a message. Of what the sender said about it, only the address is used. */
+/** Marks an upload as attached. Its metadata comes from the database, never from the sender. */
 export async function claimAttachment(tx: Tx, actor: OrgActor, url: string) {
   const { data: id } = idField.safeParse(url.replace(urlPrefix, ''));
   // The update's row lock settles a race with the pruning of unattached uploads.

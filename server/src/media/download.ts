@@ -13,9 +13,9 @@ export interface Download {
 const inertTypes =
   /^(image\/(jpeg|png|gif|webp|heic|heif|avif)|(audio|video)\/[a-z\d]+|text\/(plain|csv)|application\/(pdf|zip))(;|$)/;
 
-/** Sends a file so that no browser runs it as a page. */
+/** Sends a file with headers that prevent a browser from rendering it as a page. */
 export function sendDownload(reply: FastifyReply, file: Download) {
-  // A name with a slash would lose all that comes before it.
+  // `contentDisposition` keeps only the part after the last slash.
   const name = file.name.replace(/[/\\]/g, '_');
   return reply
     .headers({

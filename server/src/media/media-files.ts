@@ -10,7 +10,7 @@ import { Settings } from '../settings/settings';
 const ensureDirectory = (path: string) =>
   mkdir(path, { recursive: true, mode: 0o750 });
 
-/** The media folder. A file is named by its id alone, and leaves `incoming` only once it is whole. */
+/** Stores files in MEDIA_DIR by id. A file is moved out of `incoming` only when it is complete. */
 @Injectable()
 export class MediaFiles {
   private readonly rootDirectory: string;
@@ -30,7 +30,7 @@ export class MediaFiles {
     const path = join(this.incomingDirectory, id);
     try {
       await ensureDirectory(this.incomingDirectory);
-      // Opened first, so that a source that fails at once cannot leave a file made after the clean-up.
+      // Opened before piping, so that an immediate `source` error cannot create the file after `rm`.
       const fd = await open(path, 'wx', 0o640);
       const target = createWriteStream(path, { fd, flush: true });
       await pipeline(source, target);
@@ -43,7 +43,7 @@ export class MediaFiles {
     }
   }
 
-  /** Null if the file is gone, as after restoring the database without this folder. */
+  /** Returns null for a missing file, such as after a database restore without MEDIA_DIR. */
   async read(id: string): Promise<Readable | null> {
     try {
       return (await open(this.getPath(id))).createReadStream();
@@ -59,7 +59,7 @@ export class MediaFiles {
     return rm(this.getPath(id), { force: true });
   }
 
-  /** Removes what a server that was killed in mid-upload left behind. */
+  /** Removes partial uploads, which a killed process leaves behind. */
   async removeUnfinished(before: Date): Promise<void> {
     await ensureDirectory(this.incomingDirectory);
     for (const name of await readdir(this.incomingDirectory)) {

@@ -29,7 +29,7 @@ export const media = pgTable(
     mime: text().notNull(),
     sizeBytes: integer().notNull(),
     thumbnail: bytes(),
-    /** Whether a message has taken it. */
+    /** Whether a message refers to it. */
     attached: boolean().notNull().default(false),
     createdAt: moment().notNull().defaultNow(),
   },
@@ -42,7 +42,7 @@ export const media = pgTable(
 
 export type MediaRow = typeof media.$inferSelect;
 
-/** The sum of an organization's uploads, kept so that checking its quota adds nothing up. */
+/** A running total per organization, so that the quota check needs no aggregate query. */
 export const mediaUsage = pgTable('media_usage', {
   orgId: uuid()
     .primaryKey()

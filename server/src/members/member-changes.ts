@@ -1,5 +1,6 @@
 import type { Role } from '@turnout/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { setConversationsSuspended } from '../conversations/suspension';
 import type { Queryable } from '../database/database';
 import type { OrgChange } from '../events/event-log';
@@ -9,7 +10,6 @@ import { recordAudit } from '../records/audit';
 import { activeIn, readMember } from './members.queries';
 import { isActive, membershipOf, memberships } from './members.tables';
 import { clockTimestamp } from '../database/clock';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 type MembershipRow = typeof memberships.$inferSelect;
 
@@ -56,7 +56,7 @@ export async function requireAnotherAdmin(
   }
 }
 
-/** Adds a newcomer, or brings a former member back with the slot that they had. */
+/** Creates a membership, or reactivates a former one with its previous slot. */
 export async function addMember(change: OrgChange, userId: string, role: Role) {
   const { tx, org } = change;
   const membershipCount = await tx.$count(

@@ -79,7 +79,7 @@ export class MembersService {
     });
   }
 
-  /** Also bars someone who has already left from the invites that they know. */
+  /** Also invalidates existing invites for that user, even if they have already left. */
   remove(admin: OrgActor, userId: string): Promise<void> {
     return this.log.transact(admin.orgId, async change => {
       const { tx, org } = change;
@@ -111,7 +111,7 @@ export class MembersService {
     });
   }
 
-  /** The one way out of an organization: by removal, by leaving, or by deleting the account. */
+  /** Shared by removal, leaving and account deletion. */
   private async endMembership(
     change: OrgChange,
     userId: string,

@@ -4,7 +4,7 @@ import type { Follower } from '../events/org-channel';
 import type { StoredFixes } from './positions.queries';
 
 export interface PositionWatcher {
-  /** Every watcher is handed the same array. */
+  /** Every watcher receives the same array instance. */
   onFixes(fixes: readonly UnitFix[]): void;
 }
 
@@ -23,9 +23,9 @@ const copyFix = (fix: UnitFix): UnitFix => ({
 });
 
 /**
- * One organization's latest fixes, held while someone on this instance watches.
- * Fixes and duty events travel apart and can cross, so both carry an event
- * number: a fix that was stored before a duty ended never outlives that end.
+ * One organization's latest fixes, cached while this instance has a watcher. Fixes and duty
+ * events can arrive out of order, so both carry an event `seq`: a fix is dropped if its slot
+ * was cleared at a later `seq`.
  */
 export class PositionCache implements Follower {
   readonly watchers = new Set<PositionWatcher>();
@@ -45,12 +45,12 @@ export class PositionCache implements Follower {
     return this.isLoaded ? this.entriesBySlot.keys() : [];
   }
 
-  /** Whether no fix has been replaced or cleared since `batch` was handed to the watchers. */
+  /** Whether no fix has been replaced or cleared since the watchers received `batch`. */
   isCurrent(batch: readonly UnitFix[]): boolean {
     return batch === this.currentBatch;
   }
 
-  /** Merges in what the table holds. Watchers hear nothing before the first time. */
+  /** Merges in the database's state. Watchers are not notified before the first call. */
   load(table: StoredFixes & { untracked: number[] }): void {
     for (const slot of table.untracked) {
       this.clearSlot(slot, table.seq);
@@ -87,7 +87,7 @@ export class PositionCache implements Follower {
     }
   }
 
-  /** Its watchers' feeds start over too, and they then get a new cache. */
+  /** The watchers' feeds are also reset, and they then get a new cache. */
   onReset(): void {
     this.currentBatch = null;
     this.entriesBySlot.clear();

@@ -14,11 +14,11 @@ import { Log } from '../logging/log';
 import { PositionCache, type PositionWatcher } from './position-cache';
 import { readAllFixes, type StoredFixes } from './positions.queries';
 
-// What fits a notification's 8,000 bytes, once in base64.
+// After base64 encoding, 5,500 bytes fit within NOTIFY's limit of 8,000.
 const fixesPerNotification = Math.floor(5500 / maxFixBytes);
 const retryDelayMs = 1000;
 
-/** Brings stored fixes to the watchers on every instance. */
+/** Publishes stored fixes to the watchers on every instance. */
 @Injectable()
 export class PositionPublisher implements OnModuleInit {
   private readonly watchedOrgs = new Map<
@@ -90,7 +90,7 @@ export class PositionPublisher implements OnModuleInit {
   private async publishLocally(orgId: string, stored: StoredFixes) {
     const watched = this.watchedOrgs.get(orgId);
     if (watched && watched.channel.head.seq < stored.seq) {
-      // A removal that came before these fixes must take effect before they go out.
+      // Applies earlier events first, so that a removed member does not receive these fixes.
       await watched.channel.catchUp();
     }
     watched?.cache.applyFixes(stored);
@@ -111,5 +111,5 @@ export class PositionPublisher implements OnModuleInit {
   }
 
   private readonly logFailure = (err: unknown) =>
-    this.log.warn({ err }, 'Some fixes could not be passed on');
+    this.log.warn({ err }, 'Failed to publish fixes');
 }

@@ -4,7 +4,7 @@ import type { OrgActor } from '../access/actor';
 import { Database } from '../database/database';
 import { readDuty } from '../duty/duty.queries';
 import { Caller, Input, Serve } from '../http/serve';
-import { refusalOfFix } from './fix-checks';
+import { requireTrackedDevice } from './fix-checks';
 import { PositionsService } from './positions.service';
 
 @Controller()
@@ -14,7 +14,7 @@ export class PositionsController {
     private readonly positions: PositionsService,
   ) {}
 
-  /** A fix that only lost to a newer one is no error. */
+  /** A fix that is older than the stored one is ignored without an error. */
   @Serve(routes.reportFix)
   async reportFix(
     @Caller() actor: OrgActor,
@@ -24,9 +24,6 @@ export class PositionsController {
       return;
     }
     const duty = await readDuty(this.db, actor.orgId, actor.userId);
-    const refusal = refusalOfFix(duty, actor.deviceId);
-    if (refusal) {
-      throw refusal;
-    }
+    requireTrackedDevice(duty, actor.deviceId);
   }
 }

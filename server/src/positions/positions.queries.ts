@@ -10,7 +10,7 @@ export interface Report extends Fix {
   deviceId: string;
 }
 
-/** Fixes as they were stored. `seq` is the organization's newest event at that moment. */
+/** `seq` is the organization's latest event number when the fixes were stored. */
 export interface StoredFixes {
   seq: number;
   fixes: UnitFix[];
@@ -72,7 +72,7 @@ const extractFixes = (rows: DutyRows) =>
     return fix ? [{ ...fix, slot: duty.slot, storedAt }] : [];
   });
 
-/** Every unit's fix, and the slots of those who may not have one. */
+/** Returns every stored fix, and the slots of the members who are not tracked. */
 export async function readAllFixes(db: Queryable, orgId: string) {
   const rows = await selectDuties(db).where(eq(duties.orgId, orgId));
   return {
@@ -82,7 +82,7 @@ export async function readAllFixes(db: Queryable, orgId: string) {
   };
 }
 
-/** In the order stored. Both times are by the database's clock. */
+/** Sorted by `fixStoredAt`. `since` and `readAt` use the database's clock. */
 export async function readFixesSince(
   db: Queryable,
   orgId: string,

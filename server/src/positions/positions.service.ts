@@ -15,11 +15,11 @@ interface Batch {
   storedDeviceIds: Promise<Set<string>>;
 }
 
-/** Writes fixes in batches, and passes on those that were stored. */
+/** Writes fixes in batches, and publishes those that were stored. */
 @Injectable()
 export class PositionsService {
   private readonly openBatches = new Map<string, Batch>();
-  /** For each organization that wrote a moment ago, when it may write again. */
+  /** By organization, a promise that resolves when its next batch may be written. */
   private readonly cooldowns = new Map<string, Promise<unknown>>();
 
   constructor(

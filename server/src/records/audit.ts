@@ -11,9 +11,9 @@ import { auditEntries } from './records.tables';
 export interface NewAuditEntry {
   orgId: string;
   action: AuditAction;
-  /** Null for what the server did by itself. */
+  /** Null for an automatic action. */
   actorId: string | null;
-  /** The person to whom it was done. */
+  /** The user whom the action affected. */
   subjectId?: string | null;
   detail?: AuditEntry['detail'];
 }

@@ -14,7 +14,7 @@ export const trailColumns: Columns<AuditEntry> = {
   'About (id)': entry => entry.subjectId,
 };
 
-/** Holds no position: a file would keep what the server is bound to forget. */
+/** Omits positions, which must not be retained after a shift. */
 export const rosterColumns = (alert: Alert): Columns<RosterEntry> => ({
   Name: entry => entry.displayName,
   Callsign: entry => entry.callsign,

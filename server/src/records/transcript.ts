@@ -31,7 +31,7 @@ export const readTranscript = (db: Database, condition: SQL | undefined) =>
 const truncate = (text: string, chars: number) =>
   [...text].slice(0, chars).join('');
 
-/** Where a message's attachment is in a ZIP: unique, inside its folder, and a legal name on every system. */
+/** Returns a ZIP entry path that is unique, has no traversal and is valid on every file system. */
 export function getArchivePath(seq: number, name: string): string {
   const safe = name.replace(/[\p{Cc}\p{Bidi_Control}<>:"/\\|?*]/gu, '_');
   const extension = extname(safe);

@@ -2,12 +2,12 @@ import { Controller } from '@nestjs/common';
 import { invitePath, type Route } from '@turnout/contract';
 import { sql } from 'drizzle-orm';
 import { once } from 'es-toolkit';
+import { z } from 'zod';
 import { Database } from '../database/database';
 import { notFound } from '../http/refusal';
 import { Serve } from '../http/serve';
 import { Settings } from '../settings/settings';
 import { describeApi } from './openapi';
-import { z } from 'zod';
 
 const definePublicRoute = (path: string, summary: string): Route => ({
   method: 'GET',
@@ -17,7 +17,7 @@ const definePublicRoute = (path: string, summary: string): Route => ({
   reply: z.json(),
 });
 
-/** What programs other than the app ask of a deployment. None of it holds anyone's data. */
+/** Public endpoints: the health check, the OpenAPI document and the app association files. */
 @Controller()
 export class SiteController {
   private readonly api = once(() => describeApi(this.settings.PUBLIC_URL));

@@ -10,7 +10,7 @@ const apiPaths = new Set<string | undefined>(
   Object.values(routes).map(({ path }) => path),
 );
 
-/** Whether a person is opening an address of the app, which may also be a path of the API. */
+/** Whether this is a browser navigation. An app route can have the same path as an API route. */
 function isPageRequest({ method, url, headers, routeOptions }: FastifyRequest) {
   return (
     (method === 'GET' || method === 'HEAD') &&
