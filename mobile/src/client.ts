@@ -28,14 +28,14 @@ import { Sync } from './services/sync';
 import { JsonStorage } from './services/jsonStorage';
 import { createStores } from './stores';
 
-/** Builds the whole app but its screens. Clients share nothing, so one process can hold many. */
+/** Creates the stores, API and services. Clients share no state, so one process can run many. */
 export function createClient(device: Device) {
   const stores = createStores();
   const clock = new Clock(device.time);
   const storage = new JsonStorage(device.storage);
   const api = createApi(
     device.serverUrl,
-    (refused): Promise<string> => credentials.accessToken(refused),
+    (refusedToken): Promise<string> => credentials.accessToken(refusedToken),
     () => stores.session.getState().activeOrgId,
   );
   const credentials = new Credentials(device.keystore, clock, api);
@@ -80,7 +80,7 @@ export function createClient(device: Device) {
       .catch(noop);
   };
 
-  let starting: Promise<void> | undefined;
+  let startup: Promise<void> | undefined;
   return {
     device,
     stores,
@@ -92,11 +92,11 @@ export function createClient(device: Device) {
     account: new Account(context, sync),
     conversations: new Conversations(context, outbox, dispatcher),
     ...services,
-    /** Opens what is stored and, if someone is signed in, connects. Safe to repeat. */
-    start: () => (starting ??= session.start()),
-    /** Saves and stops for good. The user stays signed in. */
+    /** Loads the stored state and, if a user is signed in, connects. Idempotent. */
+    start: () => (startup ??= session.start()),
+    /** Saves pending state and stops permanently. The user stays signed in. */
     stop: async () => {
-      await starting;
+      await startup;
       await session.stop();
     },
   };

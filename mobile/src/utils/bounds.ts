@@ -2,10 +2,10 @@ import type { Bounds, Point } from '@turnout/contract';
 import LatLon from 'geodesy/latlon-spherical.js';
 
 /** The inhabited world. */
-const world: Bounds = { south: -50, west: -170, north: 70, east: 170 };
+const worldBounds: Bounds = { south: -50, west: -170, north: 70, east: 170 };
 
 /** About 400 m, so that a lone point shows with the streets around it. */
-const leastSpanDeg = 0.004;
+const minSpanDeg = 0.004;
 
 /** In degrees. Bounds that cross the antimeridian have `west` above `east`. */
 export const widthOf = ({ west, east }: Bounds): number =>
@@ -13,16 +13,16 @@ export const widthOf = ({ west, east }: Bounds): number =>
 
 /** Brings edges that run past the poles or the antimeridian back into range. */
 export function wrapBounds({ south, west, north, east }: Bounds): Bounds {
-  const allRound = east - west >= 360;
+  const spansAllLongitudes = east - west >= 360;
   return {
     south: Math.max(south, -90),
-    west: allRound ? -180 : new LatLon(0, west).lon,
+    west: spansAllLongitudes ? -180 : new LatLon(0, west).lon,
     north: Math.min(north, 90),
-    east: allRound ? 180 : new LatLon(0, east).lon,
+    east: spansAllLongitudes ? 180 : new LatLon(0, east).lon,
   };
 }
 
-const widened = (bounds: Bounds, byLat: number, byLng: number): Bounds =>
+const expandBounds = (bounds: Bounds, byLat: number, byLng: number): Bounds =>
   wrapBounds({
     south: bounds.south - byLat,
     west: bounds.west - byLng,
@@ -30,12 +30,12 @@ const widened = (bounds: Bounds, byLat: number, byLng: number): Bounds =>
     east: bounds.west + widthOf(bounds) + byLng,
   });
 
-/** With this share of its size added on every side. */
-export const withMargin = (bounds: Bounds, share: number): Bounds =>
-  widened(
+/** Adds `fraction` of the size of `bounds` on every side. */
+export const withMargin = (bounds: Bounds, fraction: number): Bounds =>
+  expandBounds(
     bounds,
-    (bounds.north - bounds.south) * share,
-    widthOf(bounds) * share,
+    (bounds.north - bounds.south) * fraction,
+    widthOf(bounds) * fraction,
   );
 
 /** The smallest view of these points, which may lie across the antimeridian. */
@@ -43,14 +43,14 @@ export function boundsAround(points: Point[]): Bounds {
   const lngs = points.map(point => point.lng).sort((a, b) => a - b);
   let previous = lngs.at(-1);
   if (previous === undefined) {
-    return world;
+    return worldBounds;
   }
   const tight = { south: 90, west: previous, north: -90, east: previous };
   for (const { lat } of points) {
     tight.south = Math.min(tight.south, lat);
     tight.north = Math.max(tight.north, lat);
   }
-  // The view is all of the circle but its widest empty stretch.
+  // The bounds cover every longitude except the widest gap between two points.
   let widestGap = -1;
   for (const [index, lng] of lngs.entries()) {
     const gap = lng - previous + (index === 0 ? 360 : 0);
@@ -61,10 +61,10 @@ export function boundsAround(points: Point[]): Bounds {
     }
     previous = lng;
   }
-  const lacking = (span: number) => Math.max(1e-6, (leastSpanDeg - span) / 2);
-  return widened(
+  const getPadding = (span: number) => Math.max(1e-6, (minSpanDeg - span) / 2);
+  return expandBounds(
     tight,
-    lacking(tight.north - tight.south),
-    lacking(widthOf(tight)),
+    getPadding(tight.north - tight.south),
+    getPadding(widthOf(tight)),
   );
 }

@@ -5,14 +5,14 @@ import { LatLon } from 'geodesy/mgrs.js';
 export type CoordinateFormat = 'decimal' | 'minutes' | 'usng';
 
 /** Each is good to about a metre or two. */
-const decimalsOf = { d: 5, dm: 3, dms: 1 } as const;
+const decimalsByFormat = { d: 5, dm: 3, dms: 1 } as const;
 
 /** With hemisphere letters, and plain quotes that any dispatch system takes. */
 export const formatDegrees = (
   { lat, lng }: Point,
-  parts: keyof typeof decimalsOf,
+  parts: keyof typeof decimalsByFormat,
 ): string =>
-  `${Dms.toLat(lat, parts, decimalsOf[parts])} ${Dms.toLon(lng, parts, decimalsOf[parts])}`
+  `${Dms.toLat(lat, parts, decimalsByFormat[parts])} ${Dms.toLon(lng, parts, decimalsByFormat[parts])}`
     .replaceAll(Dms.separator, '')
     .replaceAll('′', "'")
     .replaceAll('″', '"');
@@ -27,5 +27,5 @@ export function formatPoint(point: Point, format: CoordinateFormat): string {
     const grid = new LatLon(lat, lng === 180 ? -180 : lng).toUtm().toMgrs();
     return grid.toString().replace(/^0/, '');
   }
-  return `${lat.toFixed(decimalsOf.d)}, ${lng.toFixed(decimalsOf.d)}`;
+  return `${lat.toFixed(decimalsByFormat.d)}, ${lng.toFixed(decimalsByFormat.d)}`;
 }

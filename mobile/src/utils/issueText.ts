@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { i18n } from '../i18n';
 
-/** The sentence that goes beside a field which its schema refused. */
+/** Returns the user-facing error text for a field's validation issue. */
 export function issueText(issue: z.core.$ZodIssue): string {
   if (issue.code === 'custom' && issue.params?.reason === 'required') {
     return i18n.t('common.field.required');

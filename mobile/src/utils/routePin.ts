@@ -1,6 +1,6 @@
 import { Pin } from '@turnout/contract';
 
-/** The pin that a route names, if it is a place. A link gives its numbers as text. */
+/** Returns the pin in a route's `params`, or undefined if it is invalid. A link passes numbers as strings. */
 export const pinOfRoute = (params?: {
   lat?: number | string;
   lng?: number | string;

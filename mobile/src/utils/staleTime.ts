@@ -1,10 +1,10 @@
 import { defaultPolicy, limits, type OrgPolicy } from '@turnout/contract';
 
 /** Low-bandwidth mode doubles the interval, and one update may be lost. */
-const fewestIntervals = 4;
-const usualIntervals =
+const minIntervalCount = 4;
+const defaultIntervalCount =
   defaultPolicy.staleAfterSec / defaultPolicy.updateIntervalSec;
-const mostIntervals = 2 * usualIntervals;
+const maxIntervalCount = 2 * defaultIntervalCount;
 
 export interface StaleTimeAdvice {
   problem: 'staleTooSoon' | 'staleTooLate';
@@ -19,14 +19,14 @@ export function adviseStaleTime({
   OrgPolicy,
   'updateIntervalSec' | 'staleAfterSec'
 >): StaleTimeAdvice | null {
-  const intervals = staleAfterSec / updateIntervalSec;
-  if (intervals >= fewestIntervals && intervals < mostIntervals) {
+  const intervalCount = staleAfterSec / updateIntervalSec;
+  if (intervalCount >= minIntervalCount && intervalCount < maxIntervalCount) {
     return null;
   }
   return {
-    problem: intervals < fewestIntervals ? 'staleTooSoon' : 'staleTooLate',
+    problem: intervalCount < minIntervalCount ? 'staleTooSoon' : 'staleTooLate',
     proposedSec: Math.min(
-      usualIntervals * updateIntervalSec,
+      defaultIntervalCount * updateIntervalSec,
       limits.staleAfterSec.max,
     ),
   };

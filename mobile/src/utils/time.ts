@@ -2,7 +2,7 @@ import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 import { i18n } from '../i18n';
 
 /** An ISO 8601 time, or milliseconds since 1970. */
-type Moment = string | number;
+type Timestamp = string | number;
 
 const units = [
   ['days', 86_400_000],
@@ -23,7 +23,7 @@ export function formatAge(ageMs: number): string {
 }
 
 /** "just now" or "5 min ago". */
-export function formatAgo(at: Moment, now: number): string {
+export function formatAgo(at: Timestamp, now: number): string {
   const ageMs = now - new Date(at).getTime();
   return ageMs < justNowMs
     ? i18n.t('common.time.justNow')
@@ -31,13 +31,14 @@ export function formatAgo(at: Moment, now: number): string {
 }
 
 /** "14:05": the emergency services keep 24-hour time. */
-export const formatTime = (at: Moment): string => format(at, 'HH:mm');
+export const formatTime = (at: Timestamp): string => format(at, 'HH:mm');
 
 /** "Jan 7, 2027, 14:05". */
-export const formatDateTime = (at: Moment): string => format(at, 'PP, HH:mm');
+export const formatDateTime = (at: Timestamp): string =>
+  format(at, 'PP, HH:mm');
 
 /** "Today", "Yesterday", "Tue, Jan 5" or, in another year, "Dec 30, 2026". */
-export function formatDay(at: Moment, now: number): string {
+export function formatDay(at: Timestamp, now: number): string {
   switch (differenceInCalendarDays(now, at)) {
     case 0:
       return i18n.t('common.time.today');
@@ -49,5 +50,5 @@ export function formatDay(at: Moment, now: number): string {
 }
 
 /** The time if it was today, otherwise the day. */
-export const formatWhen = (at: Moment, now: number): string =>
+export const formatWhen = (at: Timestamp, now: number): string =>
   differenceInCalendarDays(now, at) === 0 ? formatTime(at) : formatDay(at, now);

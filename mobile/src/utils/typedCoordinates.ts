@@ -16,11 +16,11 @@ export type TypedPoint =
       echo: string;
     };
 
-const gridShape = /^(\d\d?) ?([A-Z]) ?([A-Z])([A-Z]) ?(\d+)(?:[ ,-]+(\d+))?$/;
+const gridPattern = /^(\d\d?) ?([A-Z]) ?([A-Z])([A-Z]) ?(\d+)(?:[ ,-]+(\d+))?$/;
 const bands = 'CDEFGHJKLMNPQRSTUVWX';
 const metresPerDegree = 111_000;
 
-function readGrid(match: string[]): TypedPoint {
+function parseGrid(match: string[]): TypedPoint {
   const [, zone = '', band = '', column = '', row = '', first = '', second] =
     match;
   const digits = first + (second ?? '');
@@ -32,37 +32,49 @@ function readGrid(match: string[]): TypedPoint {
     return { fault: 'gridLength' };
   }
 
-  // The digits name a square by its corner. Its middle is nearest to whatever was meant.
+  // The digits identify a square's south-west corner. Its centre minimizes the error.
   const [east, north] = [digits.slice(0, half), digits.slice(half)];
   const sideM = 10 ** (5 - half);
-  const middle = (cut: string) => (Number(cut) + 0.5) * sideM;
-  const [, place] = attempt(() =>
-    new Mgrs(Number(zone), band, column, row, middle(east), middle(north))
+  const toSquareCentre = (axisDigits: string) =>
+    (Number(axisDigits) + 0.5) * sideM;
+  const [, position] = attempt(() =>
+    new Mgrs(
+      Number(zone),
+      band,
+      column,
+      row,
+      toSquareCentre(east),
+      toSquareCentre(north),
+    )
       .toUtm()
       .toLatLon(),
   );
-  if (!place) {
+  if (!position) {
     return { fault: 'gridSquare' };
   }
 
-  // Given a wrong band letter, the library lands 2,000 km away without complaint.
+  // For a wrong band letter, the library returns a point 2,000 km away instead of throwing.
   const south = bands.indexOf(band) * 8 - 80;
-  const slack = sideM / metresPerDegree;
+  const toleranceDeg = sideM / metresPerDegree;
   const height = band === 'X' ? 12 : 8;
-  if (place.lat < south - slack || place.lat > south + height + slack) {
+  if (
+    position.lat < south - toleranceDeg ||
+    position.lat > south + height + toleranceDeg
+  ) {
     return { fault: 'band' };
   }
   return {
-    point: { lat: place.lat, lng: place.lon },
+    point: { lat: position.lat, lng: position.lon },
     notation: 'usng',
     echo: `${Number(zone)}${band} ${column}${row} ${east} ${north}`,
   };
 }
 
-const numbersIn = (text: string): string[] => text.match(/-?[\d.]+/g) ?? [];
+const extractNumbers = (text: string): string[] =>
+  text.match(/-?[\d.]+/g) ?? [];
 
-/** The two angles of a pair: parted by hemisphere letters, by a separator, or down the middle. */
-function halvesOf(text: string): string[] {
+/** Splits a coordinate pair at its hemisphere letters, at a separator, or into two equal halves. */
+function splitAngles(text: string): string[] {
   if (/[NSEW]/.test(text)) {
     const lettered =
       /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$/.exec(text) ??
@@ -73,16 +85,16 @@ function halvesOf(text: string): string[] {
     return text.split(/[,;/]/);
   }
   // Bare whole numbers, such as "10-4", are more likely a callsign.
-  const numbers = /[.°]/.test(text) ? numbersIn(text) : [];
+  const numbers = /[.°]/.test(text) ? extractNumbers(text) : [];
   const half = numbers.length / 2;
   return Number.isInteger(half)
     ? [numbers.slice(0, half).join(' '), numbers.slice(half).join(' ')]
     : [];
 }
 
-function angleOf(half: string) {
-  const numbers = numbersIn(half);
-  // A hyphen after the degrees only parts them from the minutes.
+function parseAngle(half: string) {
+  const numbers = extractNumbers(half);
+  // A hyphen after the degrees is a separator, not a minus sign.
   const parts = numbers.map(number => number.replace('-', ''));
   const letter = /[NSEW]/.exec(half)?.[0] ?? '';
   const minus = !!numbers[0]?.startsWith('-');
@@ -91,7 +103,11 @@ function angleOf(half: string) {
   return { parts: parts.map(Number), letter, minus, degrees };
 }
 
-function faultOf({ parts, letter, minus }: ReturnType<typeof angleOf>) {
+function validateAngle({
+  parts,
+  letter,
+  minus,
+}: ReturnType<typeof parseAngle>) {
   if (minus && /[NE]/.test(letter)) {
     return 'sign';
   }
@@ -107,8 +123,8 @@ const notations = [
   ['seconds', 'dms'],
 ] as const;
 
-function readDegrees(text: string): TypedPoint | null {
-  const angles = halvesOf(text).map(angleOf);
+function parseDegrees(text: string): TypedPoint | null {
+  const angles = splitAngles(text).map(parseAngle);
   const [first, second] = angles;
   const [notation, parts] =
     notations[Math.max(...angles.map(angle => angle.parts.length)) - 1] ?? [];
@@ -126,7 +142,7 @@ function readDegrees(text: string): TypedPoint | null {
   if (/[EW]/.test(lat.letter) || /[NS]/.test(lng.letter)) {
     return { fault: 'hemispheres' };
   }
-  const fault = faultOf(lat) ?? faultOf(lng);
+  const fault = validateAngle(lat) ?? validateAngle(lng);
   if (fault) {
     return { fault };
   }
@@ -140,7 +156,7 @@ function readDegrees(text: string): TypedPoint | null {
   return { point, notation, echo: formatDegrees(point, parts) };
 }
 
-/** Reads a place in any notation that people use. Null if the text does not look like one. */
+/** Parses coordinates in any supported notation. Returns null if `typed` resembles none. */
 export function readCoordinates(typed: string): TypedPoint | null {
   const text = typed
     .replace(/[º˚]/g, '°')
@@ -154,15 +170,15 @@ export function readCoordinates(typed: string): TypedPoint | null {
     .replace(/^GEO |^LAT[A-Z]*(.+?)(?:LON|LNG)[A-Z]*/, '$1')
     .trim();
 
-  const grid = gridShape.exec(text);
+  const grid = gridPattern.exec(text);
   if (grid) {
-    return readGrid(grid);
+    return parseGrid(grid);
   }
   if (!/^[\dNSEW .,;/°-]+$/.test(text)) {
     return null;
   }
   const decimalCommas = !text.includes('.');
-  return readDegrees(
+  return parseDegrees(
     decimalCommas ? text.replace(/(\d),(\d+)/g, '$1.$2') : text,
   );
 }

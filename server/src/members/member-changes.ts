@@ -2,6 +2,7 @@ import type { Role } from '@turnout/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { setConversationsSuspended } from '../conversations/suspension';
+import { clockTimestamp } from '../database/clock';
 import type { Queryable } from '../database/database';
 import type { OrgChange } from '../events/event-log';
 import { Refusal } from '../http/refusal';
@@ -9,7 +10,6 @@ import { findAgency } from '../orgs/orgs.queries';
 import { recordAudit } from '../records/audit';
 import { activeIn, readMember } from './members.queries';
 import { isActive, membershipOf, memberships } from './members.tables';
-import { clockTimestamp } from '../database/clock';
 
 type MembershipRow = typeof memberships.$inferSelect;
 
