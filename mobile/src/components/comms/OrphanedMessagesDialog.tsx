@@ -1,14 +1,16 @@
 import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useClient, useStoreOf } from '../../hooks/useClient';
+import { useCopyText } from '../../hooks/useCopyText';
 import { findOrphanedMessages } from '../../stores/views/conversations';
 import { previewOf } from '../../stores/views/names';
-import { AppText, Card, ConfirmDialog } from '../common';
+import { AppText, Button, Card, ConfirmDialog } from '../common';
 
 /** Shows the unsent messages that no conversation can show, until the user deletes them. */
 export function OrphanedMessagesDialog() {
   const { t } = useTranslation();
   const { outbox } = useClient();
+  const copyText = useCopyText();
   const isLive = useStoreOf('connection', state => state.phase === 'live');
   const conversations = useStoreOf('conversations', state => state);
   const items = useStoreOf('outbox', state => state.items);
@@ -18,6 +20,9 @@ export function OrphanedMessagesDialog() {
     return null;
   }
 
+  const text = messages
+    .map(({ payload, file }) => previewOf({ ...payload, attachment: file }))
+    .join('\n\n');
   const deleteMessages = () =>
     Promise.all(messages.map(({ clientId }) => outbox.remove(clientId)));
 
@@ -29,11 +34,14 @@ export function OrphanedMessagesDialog() {
       body={t('comms.notSent.orphaned', { count: messages.length })}
       detail={
         <Card>
-          {messages.map(({ clientId, payload, file }) => (
-            <AppText key={clientId} selectable>
-              {previewOf({ ...payload, attachment: file })}
-            </AppText>
-          ))}
+          <AppText selectable>{text}</AppText>
+          <Button
+            compact
+            variant="tinted"
+            icon="content-copy"
+            label={t('comms.message.copyText')}
+            onPress={() => copyText(text)}
+          />
         </Card>
       }
       confirmLabel={t('common.delete')}
