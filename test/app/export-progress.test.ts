@@ -11,7 +11,7 @@ test.each([
   'an export with %i bytes at %i ms, shown at %i ms, reads "%s"',
   (receivedBytes, updatedAt, now, expected) => {
     const status = {
-      fileName: 'a.csv',
+      title: 'Audit trail',
       startedAt: 0,
       receivedBytes,
       updatedAt,

@@ -1,21 +1,32 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errors';
+import { useLasting } from '../../hooks/useLasting';
 import { space, useTheme } from '../../theme';
+import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
+
+const slowLoadMs = 5000;
 
 export function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isSlow = useLasting(true, slowLoadMs);
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.primary.solid}
-      style={styles.loading}
-    />
+    <View style={styles.loading}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.primary.solid}
+      />
+      {isSlow && (
+        <AppText variant="small" tone="muted" centred>
+          {t('common.stillLoading')}
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -56,5 +67,10 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
 }
 
 const styles = StyleSheet.create({
-  loading: { flexGrow: 1, padding: space.xxl },
+  loading: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xxl,
+  },
 });

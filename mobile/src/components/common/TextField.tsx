@@ -1,5 +1,6 @@
 import { countChars } from '@turnout/contract';
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const length = countChars(input.value ?? '');
@@ -49,7 +51,7 @@ export function TextField({
               variant="caption"
               tone={length > maxChars ? 'danger' : 'muted'}
             >
-              {length} / {maxChars}
+              {t('common.field.length', { length, max: maxChars })}
             </AppText>
           )}
         </View>

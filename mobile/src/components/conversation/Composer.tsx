@@ -47,7 +47,7 @@ export function Composer({ conversation, visible }: ComposerProps) {
             {tooLong && <FieldNote error={t('errors.text_too_long')} />}
           </View>
           <AppText variant="caption" tone={tooLong ? 'danger' : 'muted'}>
-            {t('comms.composer.length', { length, max: limits.textChars })}
+            {t('common.field.length', { length, max: limits.textChars })}
           </AppText>
         </View>
       )}

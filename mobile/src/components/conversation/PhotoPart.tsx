@@ -66,6 +66,7 @@ export function PhotoPart({
             style={StyleSheet.absoluteFill}
           />
         )}
+        {!imageUri && transfer && <Icon name="image" size={48} tone="muted" />}
         {missing && !transfer && (
           <View style={[styles.overlay, styles.downloadLabel]}>
             <Icon name="file-download" size={20} />

@@ -15,7 +15,7 @@ export function ExportProgress({ status, onCancel }: ExportProgressProps) {
   return (
     <Banner
       icon="downloading"
-      title={t('records.export.running', { name: status.fileName })}
+      title={t('records.export.running', { title: status.title })}
       body={formatExportDetail(status, now)}
       action={{ label: t('common.cancel'), onPress: onCancel }}
     />

@@ -9,7 +9,7 @@ import { showError, showToast } from '../common';
 const mimes = { csv: 'text/csv', zip: 'application/zip' };
 
 export interface ExportStatus {
-  fileName: string;
+  title: string;
   startedAt: number;
   receivedBytes: number;
   /** When data last arrived, or `startedAt` before any has. */
@@ -37,7 +37,7 @@ export function useExport() {
     const name = `${title.replace(/[\\/:*?"<>|]/g, '-')} ${format(startedAt, 'yyyy-MM-dd HHmm')}.${type}`;
     const onProgress = (receivedBytes: number) =>
       setStatus({
-        fileName: name,
+        title,
         startedAt,
         receivedBytes,
         updatedAt: clock.now(),

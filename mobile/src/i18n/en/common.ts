@@ -6,6 +6,7 @@ export default {
   copied: 'Copied',
   delete: 'Delete',
   loading: 'Loading',
+  stillLoading: 'Still waiting for the server…',
   loadFailed: 'Could not load this',
   remove: 'Remove',
   retry: 'Try again',
@@ -34,6 +35,7 @@ export default {
     cancel: 'Stay',
   },
   field: {
+    length: '{{length, number}} / {{max, number}}',
     required: 'This is required.',
     tooLong: 'Use at most {{max, number}} characters.',
     atLeast: 'Enter {{min, number}} or more.',

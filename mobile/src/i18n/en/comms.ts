@@ -139,7 +139,6 @@ export default {
   composer: {
     label: 'Message',
     send: 'Send',
-    length: '{{length, number}} / {{max, number}}',
   },
   attach: {
     title: 'Attach',

@@ -130,7 +130,7 @@ export default {
   export: {
     csv: 'Export CSV',
     zip: 'Export ZIP',
-    running: 'Exporting {{name}}',
+    running: 'Exporting “{{title}}”',
     starting: 'Starting…',
     received: '{{size}} so far',
     rate: '{{size}}/s',

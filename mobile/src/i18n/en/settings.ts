@@ -183,6 +183,6 @@ export default {
   deleteAccount: {
     label: 'Delete my account',
     title: 'Delete your account?',
-    body: 'You leave every organization and are signed out everywhere. Your messages stay, labelled “former member”. This cannot be undone.',
+    body: 'You leave every organization and are signed out everywhere. Your messages stay, labelled “former member”. An organization with no other member closes for good. This cannot be undone.',
   },
 } as const;

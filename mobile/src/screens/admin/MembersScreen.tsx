@@ -115,7 +115,7 @@ export function MembersScreen() {
           <Chip
             single
             label={t('admin.members.all')}
-            count={active.length}
+            count={loaded ? active.length : undefined}
             selected={role === null}
             onPress={() => setRole(null)}
           />
@@ -124,7 +124,7 @@ export function MembersScreen() {
               key={each}
               single
               label={t(`admin.members.filters.${each}`)}
-              count={counts[each] ?? 0}
+              count={loaded ? (counts[each] ?? 0) : undefined}
               selected={role === each}
               onPress={() => setRole(each)}
             />

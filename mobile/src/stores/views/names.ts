@@ -44,14 +44,15 @@ export function titleOf(
   });
 }
 
-interface Previewed extends Pick<NewMessage, 'kind' | 'text'> {
+interface Previewed extends Pick<NewMessage, 'kind' | 'text' | 'critical'> {
   attachment?: { name: string } | null;
   pin?: { label?: string } | null;
 }
 
 /** A message in a line, for a list or a notification. */
-export function previewOf({ kind, text, attachment, pin }: Previewed): string {
-  if (kind === 'text' || kind === 'alert') {
+export function previewOf(message: Previewed): string {
+  const { kind, text, critical, attachment, pin } = message;
+  if (kind === 'text' || kind === 'alert' || (critical && text)) {
     return text ?? '';
   }
   const what = i18n.t(`names.kinds.${kind}`);
