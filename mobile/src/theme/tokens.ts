@@ -55,6 +55,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** Limits on the system's font scale. */
+export const maxFontScale = { content: 2, title: 1.5, fixed: 1.4 } as const;
+
 export const shadow = {
   sm: { boxShadow: '0 2px 4px rgba(15, 23, 42, 0.08)' },
   md: { boxShadow: '0 4px 8px rgba(15, 23, 42, 0.12)' },

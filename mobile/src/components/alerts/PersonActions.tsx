@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOwnId } from '../../hooks/useOrg';
 import { IconButton } from '../common';
 import { useGoTo } from '../comms/useGoTo';
@@ -16,9 +18,10 @@ export function PersonActions({ userId, name }: PersonActionsProps) {
   const isOnDuty = useIsOnDuty(userId);
   const isActive = useMember(userId)?.status === 'active';
   const isSelf = useOwnId() === userId;
+  const hasLargeText = useHasLargeText();
 
   return (
-    <>
+    <View style={!hasLargeText && styles.row}>
       {isOnDuty && (
         <IconButton
           icon="place"
@@ -35,6 +38,10 @@ export function PersonActions({ userId, name }: PersonActionsProps) {
           onPress={() => goTo.direct(userId)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

@@ -1,6 +1,7 @@
 import type { RosterEntry } from '@turnout/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOrgLoaded } from '../../hooks/useOrg';
 import { useCoordinateText } from '../../hooks/usePlaceText';
 import { space, type Tone } from '../../theme';
@@ -34,6 +35,7 @@ export function RosterRow({
   const member = useMember(userId);
   const isOnDuty = useIsOnDuty(userId);
   const isOffDuty = useOrgLoaded() && !isOnDuty;
+  const hasLargeText = useHasLargeText();
   const stateTime = entry.ackAt ?? entry.reachedAt;
   const notes = joinDetails(
     isAlertOpen && isOffDuty && t('alerts.roster.offDuty'),
@@ -42,11 +44,9 @@ export function RosterRow({
 
   return (
     <View role="group" aria-label={displayName} style={styles.row}>
-      <PersonAvatar member={member} size={36} />
-      <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
-          {joinDetails(callsign, displayName)}
-        </AppText>
+      {!hasLargeText && <PersonAvatar member={member} size={36} />}
+      <View style={[styles.text, !hasLargeText && styles.afterAvatar]}>
+        <AppText variant="label">{joinDetails(callsign, displayName)}</AppText>
         <AppText variant="small" tone={tone}>
           {t(`alerts.roster.state.${answer ?? state}`, {
             time: stateTime ? formatExactTime(stateTime) : '',
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingRight: space.xs,
   },
-  text: { flex: 1, marginLeft: space.md },
+  text: { flex: 1 },
+  afterAvatar: { marginLeft: space.md },
 });

@@ -10,6 +10,7 @@ import {
 } from '../../theme';
 import {
   AppText,
+  FontScaleLimit,
   Icon,
   Touchable,
   type Action,
@@ -36,31 +37,29 @@ export function UrgentStrip({
   useAnnouncement(`${overline}. ${title}`);
   return (
     <View role="alert" aria-label={overline} style={{ backgroundColor: solid }}>
-      <View style={styles.strip}>
-        <Icon name={icon} color={onSolid} />
-        <View style={styles.text}>
-          <AppText variant="badge" color={onSolid}>
-            {overline}
-          </AppText>
-          <AppText variant="cardTitle" color={onSolid} numberOfLines={3}>
-            {title}
-          </AppText>
-        </View>
-        {action && (
-          <Touchable
-            onPress={action.onPress}
-            style={[styles.action, { borderColor: onSolid }]}
-          >
-            <AppText
-              variant="label"
-              color={onSolid}
-              maxFontSizeMultiplier={1.3}
-            >
-              {action.label}
+      <FontScaleLimit>
+        <View style={styles.strip}>
+          <Icon name={icon} color={onSolid} />
+          <View style={styles.text}>
+            <AppText variant="badge" color={onSolid}>
+              {overline}
             </AppText>
-          </Touchable>
-        )}
-      </View>
+            <AppText variant="cardTitle" color={onSolid} numberOfLines={3}>
+              {title}
+            </AppText>
+          </View>
+          {action && (
+            <Touchable
+              onPress={action.onPress}
+              style={[styles.action, { borderColor: onSolid }]}
+            >
+              <AppText variant="label" color={onSolid}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

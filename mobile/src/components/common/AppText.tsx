@@ -1,5 +1,13 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useTheme, type Palette, type Tone } from '../../theme';
+import {
+  maxFontScale,
+  typography,
+  useTheme,
+  type Palette,
+  type Tone,
+} from '../../theme';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 export type TextTone = Tone | 'default' | 'muted';
 
@@ -27,10 +35,15 @@ export function AppText({
   ...rest
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isHeadline = variant === 'display' || variant === 'title';
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={isHeadline ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        isTitle
+          ? Math.min(inheritedMaxScale, maxFontScale.title)
+          : inheritedMaxScale
+      }
       {...rest}
       style={[
         styles[variant],

@@ -5,6 +5,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radius, size, space, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 
 const toneIcons: Record<Tone, IconName> = {
@@ -38,8 +39,6 @@ export function Banner({
   const { tint } = useTheme().colors[tone];
   const urgent = tone === 'danger' || tone === 'warning';
   useAnnouncement(urgent ? title : undefined);
-  // A flush banner does not scroll away, so its height must stay bounded.
-  const maxFontScale = flush ? 1.4 : 2;
   const isActionBelow = useHasLargeText() && !flush;
   const actionButton = action && (
     <Button
@@ -51,7 +50,7 @@ export function Banner({
     />
   );
 
-  return (
+  const banner = (
     <View
       role={urgent ? 'alert' : 'status'}
       style={[
@@ -63,19 +62,11 @@ export function Banner({
     >
       <Icon name={icon ?? toneIcons[tone]} size={22} tone={tone} />
       <View style={styles.text}>
-        <AppText
-          variant="label"
-          tone={tone}
-          maxFontSizeMultiplier={maxFontScale}
-        >
+        <AppText variant="label" tone={tone}>
           {title}
         </AppText>
         {!!body && (
-          <AppText
-            variant="small"
-            tone={tone}
-            maxFontSizeMultiplier={maxFontScale}
-          >
+          <AppText variant="small" tone={tone}>
             {body}
           </AppText>
         )}
@@ -84,6 +75,7 @@ export function Banner({
       {!isActionBelow && actionButton}
     </View>
   );
+  return flush ? <FontScaleLimit>{banner}</FontScaleLimit> : banner;
 }
 
 /** Why a request failed; nothing while there is no error. */

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md, gap: 6 },
-  outlined: { borderWidth: 2 },
+  outlined: { borderWidth: 2, paddingVertical: space.xs - 2 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 14 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radius, size, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = selected ? colors.primary.onSolid : colors.text;
   const choice = single ? 'radio' : 'checkbox';
   const shownIcon = selected ? 'check' : icon;
@@ -39,7 +41,7 @@ export function Chip({
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, hasLargeText && styles.largeTarget]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {shownIcon ? (
@@ -107,6 +109,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.round,
   },
+  largeTarget: { maxWidth: 336 },
   chip: {
     minHeight: 40,
     flexDirection: 'row',

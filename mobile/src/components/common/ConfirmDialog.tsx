@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
+  maxFontScale,
   radius,
   shadow,
   size,
@@ -16,6 +18,7 @@ import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { FadeInView } from './FadeInView';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconCircle, type IconName } from './Icon';
 import { Layer } from './Layer';
 import { Scrim } from './Scrim';
@@ -52,6 +55,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const run = useExclusiveMutation({
     mutationFn: async () => action?.(),
     onSuccess: () => onAnswer(true),
@@ -72,11 +76,24 @@ export function ConfirmDialog({
         ]}
       >
         <FadeInView slide style={styles.card}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.icon}>
-              <IconCircle name={icon} tone={tone} />
-            </View>
-            <AppText role="heading" aria-level={2} variant="section" centred>
+          {/* Takes the initial focus, so that a user who is typing does not answer with the space bar. */}
+          <ScrollView
+            tabIndex={0}
+            style={styles.noFocusRing}
+            contentContainerStyle={styles.content}
+          >
+            {!hasLargeText && (
+              <View style={styles.icon}>
+                <IconCircle name={icon} tone={tone} />
+              </View>
+            )}
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="section"
+              centred
+              maxFontSizeMultiplier={maxFontScale.title}
+            >
               {title}
             </AppText>
             {!!body && (
@@ -85,8 +102,10 @@ export function ConfirmDialog({
               </AppText>
             )}
             {detail}
-            <ErrorBanner error={run.error} />
-            <View style={styles.buttons}>
+          </ScrollView>
+          <View style={styles.footer}>
+            <FontScaleLimit>
+              <ErrorBanner error={run.error} />
               <ButtonRow>
                 {cancelLabel !== null && (
                   <Button
@@ -105,8 +124,8 @@ export function ConfirmDialog({
                   onPress={run.mutate}
                 />
               </ButtonRow>
-            </View>
-          </ScrollView>
+            </FontScaleLimit>
+          </View>
         </FadeInView>
       </View>
     </Layer>
@@ -129,7 +148,8 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
+  noFocusRing: { outlineWidth: 0, outlineStyle: 'solid' },
   icon: { alignItems: 'center' },
-  buttons: { paddingTop: space.md },
+  footer: { gap: space.md, padding: space.xl, paddingTop: space.md },
 }));

@@ -5,6 +5,7 @@ import { useLasting } from '../../hooks/useLasting';
 import { space, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';
 
 /** An ordinary reconnection is over sooner than this, and is not worth a flicker. */
@@ -45,25 +46,27 @@ export function ConnectionStrip() {
 
   const { icon, tone } = looks[trouble];
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.strip, { backgroundColor: colors[tone].tint }]}
-    >
-      <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="caption" tone={tone} style={styles.text}>
-        {t(`common.connection.${trouble}`)}
-      </AppText>
-      {trouble === 'unreachable' && (
-        <Button
-          compact
-          variant="text"
-          tone={tone}
-          label={t('common.connection.retry')}
-          onPress={() => connection.hurry()}
-        />
-      )}
-    </View>
+    <FontScaleLimit>
+      <View
+        role="status"
+        aria-live="polite"
+        style={[styles.strip, { backgroundColor: colors[tone].tint }]}
+      >
+        <Icon name={icon} size={16} tone={tone} />
+        <AppText variant="caption" tone={tone} style={styles.text}>
+          {t(`common.connection.${trouble}`)}
+        </AppText>
+        {trouble === 'unreachable' && (
+          <Button
+            compact
+            variant="text"
+            tone={tone}
+            label={t('common.connection.retry')}
+            onPress={() => connection.hurry()}
+          />
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -41,6 +41,13 @@ export function Counts({ items }: { items: Count[] }) {
 
 const useStyles = themedStyles(colors => ({
   strip: { flexDirection: 'row', paddingVertical: space.lg },
-  count: { flex: 1, alignItems: 'center', gap: space.xs },
+  count: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
   ruled: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -3,16 +3,15 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { size, space, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 /** True for a screen that the sidebar opens. Its header has no back button. */
 export const IsRootScreenContext = createContext(false);
-
-/** A title shares one line with the header's controls. */
-const maxFontScale = 1.4;
 
 interface HeaderProps {
   title?: string;
@@ -42,55 +41,56 @@ export function Header({
   const leading =
     isRootScreen && requestedLeading === 'back' ? 'none' : requestedLeading;
   const leave = onLeave ?? (() => navigation.goBack());
-  const centred = leading === 'cancel';
+  const hasLargeText = useHasLargeText();
+  const centred = leading === 'cancel' && !hasLargeText;
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <View style={styles.bar}>
-        {leading === 'back' && (
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={leave}
-          />
-        )}
-        {leading === 'cancel' && (
-          <Button
-            variant="text"
-            label={t('common.cancel')}
-            onPress={leave}
-            style={styles.side}
-          />
-        )}
-        <View style={[styles.middle, leading === 'none' && styles.first]}>
-          {children ?? (
-            <>
-              <AppText
-                role="heading"
-                variant="section"
-                numberOfLines={1}
-                maxFontSizeMultiplier={maxFontScale}
-                centred={centred}
-                style={leading !== 'back' && styles.capitals}
-              >
-                {title}
-              </AppText>
-              {!!subtitle && (
-                <AppText
-                  variant="small"
-                  tone="muted"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={maxFontScale}
-                  centred={centred}
-                >
-                  {subtitle}
-                </AppText>
-              )}
-            </>
+      <FontScaleLimit>
+        <View style={styles.bar}>
+          {leading === 'back' && (
+            <IconButton
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={leave}
+            />
           )}
+          {leading === 'cancel' && (
+            <Button
+              variant="text"
+              label={t('common.cancel')}
+              onPress={leave}
+              style={styles.side}
+            />
+          )}
+          <View style={[styles.middle, leading === 'none' && styles.first]}>
+            {children ?? (
+              <>
+                <AppText
+                  role="heading"
+                  variant="section"
+                  numberOfLines={1}
+                  centred={centred}
+                  style={leading !== 'back' && styles.capitals}
+                >
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText
+                    variant="small"
+                    tone="muted"
+                    numberOfLines={1}
+                    centred={centred}
+                  >
+                    {subtitle}
+                  </AppText>
+                )}
+              </>
+            )}
+          </View>
+          <View style={[styles.right, centred && styles.side]}>{right}</View>
         </View>
-        <View style={[styles.right, centred && styles.side]}>{right}</View>
-      </View>
+      </FontScaleLimit>
     </View>
   );
 }

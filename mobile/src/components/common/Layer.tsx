@@ -1,6 +1,8 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { maxFontScale } from '../../theme';
+import { MaxFontScaleContext } from './FontScaleLimit';
 import { Toasts } from './Toasts';
 import { useIsLayerShown } from './useIsLayerShown';
 
@@ -30,13 +32,18 @@ export function Layer({
   if (!isShown) {
     return null;
   }
-  // A toast must not cover an alert.
-  const toasts = !urgent && <Toasts />;
+  // A layer that a header opens must not inherit the header's font scale limit.
+  const content = (
+    <MaxFontScaleContext value={maxFontScale.content}>
+      {children}
+      {/* A toast must not cover an alert. */}
+      {!urgent && <Toasts />}
+    </MaxFontScaleContext>
+  );
   if (Platform.OS === 'ios') {
     return (
       <WindowLayer label={label} onClose={onClose}>
-        {children}
-        {toasts}
+        {content}
       </WindowLayer>
     );
   }
@@ -48,8 +55,7 @@ export function Layer({
       aria-label={label}
       onRequestClose={() => onClose?.()}
     >
-      {children}
-      {toasts}
+      {content}
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '../../hooks/useDesk';
 import { readableColumn, space, themedStyles } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 /** What must be seen on every screen, drawn under its header. */
 export const ScreenNotices = createContext<ReactNode>(null);
@@ -72,7 +73,11 @@ export function Screen({
           { paddingBottom: bottom },
         ]}
       >
-        {hasFixedFooter && <View style={styles.footerContent}>{footer}</View>}
+        {hasFixedFooter && (
+          <View style={styles.footerContent}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { maxFontScale } from '../../theme';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -12,6 +13,8 @@ export function SearchBox(props: SearchBoxProps) {
   return (
     <TextField
       labelHidden
+      // The placeholder is the only visible label, and cannot wrap.
+      maxFontSizeMultiplier={maxFontScale.fixed}
       role="searchbox"
       icon="search"
       placeholder={props.label}

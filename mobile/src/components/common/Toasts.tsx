@@ -10,6 +10,7 @@ import { createStore, useStore } from 'zustand';
 import { errorText } from '../../api/errors';
 import { shadow, size, space, type Tone } from '../../theme';
 import { Banner } from './Banner';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface ToastState {
   toast: { text: string; tone: Tone; expiresAt: number } | null;
@@ -38,7 +39,9 @@ const config: ToastConfig = {
   }: ToastConfigParams<{ tone: Tone }>) => (
     <View style={styles.frame}>
       {isVisible && (
-        <Banner title={text1} tone={props.tone} style={shadow.lg} />
+        <FontScaleLimit>
+          <Banner title={text1} tone={props.tone} style={shadow.lg} />
+        </FontScaleLimit>
       )}
     </View>
   ),

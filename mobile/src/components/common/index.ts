@@ -12,6 +12,7 @@ export * from './ConnectionStrip';
 export * from './Counts';
 export * from './EmptyState';
 export * from './FieldNote';
+export { FontScaleLimit } from './FontScaleLimit';
 export * from './FormField';
 export * from './Header';
 export * from './Icon';

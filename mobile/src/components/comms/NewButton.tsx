@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/useOrg';
 import { radius, shadow, size, space } from '../../theme';
-import { Button, Menu } from '../common';
+import { Button, FontScaleLimit, Menu } from '../common';
 
 interface NewButtonProps {
   /** A flat button for a header, instead of a floating one. */
@@ -23,14 +23,16 @@ export function NewButton({ compact = false }: NewButtonProps) {
 
   return (
     <>
-      <Button
-        icon="add"
-        label={t('comms.new.title')}
-        onPress={() => setOpen(true)}
-        compact={compact}
-        variant={compact ? 'tinted' : 'filled'}
-        style={!compact && styles.floating}
-      />
+      <FontScaleLimit>
+        <Button
+          icon="add"
+          label={t('comms.new.title')}
+          onPress={() => setOpen(true)}
+          compact={compact}
+          variant={compact ? 'tinted' : 'filled'}
+          style={!compact && styles.floating}
+        />
+      </FontScaleLimit>
       <Menu
         visible={open}
         title={t('comms.new.title')}

@@ -8,7 +8,14 @@ import { radius, space, themedStyles } from '../../theme';
 import { formatAgo } from '../../utils/time';
 import { alertLooks, formatTally, wordsOf } from '../alerts/alertWords';
 import { useOpenAlerts } from '../alerts/OpenAlerts';
-import { AppText, Card, IconCircle, Pill, ProgressBar } from '../common';
+import {
+  AppText,
+  Card,
+  FontScaleLimit,
+  IconCircle,
+  Pill,
+  ProgressBar,
+} from '../common';
 
 const tileHeight = 60;
 const tileWidth = { full: 380, compact: 250 };
@@ -26,17 +33,19 @@ export function AlertBar() {
   }
 
   return (
-    <ScrollView
-      role="region"
-      aria-label={t('alerts.open')}
-      onLayout={onLayout}
-      style={styles.bar}
-      contentContainerStyle={styles.tiles}
-    >
-      {alerts.map(alert => (
-        <AlertTile key={alert.id} alert={alert} isCompact={isCompact} />
-      ))}
-    </ScrollView>
+    <FontScaleLimit>
+      <ScrollView
+        role="region"
+        aria-label={t('alerts.open')}
+        onLayout={onLayout}
+        style={styles.bar}
+        contentContainerStyle={styles.tiles}
+      >
+        {alerts.map(alert => (
+          <AlertTile key={alert.id} alert={alert} isCompact={isCompact} />
+        ))}
+      </ScrollView>
+    </FontScaleLimit>
   );
 }
 
@@ -68,15 +77,10 @@ function AlertTile({ alert, isCompact }: AlertTileProps) {
     >
       {!isCompact && <IconCircle square name={icon} tone={tone} size={36} />}
       <View style={styles.summary}>
-        <AppText
-          variant="badge"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="badge" tone={tone} numberOfLines={1}>
           {t(`alerts.kind.${alert.kind}`)} · {formatAgo(alert.createdAt, now)}
         </AppText>
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" numberOfLines={1}>
           {wordsOf(alert)}
         </AppText>
       </View>
@@ -100,12 +104,7 @@ function Tally({ alert, isCompact }: AlertTileProps) {
   // No progress bar: a full one would suggest that the mayday is resolved.
   if (alert.kind === 'mayday') {
     return (
-      <AppText
-        variant="small"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.names}
-      >
+      <AppText variant="small" numberOfLines={2} style={styles.names}>
         {acknowledgedBy.length > 0 && !isCompact
           ? t('alerts.mayday.phase.acknowledged', {
               names: acknowledgedBy.join(', '),
@@ -116,9 +115,7 @@ function Tally({ alert, isCompact }: AlertTileProps) {
   }
   return (
     <View style={styles.tally}>
-      <AppText variant="small" maxFontSizeMultiplier={1.3}>
-        {text}
-      </AppText>
+      <AppText variant="small">{text}</AppText>
       {needHelp > 0 ? (
         <Pill
           solid

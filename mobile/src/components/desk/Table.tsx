@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { size, space, themedStyles } from '../../theme';
-import { AppText, Card, Touchable } from '../common';
+import { AppText, Card, FontScaleLimit, Touchable } from '../common';
 
 export interface TableColumn<Row> {
   title: string;
@@ -44,36 +44,38 @@ export function Table<Row>({
 }: TableProps<Row>) {
   const styles = useStyles();
   return (
-    <Card flush role="table" aria-label={label} style={styles.fill}>
-      <View role="row" style={[styles.row, styles.headerRow]}>
-        {columns.map(column => (
-          <View
-            key={column.title}
-            role="columnheader"
-            style={getColumnStyle(column)}
-          >
-            <AppText variant="overline" tone="muted" numberOfLines={1}>
-              {column.title}
-            </AppText>
-          </View>
-        ))}
-      </View>
-      <FlashList
-        {...listProps}
-        role="rowgroup"
-        // With no focusable row, the list itself takes focus so that the keyboard can scroll it.
-        tabIndex={onRowPress ? undefined : 0}
-        data={rows}
-        keyExtractor={getRowKey}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<SpanningRow>{empty}</SpanningRow>}
-        ListFooterComponent={footer && <SpanningRow>{footer}</SpanningRow>}
-        renderItem={({ item }) => (
-          <TableRow row={item} columns={columns} onRowPress={onRowPress} />
-        )}
-      />
-    </Card>
+    <FontScaleLimit>
+      <Card flush role="table" aria-label={label} style={styles.fill}>
+        <View role="row" style={[styles.row, styles.headerRow]}>
+          {columns.map(column => (
+            <View
+              key={column.title}
+              role="columnheader"
+              style={getColumnStyle(column)}
+            >
+              <AppText variant="overline" tone="muted" numberOfLines={1}>
+                {column.title}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <FlashList
+          {...listProps}
+          role="rowgroup"
+          // With no focusable row, the list itself takes focus so that the keyboard can scroll it.
+          tabIndex={onRowPress ? undefined : 0}
+          data={rows}
+          keyExtractor={getRowKey}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={<SpanningRow>{empty}</SpanningRow>}
+          ListFooterComponent={footer && <SpanningRow>{footer}</SpanningRow>}
+          renderItem={({ item }) => (
+            <TableRow row={item} columns={columns} onRowPress={onRowPress} />
+          )}
+        />
+      </Card>
+    </FontScaleLimit>
   );
 }
 

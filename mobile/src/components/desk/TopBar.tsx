@@ -7,7 +7,7 @@ import { useMembership } from '../../hooks/useOrg';
 import { space, themedStyles } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { MaydayButton } from '../alerts/MaydayButton';
-import { AppText, Button, IconButton } from '../common';
+import { AppText, Button, FontScaleLimit, IconButton } from '../common';
 import { DutyToggle } from '../duty/DutyToggle';
 import { DeskCounts } from './DeskCounts';
 import { topBarHeight } from './dimensions';
@@ -45,38 +45,30 @@ export function TopBar() {
   const [{ width }, onLayout] = useMeasured();
 
   return (
-    <View style={styles.bar} onLayout={onLayout}>
-      <View style={styles.identity}>
-        <AppText
-          role="heading"
-          variant="section"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {membership?.orgName}
-        </AppText>
-        <AppText
-          variant="small"
-          tone="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {joinDetails(
-            user?.callsign,
-            user?.displayName,
-            membership && t(`common.role.${membership.role}`),
+    <FontScaleLimit>
+      <View style={styles.bar} onLayout={onLayout}>
+        <View style={styles.identity}>
+          <AppText role="heading" variant="section" numberOfLines={1}>
+            {membership?.orgName}
+          </AppText>
+          <AppText variant="small" tone="muted" numberOfLines={1}>
+            {joinDetails(
+              user?.callsign,
+              user?.displayName,
+              membership && t(`common.role.${membership.role}`),
+            )}
+          </AppText>
+        </View>
+        <DeskCounts includeStatuses={width >= minWidths.statusCounts} />
+        <View style={styles.actions}>
+          {membership?.role === 'admin' && (
+            <AdminActions showLabels={width >= minWidths.buttonLabels} />
           )}
-        </AppText>
+          <DutyToggle />
+          <MaydayButton />
+        </View>
       </View>
-      <DeskCounts includeStatuses={width >= minWidths.statusCounts} />
-      <View style={styles.actions}>
-        {membership?.role === 'admin' && (
-          <AdminActions showLabels={width >= minWidths.buttonLabels} />
-        )}
-        <DutyToggle />
-        <MaydayButton />
-      </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 
