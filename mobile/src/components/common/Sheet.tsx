@@ -8,7 +8,14 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space, themedStyles, type Tone } from '../../theme';
+import {
+  maxFontScale,
+  radius,
+  size,
+  space,
+  themedStyles,
+  type Tone,
+} from '../../theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { FadeInView } from './FadeInView';
@@ -71,6 +78,7 @@ export function Sheet({
               aria-level={2}
               variant="section"
               numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScale.title}
               style={styles.title}
             >
               {title}

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStoreOf } from '../../hooks/useClient';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOwnId } from '../../hooks/useOrg';
 import type { ConversationView } from '../../stores/views/conversations';
 import { nameOf, previewOf } from '../../stores/views/names';
@@ -57,6 +58,8 @@ export function ConversationCard({
   const draft = useStoreOf('drafts', state =>
     unread || selected ? undefined : state.byId[id]?.trim(),
   );
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText && !dense ? 2 : 1;
   const [failed, queued] = partition(unsent, item => item.state === 'failed');
 
   return (
@@ -67,10 +70,19 @@ export function ConversationCard({
       onPress={onPress}
       style={[styles.card, dense ? styles.dense : unread && styles.unread]}
     >
-      <ConversationAvatar conversation={conversation} size={dense ? 36 : 48} />
+      {!hasLargeText && (
+        <ConversationAvatar
+          conversation={conversation}
+          size={dense ? 36 : 48}
+        />
+      )}
       <View style={[styles.fill, !dense && styles.spaced]}>
         <View style={styles.line}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.fill}>
+          <AppText
+            variant="cardTitle"
+            numberOfLines={lineCount}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           <AppText variant="caption" tone={unread ? 'primary' : 'muted'}>
@@ -83,7 +95,7 @@ export function ConversationCard({
           )}
           <AppText
             tone={unread ? 'default' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.fill}
           >
             {!!draft && (

@@ -3,7 +3,14 @@ import { ActivityIndicator, View } from 'react-native';
 import { useStoreOf } from '../../hooks/useClient';
 import { useMembership } from '../../hooks/useOrg';
 import { isLinked } from '../../stores/connectionStore';
-import { radius, size, space, themedStyles, useTheme } from '../../theme';
+import {
+  maxFontScale,
+  radius,
+  size,
+  space,
+  themedStyles,
+  useTheme,
+} from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDay } from '../../utils/time';
 import { AppText, Button } from '../common';
@@ -75,7 +82,12 @@ export function HistoryEdge({
       {hasEarlier && linked ? (
         loadingState
       ) : (
-        <AppText variant="caption" tone="muted" centred>
+        <AppText
+          variant="caption"
+          tone="muted"
+          centred
+          maxFontSizeMultiplier={maxFontScale.fixed}
+        >
           {joinDetails(
             !firstEntry.startsDay && formatDay(firstEntry.at, today),
             t(`comms.conversation.${hasEarlier ? 'earlierOffline' : start}`),

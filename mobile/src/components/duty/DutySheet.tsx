@@ -79,15 +79,15 @@ export function DutySheet({ onClose }: { onClose(): void }) {
         }
       >
         <Row
+          {...permissionLook}
+          title={t('duty.permission.title')}
+          subtitle={t(`duty.permission.${permission}`)}
+        />
+        <Row
           icon="battery-4-bar"
           tone="neutral"
           title={t('duty.battery.title')}
           subtitle={t('duty.battery.note', { seconds })}
-        />
-        <Row
-          {...permissionLook}
-          title={t('duty.permission.title')}
-          subtitle={t(`duty.permission.${permission}`)}
         />
       </Section>
       {permission === 'unasked' ? (

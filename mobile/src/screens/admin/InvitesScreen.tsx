@@ -109,11 +109,13 @@ export function InvitesScreen({
         ]}
       >
         <View style={hasTwoColumns && styles.formColumn}>{form}</View>
-        <QueryState query={query}>
-          {({ invites }) =>
-            isDesk ? renderTable(invites) : renderList(invites)
-          }
-        </QueryState>
+        <View style={hasTwoColumns ? styles.listColumn : styles.list}>
+          <QueryState query={query}>
+            {({ invites }) =>
+              isDesk ? renderTable(invites) : renderList(invites)
+            }
+          </QueryState>
+        </View>
       </ScrollView>
       {shown && <InviteSheet invite={shown} onClose={() => setShown(null)} />}
     </Screen>
@@ -164,5 +166,7 @@ const styles = StyleSheet.create({
   deskContent: { flexGrow: 1, gap: space.xl, padding: space.xl },
   twoColumns: { flexDirection: 'row' },
   formColumn: { width: size.dialog },
+  listColumn: { flex: 1 },
+  list: { flexGrow: 1 },
   table: { flex: 1, minHeight: 400, gap: space.sm },
 });

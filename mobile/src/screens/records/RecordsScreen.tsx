@@ -16,7 +16,7 @@ import { PastAlerts } from '../../components/records/PastAlerts';
 import { Transcripts } from '../../components/records/Transcripts';
 import { useExport } from '../../components/records/useExport';
 import { useIsDesk } from '../../hooks/useDesk';
-import { size, themedStyles } from '../../theme';
+import { maxFontScale, size, themedStyles } from '../../theme';
 
 const tabs = ['trail', 'alerts', 'conversations'] as const;
 
@@ -66,6 +66,7 @@ export function RecordsScreen() {
               variant="label"
               tone={each === tab ? 'primary' : 'muted'}
               centred
+              maxFontSizeMultiplier={maxFontScale.fixed}
             >
               {t(`records.tabs.${each}`)}
             </AppText>
