@@ -39,7 +39,7 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
-  // The default leaves one of two cores idle.
-  maxWorkers: 2,
+  // Vitest uses the other cores meanwhile, and each worker would load the compilers again.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

@@ -21,17 +21,30 @@ const createSwcTransformer = parser =>
 
 const swcTypeScript = createSwcTransformer({ syntax: 'typescript' });
 const swcJavaScript = createSwcTransformer({ syntax: 'ecmascript', jsx: true });
+const swcFlow = createSwcTransformer({
+  syntax: 'flow',
+  jsx: true,
+  all: true,
+  enums: true,
+  components: true,
+  patternMatching: true,
+});
 
-/** These use Flow, or syntax that only Babel rewrites. */
-const babelPackages =
-  /node_modules\/(@?react-native|react-native-(blob-util|get-random-values))\//;
+const flowPackages = /node_modules\/(@?react-native|react-native-blob-util)\//;
+
+/** Files that depend on Babel's output: `var` for `const` and `let`, or exports that `jest.spyOn` can replace. */
+const babelFiles =
+  /Network\/fetch\.js|react-native-get-random-values|AppRegistryImpl\.js/;
 
 function selectTransformer(source, filePath) {
   const hasWorklets = source.includes("from 'react-native-reanimated'");
-  if (hasWorklets || babelPackages.test(filePath)) {
+  if (hasWorklets || babelFiles.test(filePath)) {
     return babel;
   }
-  return filePath.endsWith('.js') ? swcJavaScript : swcTypeScript;
+  if (!filePath.endsWith('.js')) {
+    return swcTypeScript;
+  }
+  return flowPackages.test(filePath) ? swcFlow : swcJavaScript;
 }
 
 module.exports = {
