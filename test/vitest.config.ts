@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['**/*.test.ts'],
     exclude: [...configDefaults.exclude, 'phone/**', 'phone-build/**'],
+    globalSetup: 'support/global-setup.ts',
     // Neither the server nor the app keeps state in a module, so files can share what a worker has loaded.
     isolate: false,
     // More workers could exceed PostgreSQL's default of 100 connections.

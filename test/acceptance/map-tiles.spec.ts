@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createOrg } from '../support/api';
 import { spawnServer } from '../support/server-process';
+import { buildWorkspace } from '../support/workspace';
 import { expect, signInOnScreen, test } from './support';
 import { collectErrors } from './support/console';
 import { getMap } from './support/map';
 import { startTileServer } from './support/tileServer';
-import { buildWorkspace } from './support/workspace';
 
 // The dev site draws its own street map, so these tests use the release build.
 let webDir;
@@ -22,8 +22,7 @@ test.beforeEach(({ context, pageErrors }) =>
 );
 test.use({ viewport: { width: 390, height: 844 } });
 
-const startServer = (env = {}) =>
-  spawnServer({ ...env, WEB_DIR: webDir }, { built: true });
+const startServer = (env = {}) => spawnServer({ ...env, WEB_DIR: webDir });
 
 async function openMapAtPin(page, server, { identifier }) {
   await page.goto(`${server.url}/map?lat=41.8781&lng=-87.6298`);

@@ -5,7 +5,8 @@ import { createOrg } from '../support/api';
 import { byId, openGroup, textsIn } from '../support/comms';
 import { relaunchPhone, setUpServerFixture } from './support/server-fixture';
 
-const fixture = setUpServerFixture();
+// The server logs the simulated full disk as an error.
+const fixture = setUpServerFixture({ LOG_LEVEL: 'silent' });
 
 async function createSender() {
   const { admin } = await createOrg(fixture.server);

@@ -1,3 +1,15 @@
+import type {
+  Alert,
+  ConversationInfo,
+  Cursor,
+  DutyState,
+  Member,
+  Message,
+  OrgEvent,
+  ServerFrame,
+} from '@turnout/contract';
+import type { Model, ModelUser } from './types';
+
 /** A position batch collected before a removal committed may still be sent. */
 const positionBatchMs = 250;
 
@@ -5,33 +17,39 @@ const positionBatchMs = 250;
  * Returns a predicate that tells, from the reference model, whether `user` may
  * receive a frame. `ownAlertIds` holds the ids of the alerts that `user` sent.
  */
-export function createAccessOracle(user, conversations, ownAlertIds) {
+export function createAccessOracle(
+  user: ModelUser,
+  conversations: Model['conversations'],
+  ownAlertIds: Set<string>,
+) {
   const isGuest = user.role === 'guest';
   const isAdmin = user.role === 'admin';
 
-  const isOwn = ({ userId }) => userId === user.userId;
-  const isReader = conversationId =>
+  const isOwn = ({ userId }: { userId: string }) => userId === user.userId;
+  const isReader = (conversationId: string) =>
     conversations.get(conversationId)?.readers.includes(user);
-  const sharesConversation = ({ userId }) =>
+  const sharesConversation = ({ userId }: Member) =>
     [...conversations.values()].some(
       ({ readers }) =>
         readers.includes(user) &&
         readers.some(reader => reader.userId === userId),
     );
-  const isMemberAt = ({ orgId, cursor }) =>
+  const isMemberAt = ({ orgId, cursor }: { orgId: string; cursor: Cursor }) =>
     user.orgIds.has(orgId) && (!user.removal || cursor.seq <= user.removal.seq);
-  const isBeforeRemoval = timestamp =>
+  const isBeforeRemoval = (timestamp: number) =>
     !user.removal || timestamp <= user.removal.at;
 
-  const canSeeTally = alertId => isAdmin || ownAlertIds.has(alertId);
-  const canSeeMember = member =>
+  const canSeeTally = (alertId: string) => isAdmin || ownAlertIds.has(alertId);
+  const canSeeMember = (member: Member) =>
     !isGuest || isOwn(member) || sharesConversation(member);
-  const canSeeDuty = duty =>
+  const canSeeDuty = (duty: DutyState) =>
     isOwn(duty) || (!isGuest && duty.deviceId === null);
-  const canSeeConversation = ({ id, type }, lastMessage) =>
-    isReader(id) || (type === 'broadcast' && !isGuest && !lastMessage);
+  const canSeeConversation = (
+    { id, type }: ConversationInfo,
+    lastMessage: Message | null,
+  ) => isReader(id) || (type === 'broadcast' && !isGuest && !lastMessage);
 
-  function canSeeEvent(event) {
+  function canSeeEvent(event: OrgEvent) {
     switch (event.type) {
       case 'org':
       case 'agency':
@@ -64,9 +82,16 @@ export function createAccessOracle(user, conversations, ownAlertIds) {
     }
   }
 
-  function canSeeAlert({ id, orgId, kind, conversationId, sentAt, tally }) {
+  function canSeeAlert({
+    id,
+    orgId,
+    kind,
+    conversationId,
+    sentAt,
+    tally,
+  }: Alert) {
     const isInAudience = {
-      critical: isReader(conversationId),
+      critical: isReader(conversationId!),
       mayday: canSeeTally(id),
       roll_call: !isGuest,
     };
@@ -78,7 +103,7 @@ export function createAccessOracle(user, conversations, ownAlertIds) {
     );
   }
 
-  return function canReceiveFrame(frame) {
+  return function canReceiveFrame(frame: ServerFrame) {
     switch (frame.t) {
       case 'events':
         return isMemberAt(frame) && frame.events.every(canSeeEvent);

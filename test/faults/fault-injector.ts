@@ -1,26 +1,32 @@
+import type { HeadlessPhone } from '@turnout/dev/src/headless';
+import type { MemoryDisk } from '@turnout/dev/src/headless/memoryDisk';
 import { mapValues, sum } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { FaultProxy } from '../support/fault-proxy';
 import { killPhone, patchStoredTokens, waitUntil } from '../support/headless';
+import type { ServerProcess } from '../support/server-process';
+import type { Random } from './random';
+import type { ConnectedModel, ConnectedUser } from './types';
 
 /** Injects network, client, server and database faults. `launchPhone(user, disk)` restarts a client. */
 export function createFaultInjector(
-  { users, admins, removableUsers },
-  servers,
-  launchPhone,
-  random,
+  { users, removableUsers }: ConnectedModel,
+  servers: ServerProcess[],
+  launchPhone: (user: ConnectedUser, disk: MemoryDisk) => Promise<unknown>,
+  random: Random,
 ) {
-  const { database } = servers[0];
+  const { database } = servers[0]!;
   /** Promises of faults that end after a delay. */
-  const recoveries = [];
+  const recoveries: Promise<void>[] = [];
   let isServerRestarting = false;
 
-  async function disconnectNetwork(phone) {
+  async function disconnectNetwork(phone: HeadlessPhone) {
     phone.setNetwork({ connected: false });
     await sleep(random.nextInt(2000));
     phone.setNetwork();
   }
 
-  async function blockWebSocket(proxy) {
+  async function blockWebSocket(proxy: FaultProxy) {
     proxy.rules.blockRequests = /socket/;
     proxy.cutConnections();
     await sleep(1000 + random.nextInt(2000));
@@ -36,8 +42,11 @@ export function createFaultInjector(
   }
 
   async function removeMember() {
-    const user = removableUsers.find(({ removal }) => !removal);
-    const { api } = admins[0].phone.client;
+    const user = removableUsers.find(({ removal }) => !removal)!;
+    const admin = users.find(
+      ({ role, orgId }) => role === 'admin' && orgId === user.orgId,
+    )!;
+    const { api } = admin.phone.client;
     // 404 means that an earlier attempt succeeded and its response was lost.
     await waitUntil(() =>
       api.removeMember({ params: { userId: user.userId } }).then(
@@ -45,11 +54,11 @@ export function createFaultInjector(
         error => error.status === 404,
       ),
     );
-    const [{ seq }] = await database.query(
+    const [org] = await database.query(
       'select event_seq::int as seq from organizations where id = $1',
       [user.orgId],
     );
-    user.removal = { seq, at: Date.now() };
+    user.removal = { seq: org!.seq, at: Date.now() };
   }
 
   const faults = {
@@ -75,11 +84,12 @@ export function createFaultInjector(
          where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`,
       ),
     removeMember,
-  };
+  } satisfies Record<string, (user: ConnectedUser) => unknown>;
+  const faultKinds = Object.keys(faults) as (keyof typeof faults)[];
   const countsByKind = mapValues(faults, () => 0);
 
   /** One server stays up, and removals are spread evenly over `progress` (0 to 1). */
-  function isEligible(kind, progress) {
+  function isEligible(kind: string, progress: number) {
     if (kind === 'removeMember') {
       return (
         countsByKind.removeMember < Math.ceil(progress * removableUsers.length)
@@ -92,8 +102,8 @@ export function createFaultInjector(
     countsByKind,
     getFaultCount: () => sum(Object.values(countsByKind)),
     /** Prefers kinds that have not run yet, so that a short run covers all of them. */
-    async injectFault(progress) {
-      const eligibleKinds = Object.keys(faults).filter(kind =>
+    async injectFault(progress: number) {
+      const eligibleKinds = faultKinds.filter(kind =>
         isEligible(kind, progress),
       );
       const unusedKinds = eligibleKinds.filter(

@@ -1,28 +1,44 @@
-import { isOpenFor } from '@turnout/contract';
+import { isOpenFor, type Message, type RosterEntry } from '@turnout/contract';
+import type { HeadlessPhone } from '@turnout/dev/src/headless';
 import { mapValues, omit, pickBy } from 'es-toolkit';
 import { isDeepStrictEqual } from 'node:util';
 import { createSignedInPhone } from '../support/headless';
+import type { TestServer } from '../support/server';
 import { createAccessOracle } from './access-oracle';
+import type {
+  ConnectedModel,
+  ConnectedUser,
+  Model,
+  ModelConversation,
+  Violations,
+} from './types';
+import type { LoggedMessage, Workload } from './workload';
 
-const getText = message => message.text ?? message.pin.label;
+const getText = (message: Message) => message.text ?? message.pin!.label;
 
-async function loadAllMessages({ client }, conversationId) {
+async function loadAllMessages(
+  { client }: HeadlessPhone,
+  conversationId: string,
+) {
   const getThread = () => client.stores.threads.getState().byId[conversationId];
   const isListed = client.stores.conversations.getState().byId[conversationId];
-  while (isListed && (!getThread()?.loaded || getThread().olderThan)) {
+  while (isListed && (!getThread()?.loaded || getThread()?.olderThan)) {
     await client.conversations.loadMore(conversationId);
   }
   return getThread()?.messages ?? [];
 }
 
 /** Returns the texts that appear before an earlier message of the same sender. */
-function findSenderOrderViolations(logEntries, indexByText) {
+function findSenderOrderViolations(
+  logEntries: LoggedMessage[],
+  indexByText: Map<string, number>,
+) {
   const lastIndexBySender = new Map();
   const misordered = [];
   for (const { sender, text } of logEntries.filter(entry =>
     indexByText.has(entry.text),
   )) {
-    if (indexByText.get(text) < lastIndexBySender.get(sender)) {
+    if (indexByText.get(text)! < lastIndexBySender.get(sender)) {
       misordered.push(text);
     }
     lastIndexBySender.set(sender, indexByText.get(text));
@@ -32,11 +48,14 @@ function findSenderOrderViolations(logEntries, indexByText) {
 
 /** Every reader has each logged message once, in one order that preserves each sender's order. */
 async function checkConversation(
-  { id, orgId, type, readers },
-  messageLog,
-  violations,
+  { id, orgId, type, readers }: ModelConversation,
+  users: ConnectedUser[],
+  messageLog: LoggedMessage[],
+  violations: Violations,
 ) {
-  const activeReaders = readers.filter(({ removal }) => !removal);
+  const activeReaders = users.filter(
+    user => readers.includes(user) && !user.removal,
+  );
   const logEntries = messageLog.filter(
     ({ conversationId }) => conversationId === id,
   );
@@ -75,10 +94,14 @@ async function checkConversation(
 }
 
 /** Each acknowledgement is on the roster, was echoed to its author, and is counted once on the sender's device. */
-async function checkAcknowledgements(users, acknowledgementLog, violations) {
-  const rosterByAlertId = new Map();
+async function checkAcknowledgements(
+  users: ConnectedUser[],
+  acknowledgementLog: Workload['acknowledgementLog'],
+  violations: Violations,
+) {
+  const rosterByAlertId = new Map<string, RosterEntry[]>();
   for (const [key, { user, alert }] of acknowledgementLog) {
-    const sender = users.find(({ userId }) => userId === alert.senderId);
+    const sender = users.find(({ userId }) => userId === alert.senderId)!;
     if (user.removal || sender.removal) {
       continue;
     }
@@ -93,7 +116,7 @@ async function checkAcknowledgements(users, acknowledgementLog, violations) {
       // A snapshot drops ended alerts from the store, which leaves nothing to compare.
       const actualCount =
         sender.phone.client.stores.alerts.getState().byId[alert.id]?.tally
-          .acknowledged ?? expectedCount;
+          ?.acknowledged ?? expectedCount;
       if (actualCount !== expectedCount) {
         violations[actualCount > expectedCount ? 'duplicated' : 'lost'].push(
           `alert ${alert.id} counts ${actualCount} acknowledgements, expected ${expectedCount}`,
@@ -101,7 +124,7 @@ async function checkAcknowledgements(users, acknowledgementLog, violations) {
       }
     }
     const entry = rosterByAlertId
-      .get(alert.id)
+      .get(alert.id)!
       .find(({ userId }) => userId === user.userId);
     if (!entry?.ackAt || !user.monitor.hasReceivedOwnAck(alert.id)) {
       violations.lost.push(`acknowledgement ${key}`);
@@ -110,7 +133,12 @@ async function checkAcknowledgements(users, acknowledgementLog, violations) {
 }
 
 /** The user received only frames that the reference model permits. */
-async function checkAccess(user, conversations, { database }, violations) {
+async function checkAccess(
+  user: ConnectedUser,
+  conversations: Model['conversations'],
+  { database }: TestServer,
+  violations: Violations,
+) {
   const ownAlerts = await database.query(
     'select id from alerts where sender_id = $1',
     [user.userId],
@@ -127,7 +155,7 @@ async function checkAccess(user, conversations, { database }, violations) {
   }
 }
 
-const getSyncedState = ({ client: { stores } }) => ({
+const getSyncedState = ({ client: { stores } }: HeadlessPhone) => ({
   directory: mapValues(stores.directory.getState().byOrg, directory =>
     omit(directory, ['cursor']),
   ),
@@ -136,7 +164,11 @@ const getSyncedState = ({ client: { stores } }) => ({
 });
 
 /** The client's state equals that of a new device of the same user. */
-async function checkAgainstSnapshot(user, server, violations) {
+async function checkAgainstSnapshot(
+  user: ConnectedUser,
+  server: TestServer,
+  violations: Violations,
+) {
   const newPhone = await createSignedInPhone(server, user.account.identifier);
   const actual = getSyncedState(user.phone);
   const expected = getSyncedState(newPhone);
@@ -148,14 +180,14 @@ async function checkAgainstSnapshot(user, server, violations) {
 
 /** Checks the final state of a run, and appends each failure to `violations`. */
 export async function checkInvariants(
-  { users, conversations },
-  { messageLog, acknowledgementLog },
-  server,
-  violations,
+  { users, conversations }: ConnectedModel,
+  { messageLog, acknowledgementLog }: Workload,
+  server: TestServer,
+  violations: Violations,
 ) {
   await Promise.all(
     [...conversations.values()].map(conversation =>
-      checkConversation(conversation, messageLog, violations),
+      checkConversation(conversation, users, messageLog, violations),
     ),
   );
   await checkAcknowledgements(users, acknowledgementLog, violations);

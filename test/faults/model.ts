@@ -1,22 +1,26 @@
-import { broadcastConversationId } from '@turnout/contract';
-import { createOrg, join } from '../support/api';
+import { broadcastConversationId, type Role } from '@turnout/contract';
+import { createOrg, join, type Person } from '../support/api';
+import type { TestServer } from '../support/server';
+import type { Model, ModelConversation, ModelUser } from './types';
 
 /** Members at a lower index are never removed. */
 const permanentMemberCount = 5;
 
-const createUser = (account, role) => ({
+const createUser = (account: Person, role: Role): ModelUser => ({
   account,
   userId: account.userId,
-  orgId: account.orgId,
+  orgId: account.orgId!,
   role,
-  orgIds: new Set([account.orgId]),
-  /** `{ seq, at }` of the removal from `orgId`, once it has happened. */
+  orgIds: new Set([account.orgId!]),
   removal: null,
 });
 
-async function createGroup(title, readers) {
+async function createGroup(
+  title: string,
+  readers: ModelUser[],
+): Promise<ModelConversation> {
   const [creator, ...invitees] = readers;
-  const { id, orgId } = await creator.account.call('openConversation', {
+  const { id, orgId } = await creator!.account.call('openConversation', {
     body: {
       type: 'group',
       title,
@@ -30,7 +34,10 @@ async function createGroup(title, readers) {
  * Creates two organizations, and returns the test's reference model of who may
  * read what. The invariants use this model, never the server's access rules.
  */
-export async function createModel(server, removableCount: number) {
+export async function createModel(
+  server: TestServer,
+  removableCount: number,
+): Promise<Model> {
   const primary = await createOrg(server, {
     members: 1 + permanentMemberCount + removableCount,
     guests: 2,
@@ -40,19 +47,21 @@ export async function createModel(server, removableCount: number) {
     members: 1,
   });
   const [deputy, ...memberAccounts] = primary.members;
-  const admins = [primary.admin, deputy].map(account =>
+  const admins = [primary.admin, deputy!].map(account =>
     createUser(account, 'admin'),
   );
   const members = memberAccounts.map(account => createUser(account, 'member'));
   const guests = primary.guests.map(account => createUser(account, 'guest'));
   const secondaryUsers = [
     createUser(secondary.admin, 'admin'),
-    createUser(secondary.members[0], 'member'),
+    createUser(secondary.members[0]!, 'member'),
   ];
 
-  const updateMember = ({ userId }, body) =>
-    primary.admin.call('updateMember', { params: { userId }, body });
-  await updateMember(deputy, { role: 'admin' });
+  const updateMember = (
+    { userId }: { userId: string },
+    body: { role?: Role; agencyId?: string },
+  ) => primary.admin.call('updateMember', { params: { userId }, body });
+  await updateMember(deputy!, { role: 'admin' });
   const agency = await primary.admin.call('createAgency', {
     body: { name: 'Fire', color: '#DC2626' },
   });
@@ -61,10 +70,13 @@ export async function createModel(server, removableCount: number) {
     await updateMember(user, { agencyId: agency.id });
   }
   // A copy of the account, so that its default organization stays the primary one.
-  await join(secondary.admin, { ...members[0].account });
-  members[0].orgIds.add(secondary.org.id);
+  await join(secondary.admin, { ...members[0]!.account });
+  members[0]!.orgIds.add(secondary.org.id);
 
-  const describeBroadcast = (agencyIds, audience) => ({
+  const describeBroadcast = (
+    agencyIds: string[],
+    audience: ModelUser[],
+  ): ModelConversation => ({
     id: broadcastConversationId(primary.org.id, agencyIds),
     orgId: primary.org.id,
     type: 'broadcast',
@@ -74,13 +86,13 @@ export async function createModel(server, removableCount: number) {
   const conversations = [
     await createGroup('Staff', [...admins, ...members]),
     await createGroup('Incident', [
-      admins[0],
-      members[0],
-      members[1],
-      guests[0],
+      admins[0]!,
+      members[0]!,
+      members[1]!,
+      guests[0]!,
     ]),
-    await createGroup('Shelter', [admins[1], ...members.slice(3), guests[1]]),
-    await createGroup('Harbor', [...secondaryUsers, members[0]]),
+    await createGroup('Shelter', [admins[1]!, ...members.slice(3), guests[1]!]),
+    await createGroup('Harbor', [...secondaryUsers, members[0]!]),
     describeBroadcast([], members),
     describeBroadcast([agency.id], agencyMembers),
   ];

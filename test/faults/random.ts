@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+export type Random = ReturnType<typeof createRandom>;
+
 const samplesPerBatch = 5000;
 
 /** A seeded pseudo-random generator. */

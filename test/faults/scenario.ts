@@ -1,5 +1,7 @@
 import { createHeadlessPhone } from '@turnout/dev/src/headless';
+import type { MemoryDisk } from '@turnout/dev/src/headless/memoryDisk';
 import { createSocketRealtime } from '@turnout/mobile/src/api/socket';
+import type { Realtime } from '@turnout/mobile/src/device/realtime';
 import { identity, sumBy } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket } from 'ws';
@@ -12,7 +14,15 @@ import { createFrameMonitor } from './frame-monitor';
 import { checkInvariants } from './invariants';
 import { createModel } from './model';
 import { createRandom } from './random';
+import type { ConnectedUser, ModelUser, Violations } from './types';
 import { createWorkload } from './workload';
+
+interface ScenarioOptions {
+  seed: number;
+  messageCount: number;
+  faultCount: number;
+  wrapRealtime?: (realtime: Realtime) => Realtime;
+}
 
 const maxPendingItems = 300;
 const actionIntervalMs = 4;
@@ -20,11 +30,11 @@ const faultsPerRemoval = 40;
 /** Longer than the interval at which a server polls for notifications that it missed. */
 const quiescenceMs = 3500;
 
-const countPendingItems = ({ phone }) =>
+const countPendingItems = ({ phone }: ConnectedUser) =>
   phone.client.outbox.items.filter(({ state }) => state !== 'failed').length;
 
 /** Resolves when every client is live with an empty outbox, and no frame has arrived for `quiescenceMs`. */
-async function waitForQuiescence(users) {
+async function waitForQuiescence(users: ConnectedUser[]) {
   let lastFrameAt = Date.now();
   for (const { phone } of users) {
     phone.client.connection.onFrame(frame => {
@@ -57,16 +67,16 @@ export async function runFaultScenario({
   messageCount,
   faultCount,
   wrapRealtime = identity,
-}) {
+}: ScenarioOptions) {
   const random = createRandom(seed);
-  const violations = {
+  const violations: Violations = {
     lost: [],
     duplicated: [],
     reordered: [],
     leaked: [],
     diverged: [],
   };
-  const cleanups = [];
+  const cleanups: (() => unknown)[] = [];
   try {
     // Serves set-up and the final checks, and is stopped while faults are injected.
     const setupServer = await startServer({ REQUESTS_PER_MINUTE: '100000' });
@@ -79,34 +89,45 @@ export async function runFaultScenario({
       cleanups.push(server.stop);
       return server;
     };
-    const [model, ...servers] = await Promise.all([
+    const [referenceModel, ...servers] = await Promise.all([
       createModel(setupServer, Math.ceil(faultCount / faultsPerRemoval)),
       spawnInstance(),
       spawnInstance(),
     ]);
 
-    const launchPhone = async (user, disk?) => {
+    const launchPhone = async (
+      user: Omit<ConnectedUser, 'phone'>,
+      disk?: MemoryDisk,
+    ) => {
       const realtime = wrapRealtime(
         createSocketRealtime(user.proxy.url, WebSocket),
       );
-      user.phone = createHeadlessPhone(user.proxy.url, { disk, realtime });
-      user.monitor.attachClient(user.phone.client);
-      await user.phone.client.start();
-      user.phone.client.positions.show();
+      const phone = createHeadlessPhone(user.proxy.url, { disk, realtime });
+      user.monitor.attachClient(phone.client);
+      await phone.client.start();
+      phone.client.positions.show();
+      return Object.assign(user, { phone });
     };
     let connectionCount = 0;
-    const connectUser = async user => {
-      user.proxy = await startFaultProxy(
-        () => servers[connectionCount++ % servers.length].port,
+    // Extends `modelUser` in place, because the model compares users by identity.
+    const connectUser = async (modelUser: ModelUser) => {
+      const proxy = await startFaultProxy(
+        () => servers[connectionCount++ % servers.length]!.port,
       );
-      user.monitor = createFrameMonitor(user, violations);
-      cleanups.push(user.proxy.stop, () => user.phone.client.stop());
-      await launchPhone(user);
+      const monitor = createFrameMonitor(modelUser, violations);
+      const user = await launchPhone(
+        Object.assign(modelUser, { proxy, monitor }),
+      );
+      cleanups.push(proxy.stop, () => user.phone.client.stop());
       await signInPhone(user.phone, setupServer.inbox, user.account.identifier);
       await waitUntil(() => isLive(user.phone));
       await user.phone.client.duty.goOnDuty();
+      return user;
     };
-    await Promise.all(model.users.map(connectUser));
+    const model = {
+      ...referenceModel,
+      users: await Promise.all(referenceModel.users.map(connectUser)),
+    };
 
     const workload = createWorkload(model, random);
     const injector = createFaultInjector(model, servers, launchPhone, random);

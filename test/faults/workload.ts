@@ -1,4 +1,23 @@
-import { awaitsAnswer } from '@turnout/contract';
+import { awaitsAnswer, type Alert } from '@turnout/contract';
+import type { AppError } from '@turnout/mobile/src/api/errors';
+import type { Client } from '@turnout/mobile/src/client';
+import type { Random } from './random';
+import type {
+  ConnectedModel,
+  ConnectedUser,
+  ModelConversation,
+  ModelUser,
+} from './types';
+
+export type Workload = ReturnType<typeof createWorkload>;
+type MessageKind = 'text' | 'alert' | 'pin' | 'file';
+type Action = (user: ConnectedUser, client: Client) => unknown;
+
+export interface LoggedMessage {
+  sender: ModelUser;
+  conversationId: string;
+  text: string;
+}
 
 const actionWeights = {
   sendGroupMessage: 30,
@@ -15,7 +34,12 @@ const actionWeights = {
   toggleRollCall: 2,
 };
 
-function queueMessage({ messages }, conversationId, kind, text) {
+function queueMessage(
+  { messages }: Client,
+  conversationId: string,
+  kind: MessageKind,
+  text: string,
+) {
   switch (kind) {
     case 'text':
       return messages.sendText(conversationId, text);
@@ -41,15 +65,18 @@ function queueMessage({ messages }, conversationId, kind, text) {
 
 /** Performs random user actions, and logs each message and acknowledgement that an outbox accepted. */
 export function createWorkload(
-  { users, admins, staff, conversations },
-  random,
+  { users, admins, staff, conversations }: ConnectedModel,
+  random: Random,
 ) {
-  const messageLog = [];
-  const acknowledgementLog = new Map();
+  const messageLog: LoggedMessage[] = [];
+  const acknowledgementLog = new Map<
+    string,
+    { user: ConnectedUser; alert: Alert }
+  >();
 
   const pickMessageKind = () =>
     random.pickWeighted({ text: 16, pin: 2, file: 1 });
-  const pickConversation = (user, type) =>
+  const pickConversation = (user: ModelUser, type: ModelConversation['type']) =>
     random.pickItem(
       [...conversations.values()].filter(
         conversation =>
@@ -57,20 +84,24 @@ export function createWorkload(
       ),
     );
 
-  async function sendMessage(sender, conversationId, kind = pickMessageKind()) {
+  async function sendMessage(
+    sender: ConnectedUser,
+    conversationId: string,
+    kind: MessageKind = pickMessageKind(),
+  ) {
     const text = `message ${messageLog.length}`;
     try {
       await queueMessage(sender.phone.client, conversationId, kind, text);
       messageLog.push({ sender, conversationId, text });
     } catch (error) {
       // During a snapshot the conversation is not in the store, so no screen would offer it.
-      if (error.reason !== 'conversation_gone') {
+      if ((error as AppError).reason !== 'conversation_gone') {
         throw error;
       }
     }
   }
 
-  const actions = {
+  const actions: Record<keyof typeof actionWeights, Action> = {
     sendGroupMessage: user =>
       sendMessage(user, pickConversation(user, 'group').id),
     async sendDirectMessage(user, client) {
@@ -91,7 +122,7 @@ export function createWorkload(
     async sendBroadcast(user, client) {
       if (admins.includes(user)) {
         const id = client.conversations.broadcast(
-          pickConversation(user, 'broadcast').agencyIds,
+          pickConversation(user, 'broadcast').agencyIds!,
         );
         await sendMessage(user, id, random.pickItem(['text', 'alert']));
       }

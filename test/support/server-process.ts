@@ -6,22 +6,12 @@ import { planInstance, type Env, type InstanceOptions } from './deployment';
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
-interface ProcessOptions extends InstanceOptions {
-  /** Run what `npm run build -w server` made, and not the source. */
-  built?: boolean;
-}
-
 const serverDir = fileURLToPath(new URL('../../server', import.meta.url));
-const fromSource = [
-  '--import',
-  '@swc-node/register/esm-register',
-  'src/main.ts',
-];
 
-/** The real server as a child process, which can be killed and started again on its port. */
+/** Runs the output of `npm run build -w server` as a child process, which can be killed and started again on its port. */
 export async function spawnServer(
   env: Env = {},
-  { built, ...options }: ProcessOptions = {},
+  options: InstanceOptions = {},
 ) {
   const { instance, release } = await planInstance(env, options);
   const logLines: string[] = [];
@@ -29,18 +19,14 @@ export async function spawnServer(
 
   const start = () =>
     new Promise<void>((resolve, reject) => {
-      const started = spawn(
-        process.execPath,
-        built ? ['dist/main.js'] : fromSource,
-        {
-          cwd: serverDir,
-          env: {
-            ...process.env,
-            ...instance.env,
-            LOG_LEVEL: env.LOG_LEVEL === 'debug' ? 'debug' : 'info',
-          },
+      const started = spawn(process.execPath, ['dist/main.js'], {
+        cwd: serverDir,
+        env: {
+          ...process.env,
+          ...instance.env,
+          LOG_LEVEL: env.LOG_LEVEL === 'debug' ? 'debug' : 'info',
         },
-      );
+      });
       child = started;
       const killWithParent = () => started.kill('SIGKILL');
       process.once('exit', killWithParent);

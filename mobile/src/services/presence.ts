@@ -34,7 +34,7 @@ export class Presence implements Runner {
   }
 
   /** Throttled, so it can be called on every keystroke. */
-  typing({ id: conversationId, orgId }: Conversation) {
+  typing({ id: conversationId, orgId }: Pick<Conversation, 'id' | 'orgId'>) {
     if (!this.typingThrottle.pending && !isBandwidthLimited(this.context)) {
       this.typingThrottle.set(typingIntervalMs, noop);
       this.connection.signal({ t: 'typing', orgId, conversationId });

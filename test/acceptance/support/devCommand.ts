@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { freePort } from '../../support/deployment';
-import { rootDirectory } from './workspace';
+import { rootDirectory } from '../../support/workspace';
 
 /** Runs `npm run dev` on free ports. */
 export async function runDevCommand(databaseUrl: string) {

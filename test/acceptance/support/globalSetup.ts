@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, mergeConfig } from 'vite';
-import { buildWorkspace } from './workspace';
+import { buildWorkspace } from '../../support/workspace';
 
 /** Builds the server and the dev site once per run. Workers read the site from `SITE_DIR`. */
 export default async function buildServerAndSite() {

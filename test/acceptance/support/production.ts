@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Env } from '../../support/deployment';
 import { spawnServer } from '../../support/server-process';
+import { buildWorkspace } from '../../support/workspace';
 import { chromiumOptions } from './chromium';
-import { buildWorkspace } from './workspace';
 
 function launchBrowserTrusting(certificate: string) {
   const key = new X509Certificate(certificate).publicKey.export({
@@ -23,10 +23,7 @@ function launchBrowserTrusting(certificate: string) {
 export async function startProduction(env: Env = {}) {
   const webDir = await mkdtemp(join(tmpdir(), 'turnout-web-'));
   await buildWorkspace('web', '--outDir', webDir);
-  const server = await spawnServer(
-    { ...env, WEB_DIR: webDir },
-    { built: true, tls: true },
-  );
+  const server = await spawnServer({ ...env, WEB_DIR: webDir }, { tls: true });
   const browser = await launchBrowserTrusting(server.ca!);
   return {
     server,

@@ -29,14 +29,11 @@ export async function startSite(env: Env = {}) {
     }),
   );
   const siteUrl = new URL(front.resolvedUrls!.local[0]!).origin;
-  const server = await spawnServer(
-    {
-      ...env,
-      PORT: String(port),
-      PUBLIC_URL: siteUrl,
-    },
-    { built: true },
-  );
+  const server = await spawnServer({
+    ...env,
+    PORT: String(port),
+    PUBLIC_URL: siteUrl,
+  });
   return Object.assign(server, {
     siteUrl,
     close: () => Promise.all([server.stop(), front.close()]),

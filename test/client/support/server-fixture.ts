@@ -43,7 +43,7 @@ export function openSecondTab(phone, beforeStart?) {
 }
 
 /** Starts one real server for a test file. Each phone reaches it through its own fault proxy. */
-export function setUpServerFixture() {
+export function setUpServerFixture(env = {}) {
   const fixture = {
     server: undefined,
     /** Returns a headless phone that is signed in as `account` and synced. */
@@ -57,7 +57,7 @@ export function setUpServerFixture() {
     },
   };
   beforeAll(async () => {
-    fixture.server = await startServer();
+    fixture.server = await startServer(env);
   });
   afterAll(() => fixture.server.stop());
   return fixture;
