@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from '@turnout/mobile/src/services/outbox/queueRules';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   alert,
   command,
@@ -289,4 +289,22 @@ test('a refusal that arrives after a removal does not replace the notice of unse
     kind: 'removed',
     unsentCount: 1,
   });
+});
+
+test('a mayday whose HTTP request hangs is sent on the socket as soon as that connects', async () => {
+  const phone = await scriptedPhone();
+  const sendByHttp = vi
+    .spyOn(phone.client.api, 'raiseMayday')
+    .mockReturnValue(new Promise(() => {}));
+  phone.script.deaf = true;
+  phone.drop();
+  phone.client.alerts.raiseMayday();
+  await pass();
+  expect(sendByHttp).toHaveBeenCalledOnce();
+
+  phone.script.deaf = false;
+  phone.setNetwork({ metered: true });
+  await pass();
+
+  expect(phone.client.alerts.ownMayday.phase).toBe('sent');
 });

@@ -98,11 +98,24 @@ export class Dispatcher implements Runner {
     await this.outbox.load().catch(noop);
     if (hasReconnected) {
       this.outbox.correctFutureTimestamps();
+      this.requeueInFlightMaydays();
     }
     this.immediateRetryIds.clear();
     this.outbox.items.forEach(item =>
       this.immediateRetryIds.add(item.clientId),
     );
+  }
+
+  /**
+   * An HTTP request that started while disconnected can hang until `requestTimeoutMs`.
+   * Mayday requests are idempotent, so they are sent again on the new connection.
+   */
+  private requeueInFlightMaydays() {
+    for (const { clientId } of this.outbox.items.filter(isInMaydayLane)) {
+      if (this.inFlightRequests.delete(clientId)) {
+        this.outbox.update(clientId, { state: 'queued' });
+      }
+    }
   }
 
   private drain() {
