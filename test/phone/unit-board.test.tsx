@@ -3,7 +3,8 @@ import { defaultPolicy } from '@turnout/contract';
 import { ListHeading } from '@turnout/mobile/src/components/map/ListHeading';
 import { UnitBoardProvider } from '@turnout/mobile/src/components/map/UnitBoardProvider';
 import { UnitMapButtons } from '@turnout/mobile/src/components/map/UnitMapButtons';
-import { useFixes } from '@turnout/mobile/src/hooks/useFixes';
+import { useMapSnapshot } from '@turnout/mobile/src/hooks/useFixes';
+import { useMapCamera } from '@turnout/mobile/src/hooks/useMapCamera';
 import { useUnitBoard } from '@turnout/mobile/src/hooks/useUnitBoard';
 import { createStores } from '@turnout/mobile/src/stores';
 import { noFilter } from '@turnout/mobile/src/utils/units';
@@ -17,11 +18,13 @@ afterEach(() => jest.useRealTimers());
 describe('unit board', () => {
   let stores;
   let board;
+  let camera;
   let drawnFixes;
 
   function Board() {
     board = useUnitBoard();
-    drawnFixes = useFixes().fixes;
+    camera = useMapCamera();
+    drawnFixes = useMapSnapshot(camera.viewport).fixes;
     return <ListHeading board={board} />;
   }
 
@@ -43,6 +46,11 @@ describe('unit board', () => {
     return act(async () =>
       stores.directory.setState({ byOrg: { org: directory } }),
     );
+  }
+
+  function setFixes(count) {
+    const fixes = new Map(range(count).map(slot => [slot, { slot }]));
+    return act(async () => stores.positions.setState({ fixes }));
   }
 
   const advanceTime = ms => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -89,10 +97,20 @@ describe('unit board', () => {
   });
 
   test('does not throttle the first fixes', async () => {
-    const fixes = new Map(range(1000).map(slot => [slot, { slot }]));
-    await act(async () => stores.positions.setState({ fixes }));
+    await setFixes(1000);
     await advanceTime(1);
     expect(drawnFixes.size).toBe(1000);
+  });
+
+  test('a new viewport takes the fixes that were being throttled', async () => {
+    await setFixes(1000);
+    await advanceTime(1);
+    await setFixes(1001);
+    await advanceTime(500);
+    expect(drawnFixes.size).toBe(1000);
+
+    await act(async () => camera.onViewport({ zoom: 12 }));
+    expect(drawnFixes.size).toBe(1001);
   });
 });
 

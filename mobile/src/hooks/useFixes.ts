@@ -2,28 +2,31 @@ import { freshnessOf, isTracked, type Fix } from '@turnout/contract';
 import { useMutation } from '@tanstack/react-query';
 import { startTransition, useCallback, useEffect, useState } from 'react';
 import { showError } from '../components/common';
+import type { MapViewport } from '../device/mapView';
 import { getSighting, type MapUnit } from '../utils/units';
 import { useClient, useStoreOf } from './useClient';
-import { useNow } from './useNow';
 import { useDirectory, useOwnId, usePolicy } from './useOrg';
 
-const ageTickMs = 2000;
+export const ageTickMs = 2000;
 
-/** The server's time, for the ages of fixes. Ticks rarely while the map is mounted but hidden. */
-export function useMapNow(): number {
+/** False while the map is mounted but hidden, or the app is in the background. */
+export function useIsMapVisible(): boolean {
   const isMapShown = useStoreOf('positions', state => state.isMapShown);
-  return useNow(isMapShown ? ageTickMs : 60_000);
+  return useStoreOf('connection', state => state.active) && isMapShown;
 }
 
-/** Every unit's fix, and the server's time. Updates are throttled by 1 ms per unit already drawn, up to one second. */
-export function useFixes() {
+/**
+ * What the markers are drawn from: every unit's fix, the server's time and `viewport`. Each update is
+ * a transition, which React renders between the frames of a gesture. Fixes are throttled by 1 ms per
+ * unit already drawn, up to one second. A new `viewport` takes the latest fixes and restarts the throttle.
+ */
+export function useMapSnapshot(viewport: MapViewport | null) {
   const { stores, clock } = useClient();
   const { positions } = stores;
-  const isMapShown = useStoreOf('positions', state => state.isMapShown);
-  const isVisible = useStoreOf('connection', s => s.active) && isMapShown;
+  const isVisible = useIsMapVisible();
   const readSnapshot = useCallback(
-    () => ({ fixes: positions.getState().fixes, now: clock.now() }),
-    [positions, clock],
+    () => ({ fixes: positions.getState().fixes, now: clock.now(), viewport }),
+    [positions, clock, viewport],
   );
   const [snapshot, setSnapshot] = useState(readSnapshot);
 

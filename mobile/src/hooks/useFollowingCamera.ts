@@ -2,10 +2,11 @@ import type { Point } from '@turnout/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { boundsAround } from '../utils/bounds';
 import type { PlacedUnit, UnitFilter } from '../utils/units';
-import { useMapCamera } from './useMapCamera';
+import type { MapCamera } from './useMapCamera';
 import type { Selection } from './useUnitBoard';
 
 interface FollowOptions {
+  camera: MapCamera;
   placed: PlacedUnit[];
   filter: UnitFilter;
   selection: Selection | null;
@@ -19,6 +20,7 @@ export type FollowingCamera = ReturnType<typeof useFollowingCamera>;
 
 /** Fits all units, or keeps the selection centred, until the user moves the map. */
 export function useFollowingCamera({
+  camera,
   placed,
   filter,
   selection,
@@ -26,7 +28,6 @@ export function useFollowingCamera({
   visibleWidth,
   visibleHeight,
 }: FollowOptions) {
-  const camera = useMapCamera();
   const mode = useRef<'all' | 'selection' | 'manual'>('all');
   const isReady = camera.viewport !== null;
 

@@ -4,6 +4,8 @@ import type { MapHandle, MapViewport } from '../device/mapView';
 /** Close enough to read street names. */
 const streetZoom = 15;
 
+export type MapCamera = ReturnType<typeof useMapCamera>;
+
 /** A map's handle and its last reported viewport. */
 export function useMapCamera() {
   const ref = useRef<MapHandle>(null);

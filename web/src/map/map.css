@@ -62,7 +62,8 @@
 .map-marker {
   position: absolute;
   display: flex;
-  contain: layout size style;
+  /* Hit testing skips the contents of a clipped marker. */
+  contain: strict;
   user-select: none;
   /* Its transparent corners must not take clicks from the markers beneath. */
   pointer-events: none;

@@ -1,16 +1,11 @@
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ComponentType,
-} from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../device/mapView';
 import { useClient } from '../../hooks/useClient';
-import { useFixes, useOwnFix } from '../../hooks/useFixes';
+import { useMapSnapshot, useOwnFix } from '../../hooks/useFixes';
 import { useFollowingCamera } from '../../hooks/useFollowingCamera';
+import { useMapCamera } from '../../hooks/useMapCamera';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useOwnId, usePolicy } from '../../hooks/useOrg';
 import type { UnitBoard } from '../../hooks/useUnitBoard';
@@ -51,7 +46,11 @@ export function UnitMap({
   const { positions } = useClient();
   const ownId = useOwnId();
   const policy = usePolicy();
-  const { fixes, now } = useFixes();
+  const mapCamera = useMapCamera();
+  const snapshot = useMapSnapshot(mapCamera.viewport);
+  const { fixes, now } = snapshot;
+  // The first markers do not wait for a transition, which a starting app keeps interrupting.
+  const viewport = snapshot.viewport ?? mapCamera.viewport;
   const ownFix = useOwnFix(now);
   const [{ width, height }, onLayout] = useMeasured();
   const [choices, setChoices] = useState<PlacedUnit[] | null>(null);
@@ -66,6 +65,7 @@ export function UnitMap({
     boundsAround(placed.map(({ fix }) => fix)),
   );
   const camera = useFollowingCamera({
+    camera: mapCamera,
     placed,
     filter: board.appliedFilter,
     selection,
@@ -73,9 +73,6 @@ export function UnitMap({
     visibleWidth: width,
     visibleHeight: height - padding.top - padding.bottom,
   });
-  // Deferred, so that React renders the new markers between frames of the next gesture.
-  // The first viewport is not: the updates of a starting app would keep restarting that render.
-  const viewport = useDeferredValue(camera.viewport) ?? camera.viewport;
   const zoom = viewport?.zoom ?? 0;
 
   const selectedSlot = selected?.member.slot ?? null;

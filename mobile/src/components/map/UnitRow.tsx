@@ -15,6 +15,7 @@ import { formatAgo } from '../../utils/time';
 import type { MapUnit } from '../../utils/units';
 import { AppText, Icon, Touchable } from '../common';
 import { statusLooks } from '../duty/statusLooks';
+import { useRowClock } from './RowClock';
 import { UnitDisc } from './UnitDisc';
 import { statusText, titleOf, whoIs } from './unitWords';
 
@@ -22,7 +23,6 @@ export const rowHeight = 62;
 
 interface UnitRowProps {
   unit: MapUnit;
-  now: number;
   /** Where the user is. */
   from: Point | undefined;
   selected: boolean;
@@ -31,7 +31,6 @@ interface UnitRowProps {
 
 export const UnitRow = memo(function Row({
   unit,
-  now,
   from,
   selected,
   onSelect,
@@ -41,6 +40,7 @@ export const UnitRow = memo(function Row({
   const ownId = useOwnId();
   const distanceText = useDistanceText();
   const hasLargeText = useHasLargeText();
+  const now = useRowClock();
   const { state, fix } = useSighting(unit, now);
   const mayday = unit.duty.maydayId !== null;
   const marked = state === 'hidden' ? undefined : fix;

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { useMapNow, useOwnFix } from '../../hooks/useFixes';
+import { useOwnFix } from '../../hooks/useFixes';
+import { useNow } from '../../hooks/useNow';
 import type { Selection } from '../../hooks/useUnitBoard';
 import { themedStyles } from '../../theme';
 import type { MapUnit } from '../../utils/units';
+import { RowClock } from './RowClock';
 import { UnitRow } from './UnitRow';
 
 interface UnitRowsProps {
@@ -25,31 +27,31 @@ export function UnitRows({
 }: UnitRowsProps) {
   const styles = useStyles();
   const list = useRef<FlashListRef<MapUnit>>(null);
-  const now = useMapNow();
-  const from = useOwnFix(now);
+  const from = useOwnFix(useNow());
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={list}
-      nestedScrollEnabled
-      contentContainerStyle={styles.content}
-      data={units}
-      keyExtractor={unit => unit.id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={anchoredAtTop}
-      renderItem={({ item }) => (
-        <UnitRow
-          unit={item}
-          now={now}
-          from={from}
-          selected={item.id === selectedId}
-          onSelect={onSelect}
-        />
-      )}
-    />
+    <RowClock>
+      <FlashList
+        ref={list}
+        nestedScrollEnabled
+        contentContainerStyle={styles.content}
+        data={units}
+        keyExtractor={unit => unit.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={anchoredAtTop}
+        renderItem={({ item }) => (
+          <UnitRow
+            unit={item}
+            from={from}
+            selected={item.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+      />
+    </RowClock>
   );
 }
 
