@@ -48,8 +48,16 @@ function mockDiskWrites(handleWrite) {
 }
 
 /** Each write stays pending until the test finishes. */
-const stallDiskWrites = () =>
-  mockDiskWrites(callback => onTestFinished(() => callback()));
+function stallDiskWrites() {
+  const callbacks = [];
+  const mock = mockDiskWrites(callback => callbacks.push(callback));
+  onTestFinished(() => {
+    // Restored first, so that the writes after a released one are not stalled.
+    mock.mockRestore();
+    callbacks.forEach(callback => callback());
+  });
+  return mock;
+}
 
 describe('an attachment', () => {
   test('stays queued while the server’s disk is full, and is then delivered', async () => {
