@@ -54,6 +54,8 @@ module.exports = class HermesEnvironment extends ReactNativeEnvironment {
   async teardown() {
     // React Query's five-minute garbage collection timers would keep Jest from exiting.
     this.timeouts.forEach(clearTimeout);
+    // A request that settles after this point would start another one.
+    this.global.setTimeout = () => {};
     await super.teardown();
   }
 };
