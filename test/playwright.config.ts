@@ -11,15 +11,16 @@ export default defineConfig({
   // One directory per run: Playwright empties it on start, which would break a concurrent run.
   outputDir: `test-results/${(process.env.TEST_RUN ??= String(process.pid))}`,
   forbidOnly: Boolean(process.env.CI),
-  // Each worker has its own server, whose pool counts against PostgreSQL's 100 connections.
-  workers: clamp(availableParallelism() - 1, 2, 4),
+  // Tests often wait, so it takes three workers to occupy two cores. Each has
+  // its own server, whose pool counts against PostgreSQL's 100 connections.
+  workers: clamp(availableParallelism(), 3, 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     launchOptions: chromiumOptions(
-      // A page lives for seconds, too short to repay the mid-tier compiler.
-      '--js-flags=--no-maglev',
+      // A page lives for seconds, too short to repay V8's optimizing compilers.
+      '--js-flags=--no-maglev --no-turbofan',
       '--disable-audio-output',
     ),
     actionTimeout: 20_000,

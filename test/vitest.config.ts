@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { availableParallelism } from 'node:os';
 import { configDefaults, defineConfig } from 'vitest/config';
 
@@ -8,8 +9,9 @@ export default defineConfig({
     globalSetup: 'support/global-setup.ts',
     // Neither the server nor the app keeps state in a module, so files can share what a worker has loaded.
     isolate: false,
-    // More workers could exceed PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // Tests often wait, so it takes three workers to occupy two cores. More than
+    // four could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: clamp(availableParallelism(), 3, 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000, interval: 25 } },

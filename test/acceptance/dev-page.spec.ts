@@ -60,6 +60,8 @@ test.describe.serial('npm run dev', () => {
     page = await browser.newPage({ viewport: { width: 1440, height: 900 } });
     page.setDefaultTimeout(60_000);
     collectErrors(page.context(), consoleErrors);
+    // The first phone covers the street map, which is slow to draw.
+    await page.addInitScript("window.omitStreets = window.name === 'Phone 2'");
     await page.goto(getPrintedUrls()[0], { timeout: 120_000 });
   });
 

@@ -9,6 +9,7 @@ export async function expectAccessible(page: Page) {
   await expect
     .poll(async () => {
       const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
         .setLegacyMode()
         .analyze();
       return violations
