@@ -6,6 +6,7 @@ import {
   type Watch,
 } from '@turnout/contract';
 import { toByteArray } from 'base64-js';
+import { clamp, sumBy } from 'es-toolkit';
 import {
   isLowBandwidthMode,
   isBandwidthLimited,
@@ -19,13 +20,24 @@ interface Listener {
   onLost(): void;
 }
 
-const budgetBytes = { narrow: 600, wide: 32_000 };
+const minBudgetBytes = 600;
+const maxBudgetBytes = 32_000;
+const targetPollMs = 3000;
+
+/** Sizes the next reply by the last one's speed, because an alert waits for the reply that is under way. */
+export const getNextBudgetBytes = (replyBytes: number, durationMs: number) =>
+  clamp(
+    Math.round((replyBytes * targetPollMs) / Math.max(durationMs, 1)),
+    minBudgetBytes,
+    maxBudgetBytes,
+  );
 
 /** Fetches the socket's frames over HTTPS, one held request after another. */
 export class Poller {
   private request = new AbortController();
   private closed = false;
   private answered = false;
+  private budgetBytes = minBudgetBytes;
   private positions = { watchId: -1, upTo: 0 };
 
   constructor(
@@ -35,7 +47,7 @@ export class Poller {
     this.loop();
   }
 
-  /** Asks again now, because what is wanted has changed. */
+  /** Asks again now, because the watch has changed. */
   restart() {
     this.request.abort();
   }
@@ -71,21 +83,27 @@ export class Poller {
       body: {
         ...this.listener.resume(),
         waitMs: this.answered ? pingMs : 0,
-        budgetBytes:
-          budgetBytes[isBandwidthLimited(this.context) ? 'narrow' : 'wide'],
+        budgetBytes: isBandwidthLimited(this.context)
+          ? minBudgetBytes
+          : this.budgetBytes,
         watch: watch && { ...watch, since },
       },
       timeout: deadMs,
       signal,
     });
-    for (const encoded of reply.frames) {
+    const durationMs = device.time.monotonic() - startedAt;
+    const encodedFrames = reply.frames.map(toByteArray);
+    this.budgetBytes = getNextBudgetBytes(
+      sumBy(encodedFrames, bytes => bytes.length),
+      durationMs,
+    );
+    for (const encoded of encodedFrames) {
       if (this.closed) {
         return;
       }
-      const { frame } = decodeServerFrame(toByteArray(encoded));
+      const { frame } = decodeServerFrame(encoded);
       if (frame.t === 'welcome') {
-        const roundTrip = device.time.monotonic() - startedAt;
-        clock.measure(frame.now, roundTrip);
+        clock.measure(frame.now, durationMs);
       }
       this.listener.onFrame(frame);
     }
