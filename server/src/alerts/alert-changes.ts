@@ -8,7 +8,7 @@ import { holdsSlot, runsValue } from '../database/slot-runs';
 import type { OrgChange } from '../events/event-log';
 import { selectSender } from '../messages/sender';
 import { recordAudit } from '../records/audit';
-import { deedOn } from './alert-deeds';
+import { createAuditEntry } from './alert-audit';
 import { scopeOf, toAlert } from './alert-views';
 import {
   alertResponses,
@@ -46,7 +46,7 @@ function auditOpening(tx: Tx, row: AlertRow) {
   const delayMs = row.sentAt.getTime() - row.createdAt.getTime();
   return recordAudit(
     tx,
-    deedOn(row, 'opened', row.senderId, {
+    createAuditEntry(row, 'opened', row.senderId, {
       recipients: row.tally.recipients,
       ...(delayMs >= minAuditedDelayMs && {
         writtenAt: row.createdAt.toISOString(),
@@ -108,7 +108,7 @@ export async function endAlert(
     { type: 'alert_ended', alertId: row.id, endedAt: endedAt.toISOString() },
     { alert: scopeOf(row) },
   );
-  await recordAudit(tx, deedOn(row, 'ended', actorId));
+  await recordAudit(tx, createAuditEntry(row, 'ended', actorId));
 }
 
 /** A critical alert is over once everyone has acknowledged it. */

@@ -56,17 +56,22 @@ export class AlertsService {
     };
   }
 
+  /** Urgent, because the caller's next mayday waits for it. */
   end(actor: OrgActor, id: string): Promise<void> {
-    return this.log.transact(actor.orgId, async change => {
-      const { row } = await requireFollowedAlert(change.tx, actor, id);
-      if (row.endedAt) {
-        return;
-      }
-      if (row.kind === 'mayday') {
-        return this.maydays.end(change, row, actor.userId);
-      }
-      requireAudience('admin', actor);
-      return endAlert(change, row, actor.userId);
-    });
+    return this.log.transact(
+      actor.orgId,
+      async change => {
+        const { row } = await requireFollowedAlert(change.tx, actor, id);
+        if (row.endedAt) {
+          return;
+        }
+        if (row.kind === 'mayday') {
+          return this.maydays.end(change, row, actor.userId);
+        }
+        requireAudience('admin', actor);
+        return endAlert(change, row, actor.userId);
+      },
+      { priority: 'urgent' },
+    );
   }
 }

@@ -31,17 +31,22 @@ export class MaydaysService {
         openAlertOnce(change.tx, { actor, kind, clientId: call.clientId }, () =>
           this.findOrOpen(change, actor, call),
         ),
-      { urgent: true },
+      { priority: 'urgent' },
     );
   }
 
+  /** Urgent, because the sender's next mayday waits for it. */
   clear(actor: OrgActor, clientId: string): Promise<void> {
-    return this.log.transact(actor.orgId, async change => {
-      const found = await findRequested(change.tx, { actor, kind, clientId });
-      if (found && !found.row.endedAt) {
-        await this.end(change, found.row, actor.userId);
-      }
-    });
+    return this.log.transact(
+      actor.orgId,
+      async change => {
+        const found = await findRequested(change.tx, { actor, kind, clientId });
+        if (found && !found.row.endedAt) {
+          await this.end(change, found.row, actor.userId);
+        }
+      },
+      { priority: 'urgent' },
+    );
   }
 
   async end(change: OrgChange, mayday: AlertRow, actorId: string) {

@@ -9,7 +9,7 @@ import type { OrgChange } from '../events/event-log';
 import { notFound } from '../http/refusal';
 import { recordAudit } from '../records/audit';
 import { endIfAnswered } from './alert-changes';
-import { deedOn } from './alert-deeds';
+import { createAuditEntry } from './alert-audit';
 import { scopeOf } from './alert-views';
 import {
   alertResponses,
@@ -167,7 +167,7 @@ export async function recordResponses(
   await recordAudit(
     tx,
     acks.map(({ userId, answer }) =>
-      deedOn(alert, 'answered', userId, answer ? { answer } : {}),
+      createAuditEntry(alert, 'answered', userId, answer ? { answer } : {}),
     ),
   );
   appendResponseEvents(change, { ...alert, tally }, acks);

@@ -52,7 +52,7 @@ export class RollCallsService {
         openAlertOnce(change.tx, { actor, kind, clientId }, () =>
           ask(change, actor, question),
         ),
-      { urgent: true },
+      { priority: 'urgent' },
     );
   }
 }

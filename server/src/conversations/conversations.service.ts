@@ -151,7 +151,12 @@ export class ConversationsService {
         return viewConversation(change.tx, actor, id);
       },
       // A critical alert may be waiting for it.
-      { urgent: request.type === 'broadcast' && actor.role === 'admin' },
+      {
+        priority:
+          request.type === 'broadcast' && actor.role === 'admin'
+            ? 'urgent'
+            : 'normal',
+      },
     );
   }
 

@@ -7,7 +7,7 @@ import {
 } from '../access/conversation-access.queries';
 import { Database, type Tx } from '../database/database';
 import { Bus } from '../events/bus';
-import { EventLog } from '../events/event-log';
+import { EventLog, type OrgChange } from '../events/event-log';
 import { messages } from '../messages/messages.tables';
 import { marksOf, unreadBy } from './conversation-views';
 import { conversationMarks, conversationMembers } from './conversations.tables';
@@ -38,41 +38,13 @@ export class MarksService {
     private readonly bus: Bus,
   ) {}
 
-  /** Marks only move forward, and never past the newest message. */
+  /** Low priority, because every recipient of a broadcast calls this at once. */
   markRead(actor: OrgActor, reading: Reading): Promise<void> {
-    const { orgId, userId } = actor;
-    const { conversationId } = reading;
-    const whose = { conversationId, userId };
-
-    return this.log.transact(orgId, async ({ tx, append }) => {
-      const { conversation, visible } = await requireConversation(
-        tx,
-        actor,
-        conversationId,
-      );
-      const [read] = await tx
-        .select({ seq: messages.seq, marks: conversationMarks })
-        .from(messages)
-        .leftJoin(conversationMarks, marksOf(conversationId, userId))
-        .where(and(visible, lte(messages.seq, reading.seq)))
-        .orderBy(desc(messages.seq))
-        .limit(1);
-      const { seq = 0, marks } = read ?? {};
-
-      if (seq > (marks?.readSeq ?? 0)) {
-        await saveMarks(tx, { ...whose, readSeq: seq });
-        const unreadCount = await tx.$count(
-          messages,
-          and(visible, unreadBy(userId, seq)),
-        );
-        append({ type: 'read', ...whose, readSeq: seq, unreadCount });
-      }
-      const tell = reading.receipt && conversation.type !== 'broadcast';
-      if (tell && seq > (marks?.receiptSeq ?? 0)) {
-        await saveMarks(tx, { ...whose, receiptSeq: seq });
-        await this.bus.publish('receipt', { orgId, ...whose, seq }, tx);
-      }
-    });
+    return this.log.transact(
+      actor.orgId,
+      change => this.advanceMarks(change, actor, reading),
+      { priority: 'low' },
+    );
   }
 
   setMuted(actor: OrgActor, conversationId: string, muted: boolean) {
@@ -102,6 +74,44 @@ export class MarksService {
       ),
       joinedSeqs: await this.readLaterJoinedSeqs(conversationId, actor.userId),
     };
+  }
+
+  /** Marks only move forward, and never past the newest message. */
+  private async advanceMarks(
+    { tx, append }: OrgChange,
+    actor: OrgActor,
+    reading: Reading,
+  ) {
+    const { orgId, userId } = actor;
+    const { conversationId } = reading;
+    const markKey = { conversationId, userId };
+    const { conversation, visible } = await requireConversation(
+      tx,
+      actor,
+      conversationId,
+    );
+    const [read] = await tx
+      .select({ seq: messages.seq, marks: conversationMarks })
+      .from(messages)
+      .leftJoin(conversationMarks, marksOf(conversationId, userId))
+      .where(and(visible, lte(messages.seq, reading.seq)))
+      .orderBy(desc(messages.seq))
+      .limit(1);
+    const { seq = 0, marks } = read ?? {};
+
+    if (seq > (marks?.readSeq ?? 0)) {
+      await saveMarks(tx, { ...markKey, readSeq: seq });
+      const unreadCount = await tx.$count(
+        messages,
+        and(visible, unreadBy(userId, seq)),
+      );
+      append({ type: 'read', ...markKey, readSeq: seq, unreadCount });
+    }
+    const sendsReceipt = reading.receipt && conversation.type !== 'broadcast';
+    if (sendsReceipt && seq > (marks?.receiptSeq ?? 0)) {
+      await saveMarks(tx, { ...markKey, receiptSeq: seq });
+      await this.bus.publish('receipt', { orgId, ...markKey, seq }, tx);
+    }
   }
 
   /** The `joinedSeq`, by user id, of each member who joined after `userId`. */

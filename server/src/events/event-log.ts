@@ -27,16 +27,19 @@ export interface OrgChange {
 }
 
 export interface ChangeOptions {
-  /** Goes ahead of the changes that are waiting their turn in this process. */
-  urgent?: boolean;
+  /**
+   * In this process, `normal` and `low` changes wait in separate queues, so a burst
+   * of `low` ones delays no other. An `urgent` change skips both.
+   */
+  priority?: 'urgent' | 'normal' | 'low';
   /** Runs before the lock is taken, so that it can create the organization. */
   prepare?: (tx: Tx) => PromiseLike<unknown>;
 }
 
 type Work<Result> = (change: OrgChange) => Promise<Result>;
 
-// One holds the lock and one waits for it. More would only empty the pool.
-const connectionsPerOrg = 2;
+/** Per organization. One connection holds the lock, so more would only empty the pool. */
+const connectionsByPriority = { normal: 2, low: 1 };
 const userIdsPerNotification = 150;
 
 // FOR UPDATE would deadlock with inserts that refer to this row.
@@ -66,9 +69,12 @@ export class EventLog {
   async transact<Result>(
     orgId: string,
     work: Work<Result>,
-    { urgent, prepare }: ChangeOptions = {},
+    { priority = 'normal', prepare }: ChangeOptions = {},
   ): Promise<Result> {
-    const release = urgent ? undefined : await this.acquirePermit(orgId);
+    const release =
+      priority === 'urgent'
+        ? undefined
+        : await this.acquirePermit(orgId, priority);
     const { result, batch } = await this.db
       .transaction(async tx => {
         await prepare?.(tx);
@@ -81,15 +87,17 @@ export class EventLog {
     return result;
   }
 
-  private async acquirePermit(orgId: string) {
+  private async acquirePermit(orgId: string, priority: 'normal' | 'low') {
+    const key = `${orgId} ${priority}`;
     const semaphore =
-      this.semaphores.get(orgId) ?? new Semaphore(connectionsPerOrg);
-    this.semaphores.set(orgId, semaphore);
+      this.semaphores.get(key) ??
+      new Semaphore(connectionsByPriority[priority]);
+    this.semaphores.set(key, semaphore);
     await semaphore.acquire();
     return () => {
       semaphore.release();
-      if (semaphore.available === connectionsPerOrg) {
-        this.semaphores.delete(orgId);
+      if (semaphore.available === semaphore.capacity) {
+        this.semaphores.delete(key);
       }
     };
   }

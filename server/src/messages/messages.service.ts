@@ -44,7 +44,10 @@ export class MessagesService {
         });
         return stored ? toMessage(stored) : acceptMessage(change, actor, draft);
       },
-      { urgent: isCritical(draft) && actor.role === 'admin' },
+      {
+        priority:
+          isCritical(draft) && actor.role === 'admin' ? 'urgent' : 'normal',
+      },
     );
   }
 

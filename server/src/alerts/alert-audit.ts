@@ -23,7 +23,7 @@ const auditActionFor: Record<Alert['kind'], Record<Step, AuditAction>> = {
 };
 
 /** The audit entry for a step in an alert's life. */
-export const deedOn = (
+export const createAuditEntry = (
   alert: AlertRow,
   step: Step,
   actorId: string | null,
