@@ -1,9 +1,19 @@
 import type { Browser, Page } from '@playwright/test';
 import { installCamera } from './camera';
 
+/** Not `close` or `crash`, on which Playwright has listeners of its own. */
+const observedEvents = [
+  'console',
+  'dialog',
+  'request',
+  'response',
+  'weberror',
+  'websocket',
+];
+
 /** Playwright cannot uninstall `page.clock`. */
 const hasFakeClock = (page: Page) =>
-  page.evaluate(() => !String(Date).includes('[native code]'));
+  page.evaluate(() => !String(setTimeout).includes('[native code]'));
 
 /**
  * Pages that a worker's tests reuse, each in a browser context of its own.
@@ -30,7 +40,7 @@ export class PagePool {
       return;
     }
     for (const target of [page, context]) {
-      target.removeAllListeners();
+      observedEvents.forEach(event => target.removeAllListeners(event));
       await target.unrouteAll({ behavior: 'ignoreErrors' });
     }
     const otherTabs = context.pages().filter(tab => tab !== page);
