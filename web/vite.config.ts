@@ -1,5 +1,5 @@
 import { defineConfig } from 'vite';
-import { reactNativeWeb } from './reactNativeWeb';
+import { reactNativeWeb } from './reactNativeWeb.ts';
 
 export default defineConfig({
   plugins: [reactNativeWeb()],
