@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createTestDatabase, type TestDatabase } from '../support/database';
-import { freePort } from '../support/deployment';
+import { findFreePort } from '../support/deployment';
 import {
   button,
   dutySwitch,
@@ -16,7 +16,7 @@ import { runDevCommand } from './support/devCommand';
 
 test('npm run dev says what to set when PostgreSQL is unreachable', async () => {
   const dev = await runDevCommand(
-    `postgres://nobody@127.0.0.1:${await freePort()}/none`,
+    `postgres://nobody@127.0.0.1:${await findFreePort()}/none`,
   );
 
   expect(await dev.exitCode).toBe(1);

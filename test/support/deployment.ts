@@ -1,8 +1,7 @@
 import { startInbox } from '@turnout/dev/src/inbox';
-import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
+import getPort, { portNumbers } from 'get-port';
+import { randomBytes, randomInt } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createTestDatabase } from './database';
@@ -17,13 +16,12 @@ export interface InstanceOptions {
   beside?: { deployment: Deployment };
 }
 
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+/** Picks from below the ephemeral range, so that the kernel cannot assign the port while its server starts or restarts. */
+export const findFreePort = () =>
+  getPort({
+    host: '127.0.0.1',
+    port: portNumbers(randomInt(11_000, 32_000), 32_767),
+  });
 
 /** Writes a certificate for localhost and 127.0.0.1, and its key. */
 export async function writeCertificate(dir: string) {
@@ -93,7 +91,7 @@ export async function planInstance(
 ) {
   const deployment = beside?.deployment ?? (await createDeployment({ tls }));
   const { database, inbox, ca } = deployment;
-  const port = Number(overrides.PORT) || (await freePort());
+  const port = Number(overrides.PORT) || (await findFreePort());
   const url = `${ca ? 'https' : 'http'}://127.0.0.1:${port}`;
   const env: Env = {
     PUBLIC_URL: url,

@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { freePort } from '../../support/deployment';
+import { findFreePort } from '../../support/deployment';
 import { rootDirectory } from '../../support/workspace';
 
 /** Runs `npm run dev` on free ports. */
 export async function runDevCommand(databaseUrl: string) {
-  const serverPort = await freePort();
+  const serverPort = await findFreePort();
   const child = spawn('npm', ['run', 'dev'], {
     cwd: rootDirectory,
     // In a process group of its own, which `stop` interrupts as Ctrl-C would.
@@ -16,7 +16,7 @@ export async function runDevCommand(databaseUrl: string) {
       NODE_ENV: undefined,
       DATABASE_URL: databaseUrl,
       PORT: String(serverPort),
-      SITE_PORT: String(await freePort()),
+      SITE_PORT: String(await findFreePort()),
     },
   });
   let output = '';

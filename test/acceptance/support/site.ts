@@ -1,7 +1,7 @@
 import { siteConfig } from '@turnout/dev/src/site/config';
 import { links } from '@turnout/dev/src/site/links';
 import { mergeConfig, preview, type Plugin } from 'vite';
-import { freePort, type Env } from '../../support/deployment';
+import { findFreePort, type Env } from '../../support/deployment';
 import { spawnServer } from '../../support/server-process';
 
 export type Site = Awaited<ReturnType<typeof startSite>>;
@@ -20,7 +20,7 @@ const cachedAssets: Plugin = {
 
 /** A real server with its own database and inbox, and the built dev site in front of it. */
 export async function startSite(env: Env = {}) {
-  const port = await freePort();
+  const port = await findFreePort();
   const config = siteConfig(links(`http://127.0.0.1:${port}`), cachedAssets);
   const front = await preview(
     mergeConfig(config, {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { apiOf, createOrg } from '../../support/api';
 import { openDirect, send } from '../../support/comms';
-import { freePort } from '../../support/deployment';
+import { findFreePort } from '../../support/deployment';
 import { startFaultProxy } from '../../support/fault-proxy';
 import { refused } from '../../support/refusals';
 import { startServer } from '../../support/server';
@@ -19,7 +19,7 @@ const [member] = members;
 async function startProxiedInstance() {
   const url = new URL(server.database.url);
   const databasePort = Number(url.port || 5432);
-  const closedPort = await freePort();
+  const closedPort = await findFreePort();
   let isReachable = true;
   const proxy = await startFaultProxy(() =>
     isReachable ? databasePort : closedPort,

@@ -1,9 +1,9 @@
 import { afterAll, expect, it } from 'vitest';
 import { createOrg } from '../../support/api';
-import { freePort } from '../../support/deployment';
+import { findFreePort } from '../../support/deployment';
 import { startServer } from '../../support/server';
 
-const metricsPort = await freePort();
+const metricsPort = await findFreePort();
 const server = await startServer({ METRICS_PORT: String(metricsPort) });
 afterAll(server.stop);
 const { admin } = await createOrg(server);
