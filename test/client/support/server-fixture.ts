@@ -56,9 +56,20 @@ export function setUpServerFixture(env = {}) {
       return phone;
     },
   };
+  // A request whose client has gone can outlive the database pool, which logs an error.
+  let isStopping = false;
   beforeAll(async () => {
-    fixture.server = await startServer(env);
+    fixture.server = await startServer(env, {
+      onLog(line) {
+        if (!isStopping) {
+          process.stdout.write(line);
+        }
+      },
+    });
   });
-  afterAll(() => fixture.server.stop());
+  afterAll(() => {
+    isStopping = true;
+    return fixture.server.stop();
+  });
   return fixture;
 }
