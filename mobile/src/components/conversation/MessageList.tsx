@@ -50,10 +50,12 @@ export function MessageList({ conversation, visible }: MessageListProps) {
   const [photoKey, setPhotoKey] = useState<string | null>(null);
   const timeline = useTimeline(conversation, visible, isAtEnd);
   const { entries, loadPage } = timeline;
-  const { isAtStart, jumpTarget, onViewableItemsChanged } =
-    useViewport(timeline);
   const [firstEntry] = entries;
   const listKey = useListKey(firstEntry?.key, isAtEnd);
+  const { isAtStart, jumpTarget, onViewableItemsChanged } = useViewport(
+    timeline,
+    listKey,
+  );
   const menuEntry = entries.find(({ key }) => key === menuKey);
   const photoEntry = entries.find(({ key }) => key === photoKey);
   useIncomingAnnouncement(conversation, visible);

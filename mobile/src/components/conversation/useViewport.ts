@@ -1,5 +1,5 @@
 import type { ViewToken } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { isDeferred, type Entry, type UnreadRange } from './timeline';
 import type { Timeline } from './useTimeline';
 
@@ -11,11 +11,18 @@ export interface JumpTarget {
 }
 
 /** Tracks which rows of `timeline` are above the list's viewport. */
-export function useViewport({ entries, unreadRange, isLoaded }: Timeline) {
+export function useViewport(
+  { entries, unreadRange, isLoaded }: Timeline,
+  listKey: string | undefined,
+) {
   // A key, because indexes shift when an earlier page loads.
   const [topKey, setTopKey] = useState<string | null>(null);
   const [unseenRange, setUnseenRange] = useState<UnreadRange | null>(null);
   const seenRange = useRef<UnreadRange | null>(null);
+  const mountedListKey = useRef(listKey);
+  useEffect(() => {
+    mountedListKey.current = listKey;
+  }, [listKey]);
 
   const topIndex = entries.findIndex(({ key }) => key === topKey);
   // -1 while the first unread message is in a page that is not loaded.
@@ -24,7 +31,8 @@ export function useViewport({ entries, unreadRange, isLoaded }: Timeline) {
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Entry>[] }) => {
       const [top] = viewableItems;
-      if (!top || top.index === null) {
+      // A list that was replaced can still report its rows after it unmounts.
+      if (listKey !== mountedListKey.current || !top || top.index === null) {
         return;
       }
       if (viewableItems.some(({ index }) => index === unreadIndex)) {
@@ -35,7 +43,7 @@ export function useViewport({ entries, unreadRange, isLoaded }: Timeline) {
       setUnseenRange(isLineAbove && !isSeen ? unreadRange : null);
       setTopKey(top.key);
     },
-    [unreadIndex, unreadRange, isLoaded],
+    [listKey, unreadIndex, unreadRange, isLoaded],
   );
 
   function findJumpTarget(): JumpTarget | null {
