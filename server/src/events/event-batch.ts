@@ -36,9 +36,16 @@ export class EventBatch {
     }
   }
 
+  hasEventsFor(userId: string | undefined): boolean {
+    return (
+      this.commonEvents.length > 0 ||
+      (userId !== undefined && this.eventsByOwnerId.has(userId))
+    );
+  }
+
   /** Returns the events in order, without those that are private to another user. */
-  getEventsFor(userId: string | undefined): readonly StoredEvent[] {
-    const owned = userId && this.eventsByOwnerId.get(userId);
+  getEventsFor(userId: string): readonly StoredEvent[] {
+    const owned = this.eventsByOwnerId.get(userId);
     return owned
       ? [...this.commonEvents, ...owned].sort((a, b) => a.seq - b.seq)
       : this.commonEvents;

@@ -34,8 +34,8 @@ export class OrgChannel {
       return false;
     }
     this.head = batch.head;
-    const followers = [...this.followers].filter(
-      ({ userId }) => batch.getEventsFor(userId).length > 0,
+    const followers = [...this.followers].filter(({ userId }) =>
+      batch.hasEventsFor(userId),
     );
     followers.forEach(follower => follower.onUrgent?.(batch));
     followers.forEach(follower => follower.onEvents(batch));
