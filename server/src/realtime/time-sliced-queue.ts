@@ -7,7 +7,7 @@ const sliceMs = 1;
 
 /**
  * Runs tasks round-robin and yields to the event loop after each `sliceMs`.
- * Storing an alert takes about a dozen database round trips, and each would
+ * Storing an alert takes about ten database round trips, and each would
  * otherwise wait for a write to every watcher.
  */
 export class TimeSlicedQueue {
